@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import {
+  countrySchema,
+  createTextSchema,
+  timeOfDaySchema,
+  timestampSchema,
+  timezoneSchema,
+} from './primitives';
+
+const alertTogglesSchema = z.object({
+  release: z.boolean(),
+  tickets: z.boolean(),
+  rerelease: z.boolean(),
+  digital: z.boolean(),
+});
+
+export const settingsSchema = z.object({
+  user_id: z.uuid(),
+  country: countrySchema,
+  country_source: z.enum(['device', 'manual']),
+  reminder_time: timeOfDaySchema,
+  timezone: timezoneSchema,
+  alerts: alertTogglesSchema,
+});
+
+export const settingsUpdateSchema = settingsSchema
+  .omit({ user_id: true })
+  .extend({ alerts: alertTogglesSchema.partial() })
+  .partial();
+
+export const entitlementSchema = z.object({
+  tier: z.enum(['free', 'pro']),
+  expires_at: timestampSchema.nullable(),
+});
+
+export const receiptSchema = z.object({ receipt: createTextSchema(60_000) });
+
+export const deviceSchema = z.object({
+  push_token: createTextSchema(1024),
+  platform: z.enum(['ios', 'android']),
+});
+
+export const accountSchema = z.object({
+  user: z.object({
+    id: z.uuid(),
+    email: z.string().nullable(),
+    created_at: timestampSchema,
+  }),
+  settings: settingsSchema,
+  has_country: z.boolean().describe('False until a country is first saved'),
+  entitlement: entitlementSchema,
+  calendar_url: z.url().nullable(),
+  can_push: z.boolean().describe('Whether the server has a push gateway'),
+  ticket_countries: z.array(countrySchema),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+export type SettingsUpdate = z.infer<typeof settingsUpdateSchema>;
+export type Entitlement = z.infer<typeof entitlementSchema>;
+export type Device = z.infer<typeof deviceSchema>;
+export type Account = z.infer<typeof accountSchema>;

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { scheduledReminderSchema } from './alerts';
+import { partialDateSchema } from './primitives';
+
+const calendarEntrySchema = z.object({
+  id: z.string().describe('Unchanged when the date moves'),
+  type: z.enum(['theatrical', 'tickets', 'rerelease', 'digital']),
+  date: partialDateSchema,
+  time: z.string().nullable().describe('Local HH:MM at which a sale opens'),
+  is_us_fallback: z.boolean(),
+  label: z.string().nullable().describe('The cinema chain or re-release label'),
+  film_id: z.string(),
+  title: z.string(),
+  poster_thumbnail_url: z.string().nullable(),
+  next_reminder: scheduledReminderSchema.nullable(),
+});
+
+export const calendarSchema = z.object({ items: z.array(calendarEntrySchema) });
+
+export const calendarSubscriptionSchema = z.object({ calendar_url: z.url() });
+
+export type CalendarEntry = z.infer<typeof calendarEntrySchema>;
+export type CalendarEntryType = CalendarEntry['type'];
+export type Calendar = z.infer<typeof calendarSchema>;

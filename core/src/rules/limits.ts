@@ -1,0 +1,16 @@
+import type { TargetType } from '../api/catalogue';
+
+export const FREE_LIMITS = { follows: 15, studios: 2 } as const;
+
+export type FreeLimit = keyof typeof FREE_LIMITS;
+
+/** Returns the free limit that one more follow of `targetType` would exceed. */
+export function findExceededLimit(
+  counts: Record<FreeLimit, number>,
+  targetType: TargetType,
+): FreeLimit | null {
+  if (counts.follows >= FREE_LIMITS.follows) return 'follows';
+  if (targetType === 'studio' && counts.studios >= FREE_LIMITS.studios)
+    return 'studios';
+  return null;
+}

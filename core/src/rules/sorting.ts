@@ -1,0 +1,40 @@
+import type { FilmSummary } from '../api/catalogue';
+import { getLastDay, isExactDay } from './dates';
+import { getListedRelease } from './release';
+
+export type FilmSort = 'theatrical' | 'digital' | 'title';
+
+const collator = new Intl.Collator('en', { numeric: true });
+
+function getSortDate(film: FilmSummary, sort: FilmSort, today: string) {
+  if (sort === 'title') return null;
+  if (sort === 'digital') return film.digital_date;
+  return getListedRelease(film, today)?.date ?? null;
+}
+
+/** A month or year sorts after every exact day that it covers. */
+export function getDateSortKey(date: string) {
+  return isExactDay(date) ? date : `${getLastDay(date)}+`;
+}
+
+/** Films without the sort's date come last in either direction; ties go by title. */
+export function sortFilms<Film extends FilmSummary>(
+  films: readonly Film[],
+  sort: FilmSort,
+  today: string,
+  direction: 'ascending' | 'descending' = 'ascending',
+) {
+  const sign = direction === 'ascending' ? 1 : -1;
+  return films
+    .map(film => {
+      const date = getSortDate(film, sort, today);
+      return { film, key: date && getDateSortKey(date) };
+    })
+    .sort((a, b) => {
+      if (a.key === b.key) return collator.compare(a.film.title, b.film.title);
+      if (a.key === null) return 1;
+      if (b.key === null) return -1;
+      return a.key < b.key ? -sign : sign;
+    })
+    .map(({ film }) => film);
+}

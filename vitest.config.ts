@@ -1,0 +1,11 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{core,server,dev}/test/**/*.test.ts'],
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    // Each worker holds a connection pool, and PostgreSQL allows 100 connections by default.
+    maxWorkers: 3,
+  },
+});
