@@ -1,0 +1,38 @@
+import { isCountdownKind, joinLabels } from '@forereel/core';
+import { sql } from 'kysely';
+import { ALL_TARGETS, LINKS_AS_JSON, selectLinks } from '../links/queries';
+import { toLocalTime } from '../time/zones';
+import { type AlertSource, formatAlert } from './text';
+
+const QUIET_HOURS = { start: '22:00', end: '08:00' };
+
+/** The AlertSource columns of the row aliased as `reminder`. */
+export const ALERT_SOURCE_COLUMNS = sql`
+  reminder.kind,
+  reminder.details,
+  (select title from films where id = reminder.film_id) as film_title,
+  (
+    select ${LINKS_AS_JSON} -> 0 from ${selectLinks(ALL_TARGETS)} link
+    where link.user_id = reminder.user_id and link.film_id = reminder.film_id
+  ) as link
+`;
+
+/** Writes the notification for an alert that is shown at `shownAt`. */
+export function formatNotification(
+  source: AlertSource,
+  { country, timezone }: { country: string; timezone: string },
+  shownAt: Date,
+) {
+  const { date, time } = toLocalTime(shownAt, timezone);
+  const { label, headline, detail } = formatAlert(source, {
+    country,
+    today: date,
+  });
+  // Reminders keep their sound: they arrive at the time the user chose.
+  const isNews = !isCountdownKind(source.kind) && source.kind !== 'digital';
+  return {
+    title: headline,
+    body: joinLabels(label, detail),
+    isSilent: isNews && (time >= QUIET_HOURS.start || time < QUIET_HOURS.end),
+  };
+}

@@ -1,0 +1,86 @@
+import fastify, { type FastifyBaseLogger } from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { sql } from 'kysely';
+import { registerAccountRoutes } from './account/routes';
+import { registerAlertRoutes } from './alerts/routes';
+import { registerSessionRoutes, registerSignInRoutes } from './auth/routes';
+import { authenticateRequest } from './auth/sessions';
+import { registerBillingRoutes } from './billing/routes';
+import {
+  registerCalendarFileRoute,
+  registerCalendarRoutes,
+} from './calendar/routes';
+import type { ServerContext } from './context';
+import { registerFilmRoutes, registerShareRoute } from './details/routes';
+import { registerFeedRoutes } from './feed/routes';
+import { registerFollowRoutes } from './follows/routes';
+import { handleError } from './http/errors';
+import { registerPlugins } from './http/plugins';
+import { type Api, EMPTY_RESPONSE } from './http/types';
+
+const MAX_BODY_BYTES = 64 * 1024;
+const MAX_PARAM_LENGTH = 2048;
+const REQUEST_TIMEOUT_MS = 30_000;
+
+function registerPublicRoutes(api: Api, context: ServerContext) {
+  api.get(
+    '/health',
+    {
+      config: { rateLimit: false },
+      schema: {
+        summary: '200 when the database answers',
+        response: EMPTY_RESPONSE,
+      },
+    },
+    async () => {
+      await sql`select 1`.execute(context.db);
+      return {};
+    },
+  );
+  api.get('/openapi.json', { schema: { hide: true } }, () => api.swagger());
+  registerSignInRoutes(api, context);
+  registerCalendarFileRoute(api, context);
+  registerShareRoute(api, context);
+}
+
+function registerAuthenticatedRoutes(api: Api, context: ServerContext) {
+  api.decorateRequest('viewer');
+  api.decorateRequest('sessionHash');
+  api.addHook('onRoute', route => {
+    route.schema = { ...route.schema, security: [{ session: [] }] };
+  });
+  // preParsing runs after the rate limiter, which therefore also counts invalid tokens.
+  api.addHook('preParsing', async (request, reply) => {
+    Object.assign(
+      request,
+      await authenticateRequest(context, request.headers.authorization),
+    );
+    reply.header('cache-control', 'private, no-cache');
+  });
+  registerSessionRoutes(api, context);
+  registerAccountRoutes(api, context);
+  registerBillingRoutes(api, context);
+  registerFollowRoutes(api, context);
+  registerFeedRoutes(api, context);
+  registerCalendarRoutes(api, context);
+  registerFilmRoutes(api, context);
+  registerAlertRoutes(api, context);
+}
+
+export async function buildServer(context: ServerContext): Promise<Api> {
+  const api = fastify({
+    loggerInstance: context.logger as FastifyBaseLogger,
+    trustProxy: context.config.TRUST_PROXY,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    routerOptions: { maxParamLength: MAX_PARAM_LENGTH },
+    frameworkErrors: handleError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  await registerPlugins(api, context.config);
+  registerPublicRoutes(api, context);
+  await api.register(async scope =>
+    registerAuthenticatedRoutes(scope, context),
+  );
+  return api;
+}

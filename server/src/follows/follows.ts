@@ -1,0 +1,166 @@
+import {
+  type FilmDates,
+  findExceededLimit,
+  type FollowResult,
+  type FollowWrite,
+  isUpcoming,
+  LIMIT_MESSAGES,
+  type TargetKey,
+  type UnfollowWrite,
+} from '@forereel/core';
+import { sql } from 'kysely';
+import { runUserWrite } from '../alerts/userWrites';
+import type { Database } from '../database/connection';
+import { selectFilmDates } from '../films/summaries';
+import { getTargetName } from '../films/targets';
+import { ApiError } from '../http/errors';
+import type { Viewer } from '../http/types';
+import { FILM_YEAR, selectActiveTargets, selectLinks } from '../links/queries';
+import { writeFilmFlag } from './filmStates';
+import { getWriteTime, registerWrite } from './writes';
+
+interface FollowState {
+  follows: number;
+  studios: number;
+  followed_at: Date | null;
+  unfollowed_at: Date | null;
+}
+
+function matchTarget({ target_type, target_id }: TargetKey) {
+  return sql<boolean>`(target_type = ${target_type} and target_id = ${target_id})`;
+}
+
+/** Loads the follow's state and decides whether `write` is new and the latest. */
+async function prepareWrite(
+  transaction: Database,
+  viewer: Viewer,
+  write: UnfollowWrite,
+) {
+  const state: FollowState = await transaction
+    .selectFrom('follows')
+    .select([
+      sql<number>`count(*)::int`.as('follows'),
+      sql<number>`count(*) filter (where target_type = 'studio')::int`.as(
+        'studios',
+      ),
+      sql<Date | null>`max(updated_at) filter (where ${matchTarget(write)})`.as(
+        'followed_at',
+      ),
+      sql<Date | null>`(
+        select updated_at from follow_tombstones where user_id = ${viewer.userId} and ${matchTarget(write)}
+      )`.as('unfollowed_at'),
+    ])
+    .where('user_id', '=', viewer.userId)
+    .executeTakeFirstOrThrow();
+  const updatedAt = getWriteTime(write, viewer.now);
+  const storedAt = state.followed_at ?? state.unfollowed_at;
+  const isNew = await registerWrite(transaction, viewer, write);
+  return {
+    counts: state,
+    isFollowing: state.followed_at !== null,
+    shouldApply: isNew && (storedAt === null || storedAt <= updatedAt),
+    updatedAt,
+  };
+}
+
+/** Counts the upcoming films that only the follow of `target` links. */
+async function countAddedFilms(
+  transaction: Database,
+  viewer: Viewer,
+  target: TargetKey,
+) {
+  const links = selectLinks(selectActiveTargets(viewer.today));
+  const { rows } = await sql<FilmDates & { year: number | null }>`
+    select ${FILM_YEAR} as year, dates.*
+    from (
+      select film_id from ${links} link
+      where user_id = ${viewer.userId}
+      group by film_id having bool_and(${matchTarget(target)})
+    ) added
+    cross join lateral (select id, year from films where id = added.film_id limit 1) film
+    cross join lateral ${selectFilmDates(sql`film.id`, viewer.country)} dates
+  `.execute(transaction);
+  return rows.filter(film => isUpcoming(film, viewer.today)).length;
+}
+
+export function followTarget(db: Database, viewer: Viewer, write: FollowWrite) {
+  const { userId, now } = viewer;
+  const { target_type, target_id, roles } = write;
+  return runUserWrite(
+    db,
+    { userId, now, target: write },
+    async (transaction): Promise<FollowResult> => {
+      await getTargetName(transaction, write);
+      const { counts, isFollowing, shouldApply, updatedAt } =
+        await prepareWrite(transaction, viewer, write);
+      if (!shouldApply) return { following: isFollowing, added_film_count: 0 };
+
+      const limit =
+        isFollowing || viewer.isPro
+          ? null
+          : findExceededLimit(counts, target_type);
+      if (limit)
+        throw new ApiError('limit_reached', LIMIT_MESSAGES[limit], { limit });
+
+      await transaction
+        .insertInto('follows')
+        .values({
+          user_id: userId,
+          target_type,
+          target_id,
+          roles,
+          created_at: now,
+          updated_at: updatedAt,
+        })
+        .onConflict(conflict =>
+          conflict
+            .columns(['user_id', 'target_id', 'target_type'])
+            .doUpdateSet({ roles, updated_at: updatedAt }),
+        )
+        .execute();
+      if (target_type === 'film') {
+        await writeFilmFlag(transaction, {
+          userId,
+          filmId: target_id,
+          flag: 'hidden',
+          value: false,
+          updatedAt,
+        });
+      }
+      return {
+        following: true,
+        added_film_count: isFollowing
+          ? 0
+          : await countAddedFilms(transaction, viewer, write),
+      };
+    },
+  );
+}
+
+export function unfollowTarget(
+  db: Database,
+  viewer: Viewer,
+  write: UnfollowWrite,
+) {
+  const { userId, now } = viewer;
+  return runUserWrite(
+    db,
+    { userId, now, target: write },
+    async (transaction): Promise<FollowResult> => {
+      const { isFollowing, shouldApply, updatedAt } = await prepareWrite(
+        transaction,
+        viewer,
+        write,
+      );
+      if (!shouldApply) return { following: isFollowing, added_film_count: 0 };
+
+      await sql`
+      with removed as (delete from follows where user_id = ${userId} and ${matchTarget(write)})
+      insert into follow_tombstones (user_id, target_type, target_id, updated_at)
+      values (${userId}, ${write.target_type}, ${write.target_id}, ${updatedAt})
+      on conflict (user_id, target_id, target_type) do update set updated_at = excluded.updated_at
+    `.execute(transaction);
+      return { following: false, added_film_count: 0 };
+    },
+  );
+}

@@ -1,0 +1,54 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import etag from '@fastify/etag';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import type { Config } from '../config';
+import { ApiError, handleError } from './errors';
+import type { Api } from './types';
+
+export async function registerPlugins(api: Api, config: Config) {
+  api.setValidatorCompiler(validatorCompiler);
+  api.setSerializerCompiler(serializerCompiler);
+  api.setErrorHandler(handleError);
+  api.setNotFoundHandler(() => {
+    throw new ApiError('not_found', 'There is nothing at this address.');
+  });
+
+  await api.register(helmet, {
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+  });
+  if (config.CORS_ORIGINS) {
+    await api.register(cors, {
+      origin: config.CORS_ORIGINS,
+      methods: ['GET', 'POST', 'PUT', 'DELETE'],
+      maxAge: 7200,
+    });
+  }
+  await api.register(rateLimit, {
+    max: config.RATE_LIMIT_PER_MINUTE,
+    errorResponseBuilder: () =>
+      new ApiError('rate_limited', 'Too many requests. Try again in a minute.'),
+  });
+  await api.register(etag, { weak: true });
+  await api.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+  });
+  await api.register(swagger, {
+    openapi: {
+      info: { title: 'Forereel API', version: '1.0.0' },
+      servers: [{ url: config.PUBLIC_URL }],
+      components: {
+        securitySchemes: { session: { type: 'http', scheme: 'bearer' } },
+      },
+    },
+    transform: jsonSchemaTransform,
+  });
+}

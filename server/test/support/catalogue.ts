@@ -1,0 +1,25 @@
+import { mkdtemp, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import Papa from 'papaparse';
+
+/** Rows by file name without its extension, such as { films: [{ id, title }] }. */
+export type CatalogueRows = Record<string, Record<string, unknown>[]>;
+
+export function createTemporaryDirectory() {
+  return mkdtemp(path.join(tmpdir(), 'forereel-'));
+}
+
+/** Writes `catalogue` as CSV files into a new temporary directory and returns its path. */
+export async function writeCatalogueDirectory(catalogue: CatalogueRows) {
+  const directory = await createTemporaryDirectory();
+  for (const [name, rows] of Object.entries(catalogue)) {
+    if (rows.length === 0) continue;
+    const columns = [...new Set(rows.flatMap(row => Object.keys(row)))];
+    await writeFile(
+      path.join(directory, `${name}.csv`),
+      Papa.unparse(rows, { columns }),
+    );
+  }
+  return directory;
+}

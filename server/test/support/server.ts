@@ -1,0 +1,180 @@
+import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import { addDays, type SettingsUpdate, type TargetType } from '@forereel/core';
+import type { InjectOptions } from 'fastify';
+import { sql } from 'kysely';
+import { processFilmChanges } from '../../src/alerts/filmChanges';
+import { buildServer } from '../../src/app';
+import { createSession } from '../../src/auth/sessions';
+import { importCatalogue } from '../../src/catalogue/importCatalogue';
+import { parseConfig } from '../../src/config';
+import type { PushMessage, PushResult, ServerContext } from '../../src/context';
+import { runDeliveryStep } from '../../src/jobs/start';
+import { migrateDatabase } from '../../src/migrate';
+import { createContext } from '../../src/server';
+import { findOrCreateUser } from '../../src/users/identities';
+import {
+  type CatalogueRows,
+  createTemporaryDirectory,
+  writeCatalogueDirectory,
+} from './catalogue';
+import { createTemporaryDatabase } from './postgres';
+
+export const START_TIME = '2027-01-08T12:00:00.000Z';
+
+export const BASE_ENVIRONMENT = {
+  PUBLIC_URL: 'https://api.forereel.example',
+  SMTP_URL: 'smtp://mail.forereel.invalid',
+  MAIL_FROM: 'Forereel <hello@forereel.example>',
+  RATE_LIMIT_PER_MINUTE: '100000000',
+  LOG_LEVEL: 'error',
+};
+
+/** Returns the day that is `dayOffset` days after START_TIME. */
+export function getDay(dayOffset: number) {
+  return addDays(START_TIME.slice(0, 10), dayOffset);
+}
+
+/** Builds an in-process server on a database of its own, with a manual clock and no running jobs. */
+export async function createTestServer(
+  environment: NodeJS.ProcessEnv = {},
+  overrides: Partial<ServerContext> = {},
+) {
+  const database = await createTemporaryDatabase();
+  const mediaDirectory = await createTemporaryDirectory();
+  const pushes: PushMessage[] = [];
+  let time = Date.parse(START_TIME);
+
+  const fakes: Partial<ServerContext> = {
+    clock: { now: () => new Date(time) },
+    mailer: { send: async () => {} },
+    pushSender: {
+      async send(messages) {
+        pushes.push(...messages);
+        return messages.map((): PushResult => 'delivered');
+      },
+    },
+    // A valid receipt is "<source ref> <expiry time>".
+    receiptVerifier: {
+      async verify(receipt) {
+        const [sourceRef, expiresAt] = receipt.split(' ');
+        return sourceRef && expiresAt
+          ? { sourceRef, expiresAt: new Date(expiresAt) }
+          : null;
+      },
+    },
+    ...overrides,
+  };
+  const config = parseConfig({
+    ...BASE_ENVIRONMENT,
+    DATABASE_URL: database.url,
+    MEDIA_DIR: mediaDirectory,
+    ...environment,
+  });
+  const context: ServerContext = {
+    ...createContext(config, overrides.logger),
+    ...fakes,
+  };
+  await migrateDatabase(context.db);
+  const api = await buildServer(context);
+
+  function createClient(token: string) {
+    function request(
+      method: InjectOptions['method'],
+      url: string,
+      payload?: object,
+    ) {
+      return api.inject({
+        method,
+        url,
+        payload,
+        headers: { authorization: `Bearer ${token}` },
+      });
+    }
+    /** Returns the JSON body, and throws unless the status is 200. */
+    async function send(
+      method: InjectOptions['method'],
+      url: string,
+      payload?: object,
+    ) {
+      const response = await request(method, url, payload);
+      if (response.statusCode !== 200)
+        throw new Error(
+          `${method} ${url}: ${response.statusCode} ${response.body}`,
+        );
+      return response.json();
+    }
+    return {
+      token,
+      request,
+      send,
+      get: (url: string) => send('GET', url),
+      follow: (target_type: TargetType, target_id: string, fields = {}) =>
+        send('POST', '/follows', { target_type, target_id, ...fields }),
+      unfollow: (target_type: TargetType, target_id: string, fields = {}) =>
+        send('DELETE', '/follows', { target_type, target_id, ...fields }),
+      buyPro: (expiresAt = '2030-01-01T00:00:00Z') =>
+        send('POST', '/entitlement', { receipt: `${token} ${expiresAt}` }),
+    };
+  }
+
+  async function createUser(
+    settings: SettingsUpdate = {},
+    email = `${randomUUID()}@example.com`,
+  ) {
+    const now = context.clock.now();
+    const { id } = await findOrCreateUser(context.db, { email }, now);
+    const { token } = await createSession(context.db, id, now);
+    const client = createClient(token);
+    await client.send('PUT', '/settings', settings);
+    return { id, email, ...client };
+  }
+
+  async function importRows(catalogue: CatalogueRows) {
+    const directory = await writeCatalogueDirectory(catalogue);
+    try {
+      return await importCatalogue(context, directory);
+    } finally {
+      await rm(directory, { recursive: true });
+    }
+  }
+
+  return {
+    api,
+    context,
+    database,
+    pushes,
+    createClient,
+    createUser,
+    importRows,
+    setTime(instant: string | number) {
+      time = new Date(instant).getTime();
+    },
+    /** Runs the reconciler and delivery until nothing is due. */
+    async runJobs() {
+      await processFilmChanges(context);
+      while (await runDeliveryStep(context));
+    },
+    /** Empties every table and restores the clock and the fakes. */
+    async reset() {
+      const { rows } = await sql<{ tablename: string }>`
+        select tablename from pg_tables where schemaname = 'public' and tablename not like 'kysely%'
+      `.execute(context.db);
+      await sql
+        .raw(rows.map(row => `delete from ${row.tablename}`).join(';'))
+        .execute(context.db);
+      time = Date.parse(START_TIME);
+      pushes.length = 0;
+      Object.assign(context, fakes);
+    },
+    async close() {
+      await api.close();
+      await context.db.destroy();
+      await database.drop();
+      await rm(mediaDirectory, { recursive: true });
+    },
+  };
+}
+
+export type TestServer = Awaited<ReturnType<typeof createTestServer>>;
+export type TestUser = Awaited<ReturnType<TestServer['createUser']>>;
