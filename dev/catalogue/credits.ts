@@ -1,0 +1,134 @@
+import { createRandom, getCyclicItem } from '../art/random';
+import {
+  FILMS,
+  FIXED_CREDITS,
+  PEOPLE,
+  type SourceFilm,
+  type SourcePerson,
+} from './source';
+
+interface Credit {
+  person_id: string;
+  role: 'actor' | 'director' | 'writer' | 'producer' | 'other';
+  character?: string;
+}
+
+interface Production {
+  film: SourceFilm;
+  /** Index among the director's films. */
+  filmIndex: number;
+  director: SourcePerson;
+  directorIndex: number;
+}
+
+const ACTORS_PER_GENDER = 3;
+/** Larger than the stride, so that ensembles overlap between directors. */
+const ENSEMBLE_SIZE = 6;
+const ENSEMBLE_STRIDE = 3;
+const SUPPORTING_CHARACTERS = {
+  f: 'Alma Bea Dinah Edith Greer Iris Lois Marta Nessa Opal Rhoda Sylvie'.split(
+    ' ',
+  ),
+  m: 'Abel Bruno Cyril Ellis Gus Hal Ivo Lyle Moss Ned Rufus Saul'.split(' '),
+};
+
+/** Excludes people with fixed credits, whose filmographies must stay exact. */
+function listAvailablePeople(profession: string): SourcePerson[] {
+  return PEOPLE.filter(
+    person =>
+      person.professions[0] === profession &&
+      !FIXED_CREDITS.some(credit => credit.person_id === person.id),
+  );
+}
+
+function listFixedCredits(film: SourceFilm, role: Credit['role']): Credit[] {
+  return FIXED_CREDITS.filter(
+    credit => credit.film_id === film.id && credit.role === role,
+  );
+}
+
+function castActors(
+  production: Production,
+  gender: SourcePerson['gender'],
+): Credit[] {
+  const { film, filmIndex, director, directorIndex } = production;
+  const actors = listAvailablePeople('Actor').filter(
+    actor => actor.gender === gender && actor.language === director.language,
+  );
+  const leads = gender === 'f' ? film.female_roles : film.male_roles;
+  const supporting = film.genres.includes('Documentary')
+    ? []
+    : createRandom(film.id + gender).shuffleItems(
+        SUPPORTING_CHARACTERS[gender],
+      );
+
+  return [...leads, ...supporting]
+    .slice(0, Math.min(ACTORS_PER_GENDER, actors.length))
+    .map((character, roleIndex) => {
+      const ensembleIndex = (filmIndex + roleIndex) % ENSEMBLE_SIZE;
+      const actor = getCyclicItem(
+        actors,
+        directorIndex * ENSEMBLE_STRIDE + ensembleIndex,
+      );
+      // The supporting names are English, so other languages leave them unset.
+      const isNamed = roleIndex < leads.length || director.language === 'en';
+      return {
+        person_id: actor.id,
+        role: 'actor',
+        character: isNamed ? character : undefined,
+      };
+    });
+}
+
+function buildCast(production: Production): Credit[] {
+  const women = castActors(production, 'f');
+  const men = castActors(production, 'm');
+  const alternating = women.flatMap((woman, index) => [
+    woman,
+    ...men.slice(index, index + 1),
+  ]);
+  return [...listFixedCredits(production.film, 'actor'), ...alternating];
+}
+
+function buildCrew({ film, director, directorIndex }: Production): Credit[] {
+  const getCollaboratorId = (profession: string) =>
+    director.professions.includes(profession)
+      ? director.id
+      : getCyclicItem(listAvailablePeople(profession), directorIndex).id;
+  const fixedWriters = listFixedCredits(film, 'writer');
+  const writers: Credit[] =
+    fixedWriters.length > 0
+      ? fixedWriters
+      : [{ person_id: getCollaboratorId('Writer'), role: 'writer' }];
+
+  return [
+    { person_id: director.id, role: 'director' },
+    ...writers,
+    { person_id: getCollaboratorId('Producer'), role: 'producer' },
+    { person_id: getCollaboratorId('Composer'), role: 'other' },
+    { person_id: getCollaboratorId('Cinematographer'), role: 'other' },
+  ];
+}
+
+/** Each director keeps one crew and rotates through one ensemble of actors. */
+export function buildCreditRows() {
+  const directors = PEOPLE.filter(person =>
+    person.professions.includes('Director'),
+  );
+  const productions = directors.flatMap((director, directorIndex) =>
+    FILMS.filter(film => film.director === director.id).map(
+      (film, filmIndex) => ({ film, filmIndex, director, directorIndex }),
+    ),
+  );
+  return productions.flatMap(production =>
+    [...buildCast(production), ...buildCrew(production)].map(
+      (credit, order) => ({
+        film_id: production.film.id,
+        person_id: credit.person_id,
+        role: credit.role,
+        character: credit.character,
+        order,
+      }),
+    ),
+  );
+}
