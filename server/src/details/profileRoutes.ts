@@ -1,0 +1,39 @@
+import {
+  filmographyQuerySchema,
+  idParamsSchema,
+  personDetailSchema,
+  studioDetailSchema,
+} from '@forereel/core';
+import type { ServerContext } from '../context';
+import type { Api } from '../http/types';
+import { getPersonDetail, getStudioDetail } from './profiles';
+
+export function registerProfileRoutes(api: Api, context: ServerContext) {
+  api.get(
+    '/people/:id',
+    {
+      schema: {
+        summary: 'A person with their upcoming films and a page of past ones',
+        params: idParamsSchema,
+        querystring: filmographyQuerySchema,
+        response: { 200: personDetailSchema },
+      },
+    },
+    ({ viewer, params, query }) =>
+      getPersonDetail(context, viewer, params.id, query.offset),
+  );
+
+  api.get(
+    '/studios/:id',
+    {
+      schema: {
+        summary: 'A studio with its upcoming films and a page of past ones',
+        params: idParamsSchema,
+        querystring: filmographyQuerySchema,
+        response: { 200: studioDetailSchema },
+      },
+    },
+    ({ viewer, params, query }) =>
+      getStudioDetail(context, viewer, params.id, query.offset),
+  );
+}
