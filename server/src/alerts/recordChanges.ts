@@ -8,11 +8,8 @@ export const SALE_EVENT_KEY = sql`date_part('epoch', sale.on_sale_at)::bigint::t
 /** A sale that opens less than this long after a known one is a correction of it. */
 const SALE_CORRECTION_WINDOW = sql`interval '60 days'`;
 
-/**
- * Queues the temporary table changed_films for the reconciler. It must be the
- * last step before the commit, because it blocks users' writes until then.
- */
-export async function recordFilmChanges(transaction: Database) {
+/** Queues the temporary table changed_films for the reconciler. */
+export async function queueFilmChanges(transaction: Database) {
   await sql`
     with next as (select nextval('catalogue_versions')::int as version),
     events as (
@@ -45,7 +42,14 @@ export async function recordFilmChanges(transaction: Database) {
       select film_id from changed_films where film_id in (select film_id from reminders where due_at is not null)
     ) affected
   `.execute(transaction);
+}
 
+/**
+ * Queues changed_films in a transaction that will commit. Only brief steps may
+ * follow it, because it blocks users' writes until the commit.
+ */
+export async function recordFilmChanges(transaction: Database) {
+  await queueFilmChanges(transaction);
   // Every user write now either commits before this transaction or reads its result.
   await acquireLock(transaction, 'catalogueCommit');
 }

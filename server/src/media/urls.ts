@@ -1,6 +1,8 @@
 import type { Config } from '../config';
 
-export type MediaVariant = 'thumbnail' | 'large' | 'video';
+export const MEDIA_VARIANTS = ['thumbnail', 'large', 'video'] as const;
+
+export type MediaVariant = (typeof MEDIA_VARIANTS)[number];
 
 /** Returns the URL of a media_files.file_name. */
 export function getMediaUrl(

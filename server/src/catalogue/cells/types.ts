@@ -1,0 +1,7 @@
+export type CellValue = string | number | boolean | string[] | null;
+
+/** Converts the trimmed, non-empty `text` of a cell, or throws a CellError. */
+export type CellParser = (text: string, delimiter: string) => CellValue;
+
+/** Its message completes a sentence that starts with the cell's text. */
+export class CellError extends Error {}

@@ -1,0 +1,105 @@
+import dropRightWhile from 'lodash/dropRightWhile.js';
+import maxBy from 'lodash/maxBy.js';
+import Papa from 'papaparse';
+import type { ProblemLog } from '../problems';
+import type { CsvFile, TableSchema } from '../types';
+import {
+  CsvFileError,
+  type Dialect,
+  countLines,
+  readTextChunks,
+} from './records';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const MAX_HEADER_ROW = 50;
+
+export interface Header {
+  dialect: Dialect;
+  line: number;
+  /** The header's cells as written. */
+  cells: string[];
+  /** The column at each index; undefined for an unknown one. */
+  columns: (string | undefined)[];
+}
+
+/** Makes "Film ID", "filmId" and "film_id" equal. */
+export function normalizeName(name: string) {
+  return name.toLowerCase().replace(/[\s_-]/g, '');
+}
+
+function matchColumns(cells: string[], table: TableSchema) {
+  const names = [...Object.keys({ ...table.keys, ...table.values }), 'remove'];
+  const namesByNormalized = new Map(
+    names.map(name => [normalizeName(name), name]),
+  );
+  return cells.map(cell => namesByNormalized.get(normalizeName(cell)));
+}
+
+function* listCandidates(text: string, table: TableSchema): Generator<Header> {
+  for (const delimiter of DELIMITERS) {
+    const { data, meta } = Papa.parse<string[]>(text, {
+      delimiter,
+      preview: MAX_HEADER_ROW,
+    });
+    // Splitting CRLF at its LF also reads a file that mixes the two; trimming drops the CR.
+    const newline = meta.linebreak === '\r' ? '\r' : '\n';
+    let line = 1;
+    for (const rawCells of data) {
+      const cells = dropRightWhile(
+        rawCells.map(cell => cell.trim()),
+        cell => !cell,
+      );
+      yield {
+        dialect: { delimiter, newline },
+        line,
+        cells,
+        columns: matchColumns(cells, table),
+      };
+      line += countLines(rawCells, newline);
+    }
+  }
+}
+
+async function readFirstChunk(filePath: string) {
+  for await (const text of readTextChunks(filePath)) return text;
+  return '';
+}
+
+function checkColumns(file: CsvFile, header: Header, problems: ProblemLog) {
+  const { line, cells, columns } = header;
+  const keys = Object.keys(file.table.keys);
+  const missingKeys = keys.filter(key => !columns.includes(key));
+  if (missingKeys.length > 0)
+    throw new CsvFileError(
+      `the header has no column named ${missingKeys.join(' or ')}`,
+      line,
+    );
+
+  for (const [index, column] of columns.entries()) {
+    if (!column) {
+      problems.addWarning({
+        file: file.name,
+        line,
+        column: cells[index] || String(index + 1),
+        cause: 'unknown column, not imported',
+      });
+    } else if (columns.indexOf(column) < index) {
+      throw new CsvFileError(
+        `the header has two columns named ${column}`,
+        line,
+      );
+    }
+  }
+}
+
+/** Finds the row and delimiter that give the most known columns, which skips any title. */
+export async function readHeader(file: CsvFile, problems: ProblemLog) {
+  const header = maxBy(
+    [...listCandidates(await readFirstChunk(file.path), file.table)],
+    candidate => candidate.columns.filter(Boolean).length,
+  );
+  if (!header)
+    throw new CsvFileError('the file is empty; expected a header row');
+  checkColumns(file, header, problems);
+  return header;
+}

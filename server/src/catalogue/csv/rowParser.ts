@@ -1,0 +1,111 @@
+import { parseBoolean } from '../cells/text';
+import { CellError, type CellValue } from '../cells/types';
+import { type ProblemLog, quoteValue } from '../problems';
+import type { ColumnSchema, CsvFile } from '../types';
+import type { Header } from './header';
+import type { CsvRecord } from './records';
+
+interface Column extends ColumnSchema {
+  name: string;
+  index: number;
+}
+
+function locateColumns(schemas: Record<string, ColumnSchema>, header: Header) {
+  return Object.entries(schemas)
+    .map(([name, schema]): Column => ({
+      ...schema,
+      name,
+      index: header.columns.indexOf(name),
+    }))
+    .filter(column => column.index >= 0);
+}
+
+/** Converts the records of `file` into rows of its staging table, and logs invalid cells. */
+export function createRowParser(
+  file: CsvFile,
+  header: Header,
+  problems: ProblemLog,
+) {
+  const keys = locateColumns(file.table.keys, header).map(column => ({
+    ...column,
+    isRequired: true,
+  }));
+  const values = locateColumns(file.table.values, header);
+  const [removeColumn] = locateColumns(
+    { remove: { parse: parseBoolean } },
+    header,
+  );
+
+  function addError({ line }: CsvRecord, column: string, cause: string) {
+    problems.addError({ file: file.name, line, column, cause });
+  }
+
+  function parseCell(record: CsvRecord, column: Column) {
+    const text = record.cells[column.index];
+    if (!text) {
+      if (column.isRequired)
+        addError(record, column.name, 'a value is required');
+      return null;
+    }
+    try {
+      return column.parse(text, header.dialect.delimiter);
+    } catch (error) {
+      if (!(error instanceof CellError)) throw error;
+      addError(record, column.name, `${quoteValue(text)} ${error.message}`);
+      return null;
+    }
+  }
+
+  function checkCellCount(record: CsvRecord) {
+    const cellCount = record.cells.findLastIndex(Boolean) + 1;
+    if (cellCount <= header.cells.length) return;
+    addError(
+      record,
+      String(cellCount),
+      `the row has ${cellCount} cells and the header ${header.cells.length}; put quotes around a value that contains ${quoteValue(header.dialect.delimiter)}`,
+    );
+  }
+
+  function isRemoval(record: CsvRecord) {
+    return (
+      Boolean(removeColumn && parseCell(record, removeColumn)) ||
+      values.some(
+        column => column.removesRowIfEmpty && !record.cells[column.index],
+      )
+    );
+  }
+
+  // Files that were joined together repeat their header.
+  function isData({ line, cells }: CsvRecord) {
+    return (
+      line > header.line &&
+      header.cells.some((cell, index) => cell !== cells[index])
+    );
+  }
+
+  /** Keeps a row with an invalid value, so that references to its key are not errors too. */
+  function parseRow(record: CsvRecord): CellValue[] | undefined {
+    if (!isData(record)) return undefined;
+    checkCellCount(record);
+    const key = keys.map(column => parseCell(record, column));
+    const remove = isRemoval(record);
+    const cells = values.map(column =>
+      remove ? null : parseCell(record, column),
+    );
+    return key.includes(null)
+      ? undefined
+      : [record.line, remove, ...key, ...cells];
+  }
+
+  const valueColumns = values.map(column => column.name);
+  return {
+    columns: [
+      'line',
+      'remove',
+      ...Object.keys(file.table.keys),
+      ...valueColumns,
+    ],
+    valueColumns,
+    parseRow,
+  };
+}

@@ -1,0 +1,65 @@
+import type pg from 'pg';
+import type { Database } from '../database/connection';
+import type { CellParser } from './cells/types';
+import type { ProblemLog } from './problems';
+
+/** The tables of what a user can follow. */
+export type TargetTable = 'people' | 'studios' | 'films';
+
+export type TableName =
+  | TargetTable
+  | 'credits'
+  | 'release_dates'
+  | 'ticket_sales'
+  | 're_releases'
+  | 'watch_offers';
+
+export interface ColumnSchema {
+  parse: CellParser;
+  /** A stored row always has a value. Implied for key columns. */
+  isRequired?: boolean;
+  removesRowIfEmpty?: boolean;
+  isMediaPath?: boolean;
+  /** The value is an id in this table. */
+  idOf?: TargetTable;
+  /** The value is a list of ids in this table. */
+  idsOf?: TargetTable;
+}
+
+export interface TableSchema {
+  name: TableName;
+  keys: Record<string, ColumnSchema>;
+  values: Record<string, ColumnSchema>;
+}
+
+export interface CsvFile {
+  name: string;
+  path: string;
+  table: TableSchema;
+}
+
+/** A file whose rows are in its temporary staging table. */
+export interface StagedFile extends CsvFile {
+  /** The non-key columns that the file has. */
+  valueColumns: string[];
+  /** False when an error stopped the reading before the end of the file. */
+  isComplete: boolean;
+}
+
+export interface ChangeCounts {
+  added: number;
+  updated: number;
+  removed: number;
+  unchanged: number;
+}
+
+/** What the steps of one import share. */
+export interface ImportRun {
+  transaction: Database;
+  /** The connection of `transaction`, for COPY. */
+  client: pg.PoolClient;
+  problems: ProblemLog;
+  now: Date;
+  isDryRun: boolean;
+  reportProgress(message: string): void;
+}

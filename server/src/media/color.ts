@@ -1,0 +1,48 @@
+import chunk from 'lodash/chunk.js';
+import groupBy from 'lodash/groupBy.js';
+import maxBy from 'lodash/maxBy.js';
+import meanBy from 'lodash/meanBy.js';
+import sumBy from 'lodash/sumBy.js';
+import type { Sharp } from 'sharp';
+
+type Pixel = [red: number, green: number, blue: number, alpha: number];
+
+const SAMPLE_SIZE = 32;
+const BUCKET_WIDTH = 52;
+const MIN_ALPHA = 128;
+// Lets grey win only in a picture that has almost no colour.
+const GREY_WEIGHT = 2;
+
+function getBucket([red, green, blue]: Pixel) {
+  return [red, green, blue]
+    .map(value => Math.floor(value / BUCKET_WIDTH))
+    .join();
+}
+
+function getWeight([red, green, blue]: Pixel) {
+  const chroma = Math.max(red, green, blue) - Math.min(red, green, blue);
+  return chroma + GREY_WEIGHT;
+}
+
+/**
+ * Returns the most frequent colour weighted by chroma, as #rrggbb, or null for a transparent
+ * picture. By frequency alone, as in sharp's stats(), most posters are black or white.
+ */
+export async function getDominantColor(picture: Sharp) {
+  const bytes = await picture
+    .clone()
+    .resize(SAMPLE_SIZE, SAMPLE_SIZE, { fit: 'fill' })
+    .ensureAlpha()
+    .raw()
+    .toBuffer();
+  const pixels = (chunk(bytes, 4) as Pixel[]).filter(
+    ([, , , alpha]) => alpha >= MIN_ALPHA,
+  );
+  const buckets = Object.values(groupBy(pixels, getBucket));
+  const heaviestBucket = maxBy(buckets, bucket => sumBy(bucket, getWeight));
+  if (!heaviestBucket) return null;
+  const channels = [0, 1, 2].map(index =>
+    Math.round(meanBy(heaviestBucket, index)),
+  );
+  return `#${Buffer.from(channels).toString('hex')}`;
+}
