@@ -6,7 +6,8 @@ import {
 } from '@forereel/core';
 import type { ServerContext } from '../context';
 import type { Api } from '../http/types';
-import { getPersonDetail, getStudioDetail } from './profiles';
+import { PERSON, STUDIO } from '../search/summaries';
+import { getProfile } from './profiles';
 
 export function registerProfileRoutes(api: Api, context: ServerContext) {
   api.get(
@@ -20,7 +21,7 @@ export function registerProfileRoutes(api: Api, context: ServerContext) {
       },
     },
     ({ viewer, params, query }) =>
-      getPersonDetail(context, viewer, params.id, query.offset),
+      getProfile(context, viewer, PERSON, { ...params, ...query }),
   );
 
   api.get(
@@ -34,6 +35,6 @@ export function registerProfileRoutes(api: Api, context: ServerContext) {
       },
     },
     ({ viewer, params, query }) =>
-      getStudioDetail(context, viewer, params.id, query.offset),
+      getProfile(context, viewer, STUDIO, { ...params, ...query }),
   );
 }

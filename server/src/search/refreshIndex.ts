@@ -1,14 +1,30 @@
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
+import { applyStagedEntries } from './indexing/apply';
+import { SOURCES } from './indexing/sources';
+import { stageEntries } from './indexing/stage';
+import { FILM_SORT_DATE } from './sortDate';
 
-/** Updates the search tables for the temporary tables changed_films, changed_people and changed_studios. */
+/** From this many changed entries, the planner's statistics cannot wait for autovacuum. */
+const ANALYZE_THRESHOLD = 5000;
+
+/** Updates derived data for the temporary tables changed_films, changed_people and changed_studios. */
 export async function refreshSearchIndex(transaction: Database) {
   await sql`
-    delete from person_highlights where person_id in (select person_id from changed_people);
+    update film_studios set sort_date = ${FILM_SORT_DATE}
+    from changed_films changed join films film on film.id = changed.film_id
+    where film_studios.film_id = changed.film_id;
 
-    insert into person_highlights
-    select person_id, array_agg(distinct role), (array_agg(film.id order by film.rating_votes desc nulls last))[1]
-    from changed_people join credits using (person_id) join films film on film.id = film_id
-    group by person_id
+    create temporary table staged_search_entries (like search_entries, fragments text[]) on commit drop
   `.execute(transaction);
+
+  for (const { type, query } of SOURCES) {
+    const stagedCount = await stageEntries(transaction, type, query);
+    if (stagedCount > 0) await applyStagedEntries(transaction);
+    if (stagedCount >= ANALYZE_THRESHOLD) {
+      await sql`
+        analyze search_entries (target_type, target_id, popularity), search_postings (target_type, term, target_id), search_words
+      `.execute(transaction);
+    }
+  }
 }

@@ -6,7 +6,7 @@ import {
 import type { ServerContext } from '../context';
 import type { Api } from '../http/types';
 import { searchCatalogue } from './search';
-import { getSuggestions } from './suggestions';
+import { getSuggestions } from './suggestions/suggestions';
 
 export function registerSearchRoutes(api: Api, context: ServerContext) {
   api.get(

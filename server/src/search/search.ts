@@ -8,48 +8,62 @@ import {
 } from '../films/summaries';
 import { toPage } from '../http/pagination';
 import type { Viewer } from '../http/types';
-import {
-  type PersonSummaryRow,
-  selectPersonSummary,
-  selectStudioSummary,
-  type StudioSummaryRow,
-  toPersonSummary,
-  toStudioSummary,
-} from './summaries';
+import { planSearch } from './query/plan';
+import { loadVocabularies } from './query/vocabulary';
+import { PERSON, STUDIO } from './summaries';
+import { splitWords } from './text/words';
 
-const PREVIEW_SIZES = { people: 5, studios: 3, films: 6 };
+const GROUPS = {
+  people: { type: 'person', previewSize: 5 },
+  studios: { type: 'studio', previewSize: 3 },
+  films: { type: 'film', previewSize: 6 },
+} as const;
 const PAGE_SIZE = 20;
+const MAX_RESULTS = 1000;
+const MAX_QUERY_WORDS = 16;
 
 export async function searchCatalogue(
   { db, config }: ServerContext,
   viewer: Viewer,
   query: SearchQuery,
 ): Promise<SearchResults> {
-  async function findPage<Row>(
-    group: SearchGroup,
-    summary: RawBuilder<unknown>,
-  ) {
-    const pageSize = query.group ? PAGE_SIZE : PREVIEW_SIZES[group];
-    if (query.group && query.group !== group)
-      return toPage<Row>([], 0, pageSize);
+  const { offset } = query;
+  const words = splitWords(query.q).slice(0, MAX_QUERY_WORDS);
+  const groups = query.group ? [GROUPS[query.group]] : Object.values(GROUPS);
+  const vocabularies = await loadVocabularies(
+    db,
+    groups.map(group => group.type),
+    words,
+  );
+
+  async function findPage<Row>(group: SearchGroup, summary: RawBuilder<Row>) {
+    const { type, previewSize } = GROUPS[group];
+    const pageSize = query.group ? PAGE_SIZE : previewSize;
+    const resultLimit = Math.min(offset + pageSize + 1, MAX_RESULTS);
+    const vocabulary = vocabularies.get(type);
+    const tiers = vocabulary
+      ? planSearch(type, words, vocabulary, resultLimit)
+      : [];
+    if (tiers.length === 0) return toPage<Row>([], offset, pageSize);
     const { rows } = await sql<Row>`
-      select summary.* from (
-        select id from ${sql.table(group)}
-        where strpos(lower(${sql.ref(group === 'films' ? 'title' : 'name')}), lower(${query.q})) > 0
-        order by popularity desc nulls last, id offset ${query.offset} limit ${pageSize + 1}
-      ) found cross join lateral ${summary} summary
+      select summary.*
+      from find_matches(${type}, ${JSON.stringify(tiers)}, ${resultLimit}) with ordinality as found (id, rank)
+      cross join lateral ${summary} summary
+      where found.rank > ${offset}
+      order by found.rank
     `.execute(db);
-    return toPage(rows, query.offset, pageSize);
+    return toPage(rows, offset, pageSize);
   }
+
   const id = sql`found.id`;
   const [people, studios, films] = await Promise.all([
-    findPage<PersonSummaryRow>('people', selectPersonSummary(id, viewer)),
-    findPage<StudioSummaryRow>('studios', selectStudioSummary(id, viewer)),
-    findPage<FilmSummaryRow>('films', selectFilmSummary(id, viewer)),
+    findPage('people', PERSON.selectSummary(id, viewer)),
+    findPage('studios', STUDIO.selectSummary(id, viewer)),
+    findPage('films', selectFilmSummary(id, viewer).$castTo<FilmSummaryRow>()),
   ]);
   return {
-    people: people.items.map(row => toPersonSummary(config, viewer, row)),
-    studios: studios.items.map(row => toStudioSummary(config, viewer, row)),
+    people: people.items.map(row => PERSON.toSummary(config, viewer, row)),
+    studios: studios.items.map(row => STUDIO.toSummary(config, viewer, row)),
     films: films.items.map(row => toFilmSummary(config, row)),
     next_offsets: {
       people: people.next_offset,

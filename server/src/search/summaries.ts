@@ -2,9 +2,11 @@ import {
   type FilmDates,
   isUpcoming,
   type PersonSummary,
+  type Role,
+  ROLE_LABELS,
   type StudioSummary,
 } from '@forereel/core';
-import { type Expression, sql } from 'kysely';
+import { type Expression, type RawBuilder, sql } from 'kysely';
 import upperFirst from 'lodash/upperFirst.js';
 import type { Config } from '../config';
 import { selectFilmDates } from '../films/summaries';
@@ -15,30 +17,41 @@ import { getMediaUrl } from '../media/urls';
 type SqlValue = Expression<unknown> | string;
 export type ProfileType = 'person' | 'studio';
 
-interface ActiveFilm extends FilmDates {
-  id: string;
-  year: number | null;
-}
-
-export interface StudioSummaryRow {
+export interface ProfileRow {
   id: string;
   name: string;
   image_file: string | null;
-  active_films: ActiveFilm[];
+  active_films: (FilmDates & { id: string; year: number | null })[];
 }
 
-export interface PersonSummaryRow extends StudioSummaryRow {
-  professions: string[];
+export interface PersonRow extends ProfileRow {
+  professions: string[] | null;
+  roles: Role[];
   known_for: string | null;
 }
 
-/** The target's films that may be upcoming, as a JSON array of ActiveFilm. */
+/** How the summary of a person or of a studio is queried and presented. */
+export interface ProfileKind<Row extends ProfileRow, Summary> {
+  type: ProfileType;
+  /** A lateral subquery with the Row of `id`. */
+  selectSummary: (id: SqlValue, viewer: Viewer) => RawBuilder<Row>;
+  toSummary: (config: Config, viewer: Viewer, row: Row) => Summary;
+}
+
+/** The targets of `type` of every film that isUpcoming may accept on `today`. */
+export function selectUpcomingCandidates(type: ProfileType, today: string) {
+  return sql`(
+    select target_id, film_id from ${selectActiveTargets(today)} target
+    where target_type = ${sql.lit(type)} and last_event_day >= ${today}::date
+  )`;
+}
+
 function selectActiveFilms(type: ProfileType, id: SqlValue, viewer: Viewer) {
   return sql`(
     select coalesce(json_agg(active), '[]')
     from (
-      select distinct film_id from ${selectActiveTargets(viewer.today)} target
-      where target_type = ${sql.lit(type)} and target_id = ${id} and last_event_day >= ${viewer.today}::date
+      select distinct film_id from ${selectUpcomingCandidates(type, viewer.today)} target
+      where target_id = ${id}
     ) linked
     cross join lateral (
       select film.id, ${FILM_YEAR} as year, dates.*
@@ -49,63 +62,54 @@ function selectActiveFilms(type: ProfileType, id: SqlValue, viewer: Viewer) {
   )`;
 }
 
-/** A lateral subquery with the PersonSummaryRow of `personId`. */
-export function selectPersonSummary(personId: SqlValue, viewer: Viewer) {
-  return sql`(
-    select
-      person.id, person.name,
-      (select file_name from media_files where path = person.photo_url) as image_file,
-      coalesce(person.professions, highlight.roles::text[], '{}') as professions,
-      (select title from films where id = highlight.known_for_film_id) as known_for,
-      ${selectActiveFilms('person', sql`person.id`, viewer)} as active_films
-    from people person
-    left join person_highlights highlight on highlight.person_id = person.id
-    where person.id = ${personId}::text
-    limit 1
-  )`;
+export function getUpcomingFilms(row: ProfileRow, { today }: Viewer) {
+  return row.active_films.filter(film => isUpcoming(film, today));
 }
 
-/** A lateral subquery with the StudioSummaryRow of `studioId`. */
-export function selectStudioSummary(studioId: SqlValue, viewer: Viewer) {
-  return sql`(
+function formatProfessions({ professions, roles }: PersonRow) {
+  return professions
+    ? professions.map(profession => upperFirst(profession.replaceAll('_', ' ')))
+    : roles.map(role => ROLE_LABELS[role]);
+}
+
+export const PERSON: ProfileKind<PersonRow, PersonSummary> = {
+  type: 'person',
+  selectSummary: (id, viewer) => sql`(
+    select
+      person.id, person.name, person.professions, coalesce(entry.roles::text[], '{}') as roles,
+      (select file_name from media_files where path = person.photo_url) as image_file,
+      (select title from films where id = entry.known_for_film_id) as known_for,
+      ${selectActiveFilms('person', sql`person.id`, viewer)} as active_films
+    from people person
+    left join search_entries entry on entry.target_type = 'person' and entry.target_id = person.id
+    where person.id = ${id}::text
+    limit 1
+  )`,
+  toSummary: (config, viewer, row) => ({
+    id: row.id,
+    name: row.name,
+    photo_url: getMediaUrl(config, 'thumbnail', row.image_file),
+    professions: formatProfessions(row),
+    known_for: row.known_for,
+    upcoming_count: getUpcomingFilms(row, viewer).length,
+  }),
+};
+
+export const STUDIO: ProfileKind<ProfileRow, StudioSummary> = {
+  type: 'studio',
+  selectSummary: (id, viewer) => sql`(
     select
       studio.id, studio.name,
       (select file_name from media_files where path = studio.logo_url) as image_file,
       ${selectActiveFilms('studio', sql`studio.id`, viewer)} as active_films
     from studios studio
-    where studio.id = ${studioId}::text
+    where studio.id = ${id}::text
     limit 1
-  )`;
-}
-
-export function getUpcomingFilms(row: StudioSummaryRow, { today }: Viewer) {
-  return row.active_films.filter(film => isUpcoming(film, today));
-}
-
-export function toPersonSummary(
-  config: Config,
-  viewer: Viewer,
-  row: PersonSummaryRow,
-): PersonSummary {
-  return {
-    id: row.id,
-    name: row.name,
-    photo_url: getMediaUrl(config, 'thumbnail', row.image_file),
-    professions: row.professions.map(upperFirst),
-    known_for: row.known_for,
-    upcoming_count: getUpcomingFilms(row, viewer).length,
-  };
-}
-
-export function toStudioSummary(
-  config: Config,
-  viewer: Viewer,
-  row: StudioSummaryRow,
-): StudioSummary {
-  return {
+  )`,
+  toSummary: (config, viewer, row) => ({
     id: row.id,
     name: row.name,
     logo_url: getMediaUrl(config, 'thumbnail', row.image_file),
     upcoming_count: getUpcomingFilms(row, viewer).length,
-  };
-}
+  }),
+};

@@ -1,0 +1,66 @@
+import type { TargetType } from '@forereel/core';
+import { sql } from 'kysely';
+import uniq from 'lodash/uniq.js';
+import type { Database } from '../../database/connection';
+import { getNameTerms } from '../text/terms';
+import { getCorrectableWords } from './typos';
+import { getTexts, getVariants, type QueryWord } from './variants';
+
+/** What the index of one target type holds for a query. */
+export interface Vocabulary {
+  /** The query's whole-name terms that some entry has. */
+  name: Map<string, number>;
+  /** Entries per word: the query's words, and the words spelled like them. */
+  word: Map<string, number>;
+  /** Per query word, the estimated cost of scanning its completions, in postings. */
+  prefix: Map<string, number>;
+}
+
+interface VocabularyRow {
+  entry_type: TargetType;
+  kind: keyof Vocabulary;
+  found_term: string;
+  cost: number;
+}
+
+/** A type that has nothing like `queryWords` gets no vocabulary, and needs no further query. */
+export async function loadVocabularies(
+  db: Database,
+  types: TargetType[],
+  queryWords: string[],
+) {
+  const nameTerms: string[] = [];
+  const words: string[] = [];
+  for (const type of types) {
+    const variants = getVariants(type, queryWords);
+    nameTerms.push(
+      ...variants.typed.flatMap(variant =>
+        getNameTerms(type, getTexts(variant)),
+      ),
+    );
+    words.push(...Object.values(variants).flat().flatMap(getTexts));
+  }
+  const { rows } = await sql<VocabularyRow>`
+    select * from look_up_terms(${types}, ${uniq(nameTerms)}, ${uniq(words)}, ${uniq(getCorrectableWords(queryWords))})
+  `.execute(db);
+
+  const vocabularies = new Map<TargetType, Vocabulary>();
+  for (const row of rows) {
+    const vocabulary = vocabularies.get(row.entry_type) ?? {
+      name: new Map(),
+      word: new Map(),
+      prefix: new Map(),
+    };
+    vocabulary[row.kind].set(row.found_term, row.cost);
+    vocabularies.set(row.entry_type, vocabulary);
+  }
+  return vocabularies;
+}
+
+/** Returns 0 when no entry has the word. */
+export function getScanCost(
+  vocabulary: Vocabulary,
+  { text, isPrefix }: QueryWord,
+) {
+  return vocabulary[isPrefix ? 'prefix' : 'word'].get(text) ?? 0;
+}

@@ -1,0 +1,70 @@
+import { type RawBuilder, sql } from 'kysely';
+import type { Viewer } from '../../http/types';
+import { ALL_TARGETS } from '../../links/queries';
+import { type ProfileType, selectUpcomingCandidates } from '../summaries';
+
+// These bound the work for a user with many follows, or one who follows a large studio.
+const MAX_FOLLOWS = 20;
+const MAX_FILMS_PER_FOLLOW = 10;
+
+/** A subquery of (target_id, works_with, score), where a higher score is a better suggestion. */
+export type Candidates = RawBuilder<unknown>;
+
+/** Those credited on the latest films of the viewer's latest follows. */
+export function selectCollaborators(
+  type: ProfileType,
+  viewer: Viewer,
+): Candidates {
+  const filmLimit = sql.lit(MAX_FILMS_PER_FOLLOW);
+  return sql`(
+    select
+      target.target_id,
+      mode() within group (order by followed.name collate "C") as works_with,
+      count(*) * (
+        select sqrt(popularity) from search_entries
+        where target_type = ${sql.lit(type)} and target_id = target.target_id
+      ) as score
+    from (
+      select target_type, target_id, case target_type
+        when 'person' then (select name from people where id = target_id)
+        else (select name from studios where id = target_id)
+      end as name
+      from follows
+      where user_id = ${viewer.userId} and target_type <> 'film'
+      order by created_at desc, target_id limit ${sql.lit(MAX_FOLLOWS)}
+    ) followed
+    cross join lateral (
+      (select film_id from credits join films film on film.id = film_id
+       where followed.target_type = 'person' and person_id = followed.target_id
+       group by film_id, film.year order by film.year desc, film_id limit ${filmLimit})
+      union all
+      (select film_id from film_studios
+       where followed.target_type = 'studio' and studio_id = followed.target_id
+       order by sort_date desc nulls last, film_id limit ${filmLimit})
+    ) latest
+    cross join lateral (
+      select distinct target_id from ${ALL_TARGETS}
+      where film_id = latest.film_id and target_type = ${sql.lit(type)}
+    ) target
+    group by target.target_id
+  )`;
+}
+
+export function selectPopular(type: ProfileType): Candidates {
+  return sql`(
+    select target_id, null::text as works_with, popularity as score
+    from search_entries where target_type = ${sql.lit(type)}
+  )`;
+}
+
+/** Narrows `candidates` to those that may have an upcoming film. */
+export function filterActive(
+  candidates: Candidates,
+  type: ProfileType,
+  { today }: Viewer,
+): Candidates {
+  return sql`(
+    select * from ${candidates} unfiltered
+    where target_id in (select target_id from ${selectUpcomingCandidates(type, today)} active)
+  )`;
+}

@@ -1,0 +1,35 @@
+import type { TargetType } from '@forereel/core';
+import uniq from 'lodash/uniq.js';
+import { isOptionalWord, toCanonicalWords } from './synonyms';
+import { truncateText } from './words';
+
+/** Distinguishes the term of a whole name from a word. */
+export const NAME_TERM_PREFIX = '=';
+const MAX_NAME_TERM_LENGTH = 64;
+
+/** Has no spaces, so that "walle" equals "WALL-E" and "di caprio" equals "DiCaprio". */
+export function toNameTerm(words: string[]) {
+  return truncateText(NAME_TERM_PREFIX + words.join(''), MAX_NAME_TERM_LENGTH);
+}
+
+/** Returns the terms of a whole name: as written, and canonical without inner optional words. */
+export function getNameTerms(type: TargetType, words: string[]) {
+  const essentialWords = toCanonicalWords(words).filter(
+    (word, index) => index === 0 || !isOptionalWord(type, word),
+  );
+  return uniq([toNameTerm(words), toNameTerm(essentialWords)]);
+}
+
+/** A film's year as a document word that no title word can equal. */
+export function toYearWord(year: number | string) {
+  return `#${year}`;
+}
+
+export function toDocument(words: string[]) {
+  return words.map(word => `<${word}>`).join('');
+}
+
+/** Returns the LIKE pattern of a document that has `word` at least `count` times. */
+export function toDocumentPattern(word: string, isPrefix: boolean, count = 1) {
+  return `%${`<${word}${isPrefix ? '' : '>'}%`.repeat(count)}`;
+}
