@@ -1,5 +1,5 @@
 import type { FilmSummary } from '../api/catalogue';
-import { getLastDay, isExactDay } from './dates';
+import { getDatePrecision, getLastDay } from './dates';
 import { getListedRelease } from './release';
 
 export type FilmSort = 'theatrical' | 'digital' | 'title';
@@ -12,9 +12,9 @@ function getSortDate(film: FilmSummary, sort: FilmSort, today: string) {
   return getListedRelease(film, today)?.date ?? null;
 }
 
-/** A month or year sorts after every exact day that it covers. */
+/** A month sorts after each of its days, and a year after each of its months. */
 export function getDateSortKey(date: string) {
-  return isExactDay(date) ? date : `${getLastDay(date)}+`;
+  return `${getLastDay(date)} ${getDatePrecision(date)}`;
 }
 
 /** Films without the sort's date come last in either direction; ties go by title. */

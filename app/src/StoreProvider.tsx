@@ -1,0 +1,52 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { Provider } from 'react-redux';
+import tw from 'twrnc';
+import { EmptyState } from '@/components/EmptyState';
+import { useSync } from '@/hooks/useSync';
+import { useServices } from '@/services/context';
+import type { Store } from '@/store';
+import { loadStore } from '@/store/loadStore';
+
+function SyncEffects() {
+  useSync();
+  return null;
+}
+
+/** Renders `children` once the stored session is loaded, and keeps the store in sync. */
+export function StoreProvider({ children }: { children: ReactNode }) {
+  const services = useServices();
+  const [store, setStore] = useState<Store | null>(null);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  const startLoading = useCallback(() => {
+    loadStore(services)
+      .then(setStore, (error: Error) => {
+        services.crashReporter.recordError(error);
+        setHasFailed(true);
+      })
+      .finally(SplashScreen.hide);
+  }, [services]);
+  useEffect(startLoading, [startLoading]);
+
+  if (store) {
+    return (
+      <Provider store={store}>
+        <SyncEffects />
+        {children}
+      </Provider>
+    );
+  }
+  if (!hasFailed) return null;
+  return (
+    <View style={tw`flex-1 justify-center`}>
+      <EmptyState
+        icon="alert-circle-outline"
+        title="Forereel could not start"
+        message="Its saved data did not open. Check that your phone has free space."
+        action={{ label: 'Retry', onPress: startLoading }}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,9 @@
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.jpg' {
+  const assetId: number;
+  export default assetId;
+}

@@ -1,0 +1,75 @@
+import { Linking, Platform, View } from 'react-native';
+import tw from 'twrnc';
+import { useStoreSelector } from '@/hooks/useStore';
+import { useServices } from '@/services/context';
+import { api } from '@/store/api';
+import { selectAccount } from '@/store/selectors';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+function getSubscribeAction(calendarUrl: string) {
+  const webcalUrl = calendarUrl.replace(/^https?/, 'webcal');
+  const [label, url] =
+    Platform.OS === 'ios'
+      ? ['Add to Apple Calendar', webcalUrl]
+      : [
+          'Add to Google Calendar',
+          `https://calendar.google.com/calendar/r?cid=${encodeURIComponent(webcalUrl)}`,
+        ];
+  return { label, onPress: () => Linking.openURL(url) };
+}
+
+export function CalendarSubscriptionSheet({
+  onDismiss,
+}: {
+  onDismiss(): void;
+}) {
+  const { shareLink } = useServices();
+  const calendarUrl = useStoreSelector(
+    state => selectAccount(state)?.calendar_url,
+  );
+  const [setSubscription, { isLoading, error }] =
+    api.useSetCalendarSubscriptionMutation();
+
+  return (
+    <Sheet title="Add to your calendar" onDismiss={onDismiss}>
+      <View style={tw`gap-3 px-4`}>
+        <Text color="secondary">
+          A private address keeps these dates in Apple or Google Calendar and
+          moves them when a film moves. Anyone who has it can see your dates.
+        </Text>
+        {error && (
+          <Text role="alert" color="accentText">
+            {error.message}
+          </Text>
+        )}
+        {calendarUrl ? (
+          <>
+            <Text selectable variant="caption" color="muted">
+              {calendarUrl}
+            </Text>
+            <Button {...getSubscribeAction(calendarUrl)} />
+            <Button
+              label="Share address"
+              variant="secondary"
+              onPress={() => shareLink('Forereel calendar', calendarUrl)}
+            />
+            <Button
+              label="Turn off this address"
+              variant="text"
+              isLoading={isLoading}
+              onPress={() => setSubscription(false)}
+            />
+          </>
+        ) : (
+          <Button
+            label="Create private address"
+            isLoading={isLoading}
+            onPress={() => setSubscription(true)}
+          />
+        )}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,97 @@
+import type { Follow } from '@forereel/core';
+import { StyleSheet, View } from 'react-native';
+import tw from 'twrnc';
+import { radius, space } from '@/constants/theme';
+import { useFollow } from '@/hooks/useFollow';
+import { useOpenTarget } from '@/hooks/useOpenTarget';
+import { Avatar } from './Avatar';
+import { Pill } from './Pill';
+import { Skeleton, SkeletonBlock } from './Skeleton';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const AVATAR_SIZE = 48;
+
+function FollowPill({ target }: { target: Follow }) {
+  const { isFollowing, toggleFollow } = useFollow(target);
+  const label = isFollowing ? 'Following' : 'Follow';
+  return (
+    <Pill
+      label={label}
+      aria-label={`${label} ${target.name}`}
+      accessibilityHint={isFollowing ? 'Unfollows' : undefined}
+      icon={isFollowing ? 'checkmark' : 'add'}
+      isAccented={!isFollowing}
+      onPress={toggleFollow}
+      style={styles.pill}
+    />
+  );
+}
+
+/** A person, studio or film that opens on a tap, beside its follow toggle. */
+export function FollowRow({
+  target,
+  caption,
+}: {
+  target: Follow;
+  caption: string;
+}) {
+  const openTarget = useOpenTarget();
+  return (
+    <View style={styles.row}>
+      <Touchable
+        onPress={() => openTarget(target.target_type, target.target_id)}
+        style={tw`flex-1 flex-row items-center gap-3`}
+      >
+        <Avatar
+          name={target.name}
+          url={target.image_url}
+          size={AVATAR_SIZE}
+          type={target.target_type}
+        />
+        <View style={tw`flex-1`}>
+          <Text variant="rowTitle" numberOfLines={2}>
+            {target.name}
+          </Text>
+          {caption !== '' && (
+            <Text variant="caption" color="muted" numberOfLines={3}>
+              {caption}
+            </Text>
+          )}
+        </View>
+      </Touchable>
+      <FollowPill target={target} />
+    </View>
+  );
+}
+
+export function FollowRowSkeleton({ count = 6 }) {
+  return (
+    <Skeleton count={count}>
+      <View style={tw`flex-row items-center gap-3`}>
+        <SkeletonBlock
+          width={AVATAR_SIZE}
+          height={AVATAR_SIZE}
+          borderRadius={radius.pill}
+        />
+        <View style={tw`flex-1 gap-2`}>
+          <SkeletonBlock width="60%" height={14} />
+          <SkeletonBlock width="85%" height={10} />
+        </View>
+        <SkeletonBlock width={90} height={34} borderRadius={radius.pill} />
+      </View>
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Fits both labels, so that a tap does not reflow the row.
+  pill: { minWidth: 112 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: 6,
+  },
+});

@@ -1,0 +1,16 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { palette, type PaletteColor } from '@/constants/theme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface Props {
+  name: IconName;
+  size?: number;
+  color?: PaletteColor;
+}
+
+export function Icon({ name, size = 22, color = 'text' }: Props) {
+  return (
+    <Ionicons aria-hidden name={name} size={size} color={palette[color]} />
+  );
+}

@@ -1,0 +1,79 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import {
+  Children,
+  type ElementType,
+  isValidElement,
+  type ReactElement,
+  type ReactNode,
+  useState,
+} from 'react';
+import { RefreshControl } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout, palette, space } from '@/constants/theme';
+import { useStoreDispatch } from '@/hooks/useStore';
+import { syncWithServer } from '@/store/sync';
+
+interface Props {
+  /** Each element is one row. Arrays are flattened; fragments are not. */
+  children: ReactNode;
+  onEndReached?(): void;
+  /** Rows of this component stay at the top while their section scrolls. */
+  stickyComponent?: ElementType;
+}
+
+const itemTypes = new Map<unknown, number>();
+
+/** FlashList recycles a row only into another row of the same component. */
+function getItemType({ type }: ReactElement) {
+  if (!itemTypes.has(type)) itemTypes.set(type, itemTypes.size);
+  return itemTypes.get(type);
+}
+
+const getKey = (row: ReactElement) => String(row.key);
+const renderRow = ({ item }: ListRenderItemInfo<ReactElement>) => item;
+
+/** A page's virtualized content, with pull to refresh and room for the bottom bar. */
+export function List({ children, onEndReached, stickyComponent }: Props) {
+  const dispatch = useStoreDispatch();
+  const insets = useSafeAreaInsets();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const rows = Children.toArray(children).filter(isValidElement);
+
+  async function refreshData() {
+    setIsRefreshing(true);
+    await dispatch(syncWithServer());
+    setIsRefreshing(false);
+  }
+
+  return (
+    <FlashList
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={getKey}
+      getItemType={getItemType}
+      stickyHeaderIndices={
+        stickyComponent &&
+        rows.flatMap((row, index) =>
+          row.type === stickyComponent ? index : [],
+        )
+      }
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      // Sorting or filtering must not scroll after the row that was on top.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{
+        paddingBottom: insets.bottom + layout.actionBarHeight + space.lg,
+      }}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={refreshData}
+          tintColor={palette.muted}
+          colors={[palette.accent]}
+        />
+      }
+    />
+  );
+}

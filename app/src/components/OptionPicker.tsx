@@ -1,0 +1,48 @@
+import { listCountries } from '@forereel/core';
+import { Picker } from '@react-native-picker/picker';
+import once from 'lodash/once';
+import { StyleSheet } from 'react-native';
+import { layout, palette, space, typography } from '@/constants/theme';
+import { Card } from './Card';
+import type { SelectionProps } from './options';
+
+export const getCountryOptions = once(() =>
+  listCountries().map(({ code, name }) => ({ value: code, label: name })),
+);
+
+export function OptionPicker({
+  label,
+  options,
+  value,
+  onChange,
+}: SelectionProps<string> & { label: string }) {
+  return (
+    <Card style={styles.frame}>
+      <Picker
+        aria-label={label}
+        prompt={label}
+        selectedValue={value}
+        onValueChange={selected => onChange(selected)}
+        dropdownIconColor={palette.muted}
+        style={styles.picker}
+        itemStyle={styles.item}
+      >
+        {options.map(option => (
+          <Picker.Item key={option.value} {...option} />
+        ))}
+      </Picker>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { paddingHorizontal: space.md, backgroundColor: palette.raised },
+  picker: {
+    minHeight: layout.controlHeight,
+    borderWidth: 0,
+    backgroundColor: palette.raised,
+    color: palette.text,
+    fontSize: typography.lead.fontSize,
+  },
+  item: { color: palette.text },
+});

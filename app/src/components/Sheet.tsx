@@ -1,0 +1,137 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  useBottomSheetModal,
+} from '@gorhom/bottom-sheet';
+import { type ReactNode, useCallback, useEffect, useRef } from 'react';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import tw from 'twrnc';
+import { palette, radius, space } from '@/constants/theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  /** Called after the closing animation. The parent then unmounts the sheet. */
+  onDismiss(): void;
+  children: ReactNode;
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.7}
+      accessibilityLabel="Dismiss"
+    />
+  );
+}
+
+// The library's own background and handle announce themselves as sliders.
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle() {
+  return <View style={styles.handle} />;
+}
+
+/** A bottom sheet that opens when it is mounted. */
+export function Sheet({ title, onDismiss, children }: Props) {
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheetModal>(null);
+  const closeSheet = useCloseSheet();
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    sheetRef.current?.present();
+  }, []);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      closeSheet,
+    );
+    return () => subscription.remove();
+  }, [closeSheet]);
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      onDismiss={onDismiss}
+      topInset={insets.top}
+      // Content panning would take vertical drags away from a picker wheel.
+      enableContentPanningGesture={false}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+    >
+      <BottomSheetScrollView>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={{ paddingBottom: insets.bottom + space.lg }}
+        >
+          <View style={styles.header}>
+            <Text role="heading" variant="section" style={tw`flex-1`}>
+              {title}
+            </Text>
+            <IconButton
+              icon="close"
+              label="Close"
+              color="secondary"
+              onPress={closeSheet}
+            />
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+/** Returns a function that closes the open sheet and reports whether there was one. */
+export function useCloseSheet() {
+  const { dismiss } = useBottomSheetModal();
+  return useCallback(() => dismiss(), [dismiss]);
+}
+
+const styles = StyleSheet.create({
+  background: {
+    pointerEvents: 'none',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: palette.sheet,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: radius.pill,
+    backgroundColor: palette.track,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+  },
+});

@@ -1,0 +1,88 @@
+import { type FilmDetail, formatCount, joinLabels } from '@forereel/core';
+import { StyleSheet, View } from 'react-native';
+import tw from 'twrnc';
+import { Icon } from '@/components/Icon';
+import { Poster } from '@/components/Poster';
+import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
+import { layout } from '@/constants/theme';
+import { useDateLocale } from '@/hooks/useStore';
+import { formatCountdownTag, formatRuntime } from '@/text/films';
+import { TrailerButton } from './TrailerButton';
+
+const POSTER_WIDTH = '37%';
+const LONG_TITLE_LENGTH = 32;
+
+export function FilmHero({ film }: { film: FilmDetail }) {
+  const { today } = useDateLocale();
+  const factLines = [
+    film.original_title !== film.title && film.original_title,
+    joinLabels(film.year, film.runtime_min && formatRuntime(film.runtime_min)),
+    film.genres.join(', '),
+  ].filter(Boolean);
+
+  return (
+    <View style={tw`flex-row items-end gap-4 px-4 pb-4`}>
+      <Poster
+        title={film.title}
+        url={film.poster_url}
+        tag={formatCountdownTag(film, today)}
+        style={styles.poster}
+      />
+      <View style={tw`flex-1 items-start gap-1`}>
+        <Text
+          role="heading"
+          variant={
+            film.title.length > LONG_TITLE_LENGTH ? 'section' : 'pageTitle'
+          }
+          maxFontSizeMultiplier={1.4}
+          style={tw`max-w-full`}
+        >
+          {film.title}
+        </Text>
+        <Text color="secondary">{factLines.join('\n')}</Text>
+        {film.rating_avg !== null && (
+          <View style={tw`flex-row flex-wrap items-center gap-1`}>
+            <Icon name="star" size={14} color="gold" />
+            <Text variant="label" color="gold">
+              {film.rating_avg.toFixed(1)}
+            </Text>
+            {film.rating_votes !== null && (
+              <Text variant="caption" color="secondary">
+                {formatCount(film.rating_votes, 'vote')}
+              </Text>
+            )}
+          </View>
+        )}
+        {film.trailer_url !== null && (
+          <TrailerButton title={film.title} url={film.trailer_url} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+export function FilmSkeleton() {
+  return (
+    <Skeleton>
+      <View style={tw`flex-row items-end gap-4`}>
+        <SkeletonBlock
+          width={POSTER_WIDTH}
+          aspectRatio={layout.posterAspectRatio}
+        />
+        <View style={tw`flex-1 gap-3`}>
+          <SkeletonBlock width="85%" height={24} />
+          <SkeletonBlock width="55%" height={14} />
+          <SkeletonBlock width="40%" height={34} />
+        </View>
+      </View>
+      <SkeletonBlock height={132} />
+      <SkeletonBlock height={14} />
+      <SkeletonBlock width="70%" height={14} />
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  poster: { width: POSTER_WIDTH },
+});

@@ -1,0 +1,54 @@
+import { MAX_QUERY_LENGTH } from '@forereel/core';
+import type { Ref } from 'react';
+import { TextInput, View } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { SEARCH_PLACEHOLDER, searchPillStyle } from '@/components/searchPill';
+import { inputTextStyle, palette } from '@/constants/theme';
+
+interface Props {
+  ref: Ref<TextInput>;
+  value: string;
+  onChangeText(text: string): void;
+  onSubmit(): void;
+  onClear(): void;
+}
+
+export function SearchField({
+  ref,
+  value,
+  onChangeText,
+  onSubmit,
+  onClear,
+}: Props) {
+  return (
+    <View style={searchPillStyle}>
+      <Icon name="search" size={18} color={value ? 'text' : 'muted'} />
+      <TextInput
+        ref={ref}
+        role="searchbox"
+        aria-label="Search people, studios and films"
+        placeholder={SEARCH_PLACEHOLDER}
+        placeholderTextColor={palette.muted}
+        keyboardAppearance="dark"
+        enterKeyHint="search"
+        autoCapitalize="none"
+        autoCorrect={false}
+        maxLength={MAX_QUERY_LENGTH}
+        value={value}
+        onChangeText={onChangeText}
+        onSubmitEditing={onSubmit}
+        style={inputTextStyle}
+      />
+      {value !== '' && (
+        <IconButton
+          icon="close-circle"
+          label="Clear search"
+          size={18}
+          color="muted"
+          onPress={onClear}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,105 @@
+import { MIN_QUERY_LENGTH, type SearchGroup } from '@forereel/core';
+import {
+  type NavigationProp,
+  type RouteProp,
+  useNavigation,
+  useRoute,
+} from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { type TextInput, View } from 'react-native';
+import tw from 'twrnc';
+import { EmptyState } from '@/components/EmptyState';
+import { FilterChips } from '@/components/FilterChips';
+import { TabHeader } from '@/components/TabHeader';
+import type { TabParams } from '@/constants/routes';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useStoreDispatch, useStoreSelector } from '@/hooks/useStore';
+import { selectIsOffline } from '@/store/slices/device';
+import { searchRecorded } from '@/store/slices/settings';
+import { syncWithServer } from '@/store/sync';
+import { Results } from './Results';
+import { SearchField } from './SearchField';
+import { Suggestions } from './Suggestions';
+
+const DEBOUNCE_MS = 300;
+
+const GROUP_OPTIONS = [
+  { value: undefined, label: 'All' },
+  { value: 'people', label: 'People' },
+  { value: 'studios', label: 'Studios' },
+  { value: 'films', label: 'Films' },
+] as const;
+
+export function SearchPage() {
+  const route = useRoute<RouteProp<TabParams, 'Search'>>();
+  const navigation = useNavigation<NavigationProp<TabParams, 'Search'>>();
+  const dispatch = useStoreDispatch();
+  const isOffline = useStoreSelector(selectIsOffline);
+  const inputRef = useRef<TextInput>(null);
+  const [text, setText] = useState('');
+  const [group, setGroup] = useState<SearchGroup>();
+  const query = useDebouncedValue(text.trim(), DEBOUNCE_MS);
+  const hasQuery =
+    Math.min(text.trim().length, query.length) >= MIN_QUERY_LENGTH;
+
+  const recordSearch = useCallback(() => {
+    if (hasQuery) dispatch(searchRecorded(query));
+  }, [hasQuery, query, dispatch]);
+
+  function clearSearch() {
+    recordSearch();
+    setText('');
+    setGroup(undefined);
+    inputRef.current?.focus();
+  }
+
+  useEffect(
+    () => navigation.addListener('blur', recordSearch),
+    [navigation, recordSearch],
+  );
+
+  useEffect(() => {
+    if (!route.params?.focus) return;
+    inputRef.current?.focus();
+    navigation.setParams({ focus: undefined });
+  }, [route.params?.focus, navigation]);
+
+  return (
+    <>
+      <TabHeader title="Search" />
+      <View style={tw`gap-2 pb-1`}>
+        <SearchField
+          ref={inputRef}
+          value={text}
+          onChangeText={setText}
+          onSubmit={recordSearch}
+          onClear={clearSearch}
+        />
+        {hasQuery && !isOffline && (
+          <FilterChips
+            options={GROUP_OPTIONS}
+            value={group}
+            onChange={setGroup}
+          />
+        )}
+      </View>
+      {isOffline && (
+        <EmptyState
+          icon="cloud-offline-outline"
+          title="Search needs a connection"
+          message="Your feed, calendar and library still work offline."
+          action={{ label: 'Retry', onPress: () => dispatch(syncWithServer()) }}
+        />
+      )}
+      {!isOffline && hasQuery && (
+        <Results
+          query={query}
+          group={group}
+          onSelectGroup={setGroup}
+          onClear={clearSearch}
+        />
+      )}
+      {!isOffline && !hasQuery && <Suggestions onSelectRecent={setText} />}
+    </>
+  );
+}

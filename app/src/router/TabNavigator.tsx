@@ -1,0 +1,72 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BarBackground } from '@/components/BarBackground';
+import { Icon } from '@/components/Icon';
+import type { TabParams } from '@/constants/routes';
+import { layout, palette, space, typography } from '@/constants/theme';
+import { CalendarPage } from '@/pages/Calendar';
+import { FeedPage } from '@/pages/Feed';
+import { LibraryPage } from '@/pages/Library';
+import { SearchPage } from '@/pages/Search';
+import { SignedInEffects } from './SignedInEffects';
+
+const TABS = [
+  { name: 'Feed', icon: 'film', component: FeedPage },
+  { name: 'Search', icon: 'search', component: SearchPage },
+  { name: 'Calendar', icon: 'calendar', component: CalendarPage },
+  { name: 'Library', icon: 'bookmark', component: LibraryPage },
+] as const;
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+export function TabNavigator() {
+  const insets = useSafeAreaInsets();
+  return (
+    <>
+      <Tabs.Navigator
+        screenOptions={{
+          headerShown: false,
+          tabBarActiveTintColor: palette.accentText,
+          tabBarInactiveTintColor: palette.muted,
+          tabBarLabelPosition: 'below-icon',
+          tabBarAllowFontScaling: false,
+          tabBarLabelStyle: styles.label,
+          tabBarStyle: [
+            styles.bar,
+            { height: layout.tabBarHeight + insets.bottom },
+          ],
+          tabBarBackground: () => <BarBackground />,
+        }}
+      >
+        {TABS.map(({ name, icon, component }) => (
+          <Tabs.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{
+              tabBarIcon: ({ focused }) => (
+                <Icon
+                  name={focused ? icon : `${icon}-outline`}
+                  size={24}
+                  color={focused ? 'accentText' : 'muted'}
+                />
+              ),
+            }}
+          />
+        ))}
+      </Tabs.Navigator>
+      <SignedInEffects />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { ...typography.caption, fontFamily: 'System' },
+  bar: {
+    position: 'absolute',
+    paddingTop: space.xs,
+    borderTopWidth: 0,
+    elevation: 0,
+  },
+});

@@ -1,0 +1,49 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { StackParams } from '@/constants/routes';
+import { useStoreSelector } from '@/hooks/useStore';
+import { AlertsPage } from '@/pages/Alerts';
+import { CountrySetupPage } from '@/pages/CountrySetup';
+import { FilmPage } from '@/pages/Film';
+import { PaywallPage } from '@/pages/Paywall';
+import { ProfilePage } from '@/pages/Profile';
+import { SettingsPage } from '@/pages/Settings';
+import { WelcomePage } from '@/pages/Welcome';
+import type { RootState } from '@/store';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+function selectStage({ session, settings: { account } }: RootState) {
+  if (!account || (!session.token && !session.isBrowsingCache)) return 'signIn';
+  return account.has_country || !session.token ? 'main' : 'countrySetup';
+}
+
+export function RootNavigator() {
+  const stage = useStoreSelector(selectStage);
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {stage === 'signIn' && (
+        <Stack.Screen name="Welcome" component={WelcomePage} />
+      )}
+      {stage === 'countrySetup' && (
+        <Stack.Screen name="CountrySetup" component={CountrySetupPage} />
+      )}
+      {stage === 'main' && (
+        <>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Film" component={FilmPage} />
+          <Stack.Screen name="Person" component={ProfilePage} />
+          <Stack.Screen name="Studio" component={ProfilePage} />
+          <Stack.Screen name="Alerts" component={AlertsPage} />
+          <Stack.Screen name="Settings" component={SettingsPage} />
+          {/* A native modal would cover the snackbar on iOS. */}
+          <Stack.Screen
+            name="Paywall"
+            component={PaywallPage}
+            options={{ animation: 'slide_from_bottom' }}
+          />
+        </>
+      )}
+    </Stack.Navigator>
+  );
+}

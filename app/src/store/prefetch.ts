@@ -1,0 +1,25 @@
+import type { Thunk } from '.';
+import { api, getFilmUrl } from './api';
+
+const MAX_PAGE_AGE_MS = 12 * 60 * 60 * 1000;
+
+/** Stores the pages of `filmIds` for offline use, one request at a time. */
+export function prefetchFilmPages(
+  filmIds: string[],
+  signal: AbortSignal,
+): Thunk {
+  return async (dispatch, getState, { services, storage }) => {
+    for (const id of filmIds) {
+      const { userId } = getState().session;
+      if (signal.aborted || !userId) return;
+      const cached = await storage.responses.get(userId, getFilmUrl(id));
+      if (
+        cached &&
+        services.clock.now().getTime() - cached.fetched_at < MAX_PAGE_AGE_MS
+      )
+        continue;
+      await dispatch(api.endpoints.getFilm.initiate(id, { subscribe: false }));
+    }
+    await storage.responses.prune();
+  };
+}

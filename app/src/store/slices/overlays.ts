@@ -1,0 +1,58 @@
+import type { Follow, FreeLimit } from '@forereel/core';
+import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
+import type { Write } from '../writes';
+import { signedOut } from './session';
+
+interface Notice {
+  message: string;
+  undoWrite?: Write;
+  /** Offers to narrow this follow to some roles. */
+  rolesFollow?: Follow;
+}
+
+interface OverlaysState {
+  notice: (Notice & { id: string }) | null;
+  rolesFollow: Follow | null;
+  /** The follow that met a free limit, to be completed after a purchase. */
+  blockedFollow: { limit: FreeLimit; follow: Follow } | null;
+}
+
+const initialState: OverlaysState = {
+  notice: null,
+  rolesFollow: null,
+  blockedFollow: null,
+};
+
+export const overlaysSlice = createSlice({
+  name: 'overlays',
+  initialState,
+  reducers: {
+    noticeShown: {
+      prepare: (notice: Notice) => ({ payload: { ...notice, id: nanoid() } }),
+      reducer(state, { payload }: PayloadAction<OverlaysState['notice']>) {
+        state.notice = payload;
+      },
+    },
+    noticeDismissed(state) {
+      state.notice = null;
+    },
+    rolesFollowChanged(state, { payload }: PayloadAction<Follow | null>) {
+      state.rolesFollow = payload;
+    },
+    blockedFollowChanged(
+      state,
+      { payload }: PayloadAction<OverlaysState['blockedFollow']>,
+    ) {
+      state.blockedFollow = payload;
+      if (payload) state.notice = null;
+    },
+  },
+  extraReducers: builder => builder.addCase(signedOut, () => initialState),
+});
+
+export const {
+  noticeShown,
+  noticeDismissed,
+  rolesFollowChanged,
+  blockedFollowChanged,
+} = overlaysSlice.actions;

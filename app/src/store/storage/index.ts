@@ -1,0 +1,110 @@
+import type { Services } from '@/services/types';
+import type { QueuedWrite } from '../writes';
+import { migrateDatabase } from './migrations';
+
+const MAX_CACHED_RESPONSES = 2000;
+
+/** A response body with the epoch milliseconds at which it arrived. */
+export type Fetched<Body = object> = Body & { fetched_at: number };
+
+interface OutboxRow {
+  id: string;
+  updated_at: string;
+  write: string;
+  is_sent: number;
+}
+
+export function createStorage(openDatabase: Services['openDatabase']) {
+  const connection = openDatabase().then(migrateDatabase);
+  let lastWrite: Promise<unknown> = connection;
+
+  /** Chains writes, because expo-sqlite may run concurrent calls in any order. */
+  function runWrite(source: string, ...parameters: string[]) {
+    const write = lastWrite.then(async () => {
+      await (await connection).runAsync(source, parameters);
+    });
+    lastWrite = write.catch(() => {});
+    return write;
+  }
+
+  async function selectRows<Row>(source: string, ...parameters: string[]) {
+    await lastWrite;
+    return (await connection).getAllAsync<Row>(source, parameters);
+  }
+
+  return {
+    /** The storage engine of redux-persist. */
+    persistedState: {
+      async getItem(key: string) {
+        const [row] = await selectRows<{ value: string }>(
+          'select value from persisted_state where key = ?',
+          key,
+        );
+        return row?.value ?? null;
+      },
+      setItem: (key: string, value: string) =>
+        runWrite('replace into persisted_state values (?, ?)', key, value),
+      removeItem: (key: string) =>
+        runWrite('delete from persisted_state where key = ?', key),
+    },
+
+    responses: {
+      async get(userId: string, url: string): Promise<Fetched | null> {
+        const [row] = await selectRows<{ body: string }>(
+          'select body from cached_responses where user_id = ? and url = ?',
+          userId,
+          url,
+        );
+        return row ? JSON.parse(row.body) : null;
+      },
+      set: (userId: string, url: string, body: Fetched) =>
+        runWrite(
+          'replace into cached_responses values (?, ?, ?)',
+          userId,
+          url,
+          JSON.stringify(body),
+        ),
+      clear: (userId: string) =>
+        runWrite('delete from cached_responses where user_id = ?', userId),
+      // A replaced row gets a new rowid, so the lowest ones were fetched longest ago.
+      prune: () =>
+        runWrite(`delete from cached_responses where rowid in (
+          select rowid from cached_responses order by rowid desc limit -1 offset ${MAX_CACHED_RESPONSES}
+        )`),
+    },
+
+    outbox: {
+      async list(userId: string): Promise<QueuedWrite[]> {
+        const rows = await selectRows<OutboxRow>(
+          'select * from outbox where user_id = ? order by position',
+          userId,
+        );
+        return rows.map(row => ({
+          id: row.id,
+          updatedAt: row.updated_at,
+          write: JSON.parse(row.write),
+          isSent: row.is_sent === 1,
+        }));
+      },
+      add: (userId: string, { id, updatedAt, write }: QueuedWrite) =>
+        runWrite(
+          'insert into outbox (user_id, id, updated_at, write) values (?, ?, ?, ?)',
+          userId,
+          id,
+          updatedAt,
+          JSON.stringify(write),
+        ),
+      markSent: (id: string) =>
+        runWrite('update outbox set is_sent = 1 where id = ?', id),
+      remove: (ids: string[]) =>
+        runWrite(
+          'delete from outbox where id in (select value from json_each(?))',
+          JSON.stringify(ids),
+        ),
+      clear: (userId: string) =>
+        runWrite('delete from outbox where user_id = ?', userId),
+    },
+  };
+}
+
+export type Storage = ReturnType<typeof createStorage>;
