@@ -11,12 +11,15 @@ import {
   registerCalendarRoutes,
 } from './calendar/routes';
 import type { ServerContext } from './context';
+import { registerProfileRoutes } from './details/profileRoutes';
 import { registerFilmRoutes, registerShareRoute } from './details/routes';
 import { registerFeedRoutes } from './feed/routes';
 import { registerFollowRoutes } from './follows/routes';
 import { handleError } from './http/errors';
 import { registerPlugins } from './http/plugins';
 import { type Api, EMPTY_RESPONSE } from './http/types';
+import { registerMediaRoutes } from './media/routes';
+import { registerSearchRoutes } from './search/routes';
 
 const MAX_BODY_BYTES = 64 * 1024;
 const MAX_PARAM_LENGTH = 2048;
@@ -64,6 +67,8 @@ function registerAuthenticatedRoutes(api: Api, context: ServerContext) {
   registerFeedRoutes(api, context);
   registerCalendarRoutes(api, context);
   registerFilmRoutes(api, context);
+  registerProfileRoutes(api, context);
+  registerSearchRoutes(api, context);
   registerAlertRoutes(api, context);
 }
 
@@ -79,6 +84,7 @@ export async function buildServer(context: ServerContext): Promise<Api> {
 
   await registerPlugins(api, context.config);
   registerPublicRoutes(api, context);
+  await registerMediaRoutes(api, context);
   await api.register(async scope =>
     registerAuthenticatedRoutes(scope, context),
   );

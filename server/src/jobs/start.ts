@@ -1,11 +1,13 @@
 import { deliverNextBatch } from '../alerts/delivery/deliver';
 import { processFilmChanges } from '../alerts/filmChanges';
 import { downgradeExpiredEntitlements } from '../billing/entitlements';
+import { processInbox } from '../catalogue/inbox';
 import type { ServerContext } from '../context';
 import { startCron } from './cron';
 import { startPolling } from './polling';
 
 const POLL_INTERVAL_MS = 500;
+const INBOX_INTERVAL_MS = 2000;
 
 /** Downgrades first, so that no Pro alert leaves after the subscription has ended. */
 export async function runDeliveryStep(context: ServerContext) {
@@ -26,6 +28,10 @@ export async function startJobs(context: ServerContext) {
     ),
     startPolling({ ...options, name: 'delivery' }, () =>
       runDeliveryStep(context),
+    ),
+    startPolling(
+      { ...options, name: 'catalogue_inbox', intervalMs: INBOX_INTERVAL_MS },
+      () => processInbox(context),
     ),
   ];
   return async function stopJobs() {

@@ -1,7 +1,9 @@
-import { mkdtemp, writeFile } from 'node:fs/promises';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import Papa from 'papaparse';
+import { importCatalogue } from '../../src/catalogue/importCatalogue';
+import type { ServerContext } from '../../src/context';
 
 /** Rows by file name without its extension, such as { films: [{ id, title }] }. */
 export type CatalogueRows = Record<string, Record<string, unknown>[]>;
@@ -22,4 +24,16 @@ export async function writeCatalogueDirectory(catalogue: CatalogueRows) {
     );
   }
   return directory;
+}
+
+export async function importRows(
+  context: ServerContext,
+  catalogue: CatalogueRows,
+) {
+  const directory = await writeCatalogueDirectory(catalogue);
+  try {
+    return await importCatalogue(context, directory);
+  } finally {
+    await rm(directory, { recursive: true });
+  }
 }

@@ -1,23 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
-import { addDays, type SettingsUpdate, type TargetType } from '@forereel/core';
+import { addDays, type SettingsUpdate } from '@forereel/core';
 import type { InjectOptions } from 'fastify';
 import { sql } from 'kysely';
 import { processFilmChanges } from '../../src/alerts/filmChanges';
 import { buildServer } from '../../src/app';
-import { createSession } from '../../src/auth/sessions';
-import { importCatalogue } from '../../src/catalogue/importCatalogue';
 import { parseConfig } from '../../src/config';
 import type { PushMessage, PushResult, ServerContext } from '../../src/context';
 import { runDeliveryStep } from '../../src/jobs/start';
 import { migrateDatabase } from '../../src/migrate';
 import { createContext } from '../../src/server';
-import { findOrCreateUser } from '../../src/users/identities';
 import {
   type CatalogueRows,
   createTemporaryDirectory,
-  writeCatalogueDirectory,
+  importRows,
 } from './catalogue';
+import { createClient, createSignedInClient } from './client';
 import { createTemporaryDatabase } from './postgres';
 
 export const START_TIME = '2027-01-08T12:00:00.000Z';
@@ -78,65 +76,19 @@ export async function createTestServer(
   await migrateDatabase(context.db);
   const api = await buildServer(context);
 
-  function createClient(token: string) {
-    function request(
-      method: InjectOptions['method'],
-      url: string,
-      payload?: object,
-    ) {
-      return api.inject({
-        method,
-        url,
-        payload,
-        headers: { authorization: `Bearer ${token}` },
-      });
-    }
-    /** Returns the JSON body, and throws unless the status is 200. */
-    async function send(
-      method: InjectOptions['method'],
-      url: string,
-      payload?: object,
-    ) {
-      const response = await request(method, url, payload);
-      if (response.statusCode !== 200)
-        throw new Error(
-          `${method} ${url}: ${response.statusCode} ${response.body}`,
-        );
-      return response.json();
-    }
-    return {
-      token,
-      request,
-      send,
-      get: (url: string) => send('GET', url),
-      follow: (target_type: TargetType, target_id: string, fields = {}) =>
-        send('POST', '/follows', { target_type, target_id, ...fields }),
-      unfollow: (target_type: TargetType, target_id: string, fields = {}) =>
-        send('DELETE', '/follows', { target_type, target_id, ...fields }),
-      buyPro: (expiresAt = '2030-01-01T00:00:00Z') =>
-        send('POST', '/entitlement', { receipt: `${token} ${expiresAt}` }),
-    };
-  }
-
   async function createUser(
     settings: SettingsUpdate = {},
     email = `${randomUUID()}@example.com`,
   ) {
-    const now = context.clock.now();
-    const { id } = await findOrCreateUser(context.db, { email }, now);
-    const { token } = await createSession(context.db, id, now);
-    const client = createClient(token);
+    const client = await createSignedInClient(api, context, email);
     await client.send('PUT', '/settings', settings);
-    return { id, email, ...client };
-  }
-
-  async function importRows(catalogue: CatalogueRows) {
-    const directory = await writeCatalogueDirectory(catalogue);
-    try {
-      return await importCatalogue(context, directory);
-    } finally {
-      await rm(directory, { recursive: true });
-    }
+    return {
+      ...client,
+      buyPro: (expiresAt = '2030-01-01T00:00:00Z') =>
+        client.send('POST', '/entitlement', {
+          receipt: `${client.id} ${expiresAt}`,
+        }),
+    };
   }
 
   return {
@@ -144,9 +96,9 @@ export async function createTestServer(
     context,
     database,
     pushes,
-    createClient,
+    createClient: (token: string) => createClient(api, token),
     createUser,
-    importRows,
+    importRows: (catalogue: CatalogueRows) => importRows(context, catalogue),
     setTime(instant: string | number) {
       time = new Date(instant).getTime();
     },

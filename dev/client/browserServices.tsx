@@ -1,0 +1,55 @@
+import { portableServices } from '@forereel/app/device/portable';
+import type { Services, TrailerPlayerProps } from '@/services/types';
+import { showBanner } from './banner';
+import { CONSOLE_URL, type DevConsole } from './devConsole';
+import { createFakePush } from './fakePush';
+import { acquireTabLock } from './tabLock';
+
+const TOKEN_KEY = 'forereel-session-token';
+
+function TrailerPlayer({ url }: TrailerPlayerProps) {
+  return (
+    <video
+      src={url}
+      aria-label="Trailer"
+      controls
+      autoPlay
+      style={{ height: '100%' }}
+    />
+  );
+}
+
+export function createBrowserServices(devConsole: DevConsole): Services {
+  // A test login replaces the current session instead of being ignored.
+  if (new URLSearchParams(location.search).has('token'))
+    localStorage.removeItem(TOKEN_KEY);
+
+  const tabLock = acquireTabLock();
+  return {
+    ...portableServices,
+    apiUrl: devConsole.state.apiUrl,
+    openDatabase: () => tabLock.then(portableServices.openDatabase),
+    tokenStore: {
+      get: async () => localStorage.getItem(TOKEN_KEY),
+      set: async token => localStorage.setItem(TOKEN_KEY, token),
+      clear: async () => localStorage.removeItem(TOKEN_KEY),
+    },
+    push: createFakePush(devConsole),
+    appleSignIn: {
+      isAvailable: async () => true,
+      signIn: async () =>
+        (
+          await fetch(`${CONSOLE_URL}/apple-credentials`, { method: 'POST' })
+        ).json(),
+    },
+    crashReporter: {
+      recordError: error => console.warn('Crash report:', error),
+    },
+    async shareLink(title, url) {
+      showBanner(`Share ${title} (click to copy)`, url, () =>
+        navigator.clipboard.writeText(url),
+      );
+    },
+    TrailerPlayer,
+  };
+}

@@ -1,0 +1,39 @@
+import { createHash, randomUUID } from 'node:crypto';
+import type { AppleSignIn } from '@forereel/core';
+import { APPLE_ISSUER } from '@forereel/server/auth/appleSignIn';
+import type { Clock, ReceiptVerifier } from '@forereel/server/context';
+import { addMilliseconds, HOUR_MS } from '@forereel/server/time/durations';
+import { generateKeyPair, SignJWT } from 'jose';
+import type { FakeReceipt } from '../protocol';
+
+export const APPLE_CLIENT_ID = 'app.forereel';
+
+export const fakeReceiptVerifier: ReceiptVerifier = {
+  async verify(receipt) {
+    const { subscriptionId, expiresAt }: FakeReceipt = JSON.parse(receipt);
+    return { sourceRef: subscriptionId, expiresAt: new Date(expiresAt) };
+  },
+};
+
+/** Signs identity tokens with a key of its own, which the real verification then checks. */
+export async function createFakeApple(clock: Clock) {
+  const { publicKey, privateKey } = await generateKeyPair('RS256');
+  return {
+    getKey: () => publicKey,
+    async createCredentials(): Promise<AppleSignIn> {
+      const nonce = randomUUID();
+      const identity_token = await new SignJWT({
+        email: 'apple@example.com',
+        email_verified: true,
+        nonce: createHash('sha256').update(nonce).digest('hex'),
+      })
+        .setProtectedHeader({ alg: 'RS256' })
+        .setIssuer(APPLE_ISSUER)
+        .setAudience(APPLE_CLIENT_ID)
+        .setSubject('fake-apple-user')
+        .setExpirationTime(addMilliseconds(clock.now(), HOUR_MS))
+        .sign(privateKey);
+      return { identity_token, nonce };
+    },
+  };
+}
