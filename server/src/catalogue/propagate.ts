@@ -27,8 +27,13 @@ export async function propagateChanges(run: ImportRun, files: StagedFile[]) {
   const searchDurationMs = performance.now() - searchStartTime;
 
   run.reportProgress('Queueing alerts');
-  if (run.isDryRun) await queueFilmChanges(transaction);
-  else await recordFilmChanges(transaction);
+  if (run.isDryRun) {
+    // Until the rollback, this keeps earlier imports out of the count of alerted users.
+    await transaction.deleteFrom('film_changes').execute();
+    await queueFilmChanges(transaction);
+  } else {
+    await recordFilmChanges(transaction);
+  }
   for (const file of files) await deleteOrphanedFollows(transaction, file);
   return { searchDurationMs };
 }

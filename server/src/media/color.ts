@@ -11,7 +11,7 @@ const SAMPLE_SIZE = 32;
 const BUCKET_WIDTH = 52;
 const MIN_ALPHA = 128;
 // Lets grey win only in a picture that has almost no colour.
-const GREY_WEIGHT = 2;
+const GREY_WEIGHT = 50;
 
 function getBucket([red, green, blue]: Pixel) {
   return [red, green, blue]
@@ -21,7 +21,7 @@ function getBucket([red, green, blue]: Pixel) {
 
 function getWeight([red, green, blue]: Pixel) {
   const chroma = Math.max(red, green, blue) - Math.min(red, green, blue);
-  return chroma + GREY_WEIGHT;
+  return chroma ** 2 + GREY_WEIGHT;
 }
 
 /**

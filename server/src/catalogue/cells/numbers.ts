@@ -1,8 +1,8 @@
 import { CellError, type CellParser } from './types';
 
 // Each accepts its own decimal separator, and any other one between groups of three digits.
-const DECIMAL_POINT_NUMBER = /^[+-]?(\d*|[1-9]\d{0,2}([,\s'’]\d{3})+)(\.\d+)?$/;
-const DECIMAL_COMMA_NUMBER = /^[+-]?(\d*|[1-9]\d{0,2}([.\s'’]\d{3})+)(,\d+)?$/;
+const DECIMAL_POINT_NUMBER = /^-?(\d*|[1-9]\d{0,2}([,\s'’]\d{3})+)(\.\d+)?$/;
+const DECIMAL_COMMA_NUMBER = /^-?(\d*|[1-9]\d{0,2}([.\s'’]\d{3})+)(,\d+)?$/;
 const SCIENTIFIC_NUMBER = /^\d([.,]\d+)?e[+-]?\d+$/i;
 
 /** Returns the values `text` can mean: with a decimal point, then with a decimal comma. */

@@ -8,6 +8,7 @@ import {
   type Dialect,
   countLines,
   readTextChunks,
+  trimCell,
 } from './records';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -45,10 +46,7 @@ function* listCandidates(text: string, table: TableSchema): Generator<Header> {
     const newline = meta.linebreak === '\r' ? '\r' : '\n';
     let line = 1;
     for (const rawCells of data) {
-      const cells = dropRightWhile(
-        rawCells.map(cell => cell.trim()),
-        cell => !cell,
-      );
+      const cells = dropRightWhile(rawCells.map(trimCell), cell => !cell);
       yield {
         dialect: { delimiter, newline },
         line,

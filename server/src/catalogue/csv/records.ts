@@ -68,6 +68,11 @@ function parseChunks(
   return results;
 }
 
+export function trimCell(cell: string) {
+  // Papa Parse keeps the quotes of a cell that has a space before them.
+  return cell.replace(/^ +"([^"]*)"\s*$/, '$1').trim();
+}
+
 export function countLines(cells: string[], newline: string) {
   let lineCount = 1;
   for (const cell of cells) {
@@ -91,7 +96,7 @@ export async function* readRecordBatches(filePath: string, dialect: Dialect) {
     const quoteError = errors.find(({ row = 0 }) => row < data.length);
     const records: CsvRecord[] = [];
     for (const rawCells of data.slice(0, quoteError?.row)) {
-      const cells = rawCells.map(cell => cell.trim());
+      const cells = rawCells.map(trimCell);
       if (cells.some(Boolean)) records.push({ line, cells });
       line += countLines(rawCells, dialect.newline);
     }

@@ -66,11 +66,12 @@ export function createRowParser(
     );
   }
 
+  // A row that ends before the cell may be truncated, so it is not a removal.
   function isRemoval(record: CsvRecord) {
     return (
       Boolean(removeColumn && parseCell(record, removeColumn)) ||
       values.some(
-        column => column.removesRowIfEmpty && !record.cells[column.index],
+        column => column.removesRowIfEmpty && record.cells[column.index] === '',
       )
     );
   }

@@ -1,101 +1,24 @@
 import { type RawBuilder, sql } from 'kysely';
 import { MAX_PROBLEMS_PER_FILE } from '../limits';
 import type { Problem } from '../problems';
-import type { ImportRun, StagedFile, TargetTable } from '../types';
-import { TARGET_TYPES } from './changedIds';
+import type { ImportRun, StagedFile } from '../types';
 import {
-  getStagingTable,
-  listColumns,
-  matchKey,
-  matchNewKey,
-} from './fragments';
+  deleteDuplicates,
+  selectIncompleteRows,
+  selectInvalidIds,
+  selectMissingMedia,
+  selectUnmatchedRemovals,
+} from './checks';
 
-/** Logs the rows of `query`, whose columns are line, column and cause, as errors. */
-async function logErrors(
+async function runCheck(
   run: ImportRun,
   file: StagedFile,
   query: RawBuilder<unknown>,
-) {
+): Promise<Problem[]> {
   const { rows } = await sql<Omit<Problem, 'file'>>`
     ${query} order by line limit ${MAX_PROBLEMS_PER_FILE + 1}
   `.execute(run.transaction);
-  for (const row of rows) run.problems.addError({ file: file.name, ...row });
-}
-
-/** Deletes every row but the first of each key, and selects those that differed from it. */
-function deleteDuplicates({ table, valueColumns }: StagedFile) {
-  const stagingTable = getStagingTable(table.name);
-  const keys = Object.keys(table.keys);
-  const differences = ['remove', ...valueColumns].map(
-    column => sql`
-      when ${sql.id('duplicate', column)} is distinct from ${sql.id('original', column)} then ${column}`,
-  );
-  return sql`
-    with duplicate as (
-      delete from ${stagingTable} staged
-      using (
-        select ${listColumns(keys)}, min(line) as first_line
-        from ${stagingTable} group by ${listColumns(keys)} having count(*) > 1
-      ) repeated
-      where ${matchKey(table, 'repeated')} and line > first_line
-      returning staged.*, first_line
-    )
-    select duplicate.line, difference.column, format(
-      'conflicts with line %s, a different row with the same key (%s)',
-      first_line, concat_ws(', ', ${listColumns(keys, 'duplicate')})
-    ) as cause
-    from duplicate
-    join ${stagingTable} original on original.line = first_line
-    cross join lateral (select case ${sql.join(differences, sql``)} end as column) difference
-    where difference.column is not null`;
-}
-
-function selectIncompleteRows({ table }: StagedFile, column: string) {
-  return sql`
-    select line, ${column} as column,
-      'no stored row has this key, and a new row needs this column' as cause
-    from ${getStagingTable(table.name)} staged
-    where not remove and ${matchNewKey(table)}`;
-}
-
-function selectMissingMedia({ table }: StagedFile, column: string) {
-  const path = sql.id('staged', column);
-  return sql`
-    select line, ${column} as column,
-      format('"%s" is neither under media/ nor imported earlier', ${path}) as cause
-    from ${getStagingTable(table.name)} staged
-    where ${path} is not null
-      and not exists (select from staged_media where path = ${path})
-      and not exists (select from media_files where path = ${path})`;
-}
-
-function* selectInvalidIds(
-  file: StagedFile,
-  column: string,
-  target: TargetTable,
-  files: StagedFile[],
-) {
-  const targetFile = files.find(other => other.table.name === target);
-  // The ids of a partly read file are unknown, so any reference to it may be valid.
-  if (targetFile === file || targetFile?.isComplete === false) return;
-
-  const id = file.table.values[column]?.idsOf
-    ? sql`unnest(${sql.id(column)})`
-    : sql.id(column);
-  const selectReferences = (causeTemplate: string) => sql`
-    select line, ${column} as column, format(${causeTemplate}, id) as cause
-    from (select line, remove, ${id} as id from ${getStagingTable(file.table.name)}) reference`;
-  const stagedTargets = targetFile
-    ? getStagingTable(target)
-    : sql`(select '' as id, false as remove where false)`;
-
-  yield sql`
-    ${selectReferences(`unknown ${TARGET_TYPES[target]} id "%s"`)}
-    where not exists (select from ${stagedTargets} target where target.id = reference.id)
-      and not exists (select from ${sql.table(target)} target where target.id = reference.id)`;
-  yield sql`
-    ${selectReferences(`"%s" is removed by ${target}.csv`)}
-    where not remove and id in (select id from ${stagedTargets} target where target.remove)`;
+  return rows.map(row => ({ file: file.name, ...row }));
 }
 
 function* listChecks(file: StagedFile, files: StagedFile[]) {
@@ -112,11 +35,21 @@ function* listChecks(file: StagedFile, files: StagedFile[]) {
   }
 }
 
-/** Logs the errors that involve more than one row, and leaves one staged row per key. */
+/** Logs the problems that involve more than one row, and leaves one staged row per key. */
 export async function validateRows(run: ImportRun, files: StagedFile[]) {
   for (const file of files) {
     run.reportProgress(`Checking ${file.name}`);
-    for (const query of listChecks(file, files))
-      await logErrors(run, file, query);
+    for (const query of listChecks(file, files)) {
+      for (const error of await runCheck(run, file, query))
+        run.problems.addError(error);
+    }
+    if (!file.table.keys.id) continue;
+    // Not an error, since importing the same removal twice must succeed.
+    for (const warning of await runCheck(
+      run,
+      file,
+      selectUnmatchedRemovals(file),
+    ))
+      run.problems.addWarning(warning);
   }
 }
