@@ -97,4 +97,8 @@ export default defineConfig(
     ignores: ['app/**', 'dev/client/**'],
     rules: { 'expo/no-env-var-destructuring': 'off' },
   },
+  {
+    files: ['**/*.cjs'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
 );

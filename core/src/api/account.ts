@@ -36,7 +36,9 @@ export const entitlementSchema = z.object({
 export const receiptSchema = z.object({ receipt: createTextSchema(60_000) });
 
 export const deviceSchema = z.object({
-  push_token: createTextSchema(1024),
+  push_token: z
+    .string()
+    .regex(/^[ -~]{1,1024}$/, 'Must be 1 to 1024 ASCII characters'),
   platform: z.enum(['ios', 'android']),
 });
 

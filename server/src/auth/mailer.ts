@@ -6,7 +6,7 @@ import type { Mailer } from '../context';
 const SMTP_TIMEOUT_MS = 10_000;
 
 export function createSmtpMailer(
-  config: Config,
+  config: Pick<Config, 'SMTP_URL' | 'MAIL_FROM'>,
   timeoutMs = SMTP_TIMEOUT_MS,
 ): Mailer {
   // nodemailer reads transport options from the URL's query.

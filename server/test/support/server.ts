@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { addDays, type SettingsUpdate } from '@forereel/core';
-import type { InjectOptions } from 'fastify';
 import { sql } from 'kysely';
 import { processFilmChanges } from '../../src/alerts/filmChanges';
 import { buildServer } from '../../src/app';
@@ -55,8 +54,8 @@ export async function createTestServer(
     // A valid receipt is "<source ref> <expiry time>".
     receiptVerifier: {
       async verify(receipt) {
-        const [sourceRef, expiresAt] = receipt.split(' ');
-        return sourceRef && expiresAt
+        const [sourceRef, expiresAt = ''] = receipt.split(' ');
+        return sourceRef && Date.parse(expiresAt)
           ? { sourceRef, expiresAt: new Date(expiresAt) }
           : null;
       },

@@ -1,0 +1,164 @@
+import { beforeEach, describe, expect, test } from 'vitest';
+import {
+  BASE_CATALOGUE,
+  createFollower,
+  importDate,
+  listPendingKinds,
+  listReminders,
+} from '../support/films';
+import { setUpServer } from '../support/fixtures';
+import { getDay, type TestUser } from '../support/server';
+
+const server = await setUpServer();
+
+beforeEach(() => server.importRows(BASE_CATALOGUE));
+
+async function getFireTimes(user: TestUser) {
+  return Object.fromEntries(
+    (await listReminders(user, 'pending')).map(reminder => [
+      reminder.kind,
+      reminder.fire_at,
+    ]),
+  );
+}
+
+describe('countdown reminders', () => {
+  test('fire at 09:00 local on both sides of a clock change', async () => {
+    await importDate(server, '2027-04-02');
+    expect(await getFireTimes(await createFollower(server))).toEqual({
+      d30: '2027-03-03T09:00:00.000Z',
+      d7: '2027-03-26T09:00:00.000Z',
+      d1: '2027-04-01T08:00:00.000Z',
+      d0: '2027-04-02T08:00:00.000Z',
+    });
+  });
+
+  test('skip the kinds whose time has passed', async () => {
+    await importDate(server, getDay(5));
+    expect(await listPendingKinds(await createFollower(server))).toEqual([
+      'd1',
+      'd0',
+    ]);
+  });
+
+  test.each(['2027-06', '2028'])(
+    'are not created for the date %s',
+    async date => {
+      await importDate(server, date);
+      expect(await listPendingKinds(await createFollower(server))).toEqual([]);
+    },
+  );
+
+  test('say "in the US" on a US date', async () => {
+    await importDate(server, getDay(2), { country: 'US' });
+    await createFollower(server);
+    server.setTime(`${getDay(1)}T09:00:00Z`);
+    await server.runJobs();
+    expect(server.pushes).toMatchObject([
+      {
+        title: 'Night Ferry opens Sun 10 Jan in the US',
+        body: expect.stringContaining('Opens tomorrow in the US'),
+      },
+    ]);
+  });
+
+  test.each(['US', 'GB'])(
+    'a reminder sent for a %s date does not block that of a later local date',
+    async country => {
+      await importDate(server, getDay(8), { country });
+      const user = await createFollower(server);
+      server.setTime(`${getDay(1)}T09:00:00Z`);
+      await server.runJobs();
+      await importDate(server, getDay(20));
+      await server.runJobs();
+      expect(await listPendingKinds(user)).toEqual(['d7', 'd1', 'd0']);
+    },
+  );
+
+  test('are cancelled and recreated when the date moves', async () => {
+    await importDate(server, getDay(40));
+    const user = await createFollower(server);
+    await importDate(server, getDay(47));
+    await server.runJobs();
+    expect(await listReminders(user, 'cancelled')).toHaveLength(4);
+    expect(await getFireTimes(user)).toMatchObject({
+      d30: `${getDay(17)}T09:00:00.000Z`,
+    });
+  });
+
+  test('are cancelled only with the last follow that links the film', async () => {
+    await importDate(server, getDay(40));
+    const user = await createFollower(server);
+    await user.follow('person', 'actor');
+    await user.unfollow('person', 'director');
+    expect(await listPendingKinds(user)).toHaveLength(4);
+    await user.unfollow('person', 'actor');
+    expect(await listPendingKinds(user)).toEqual([]);
+  });
+
+  test('are not sent for a film that was removed', async () => {
+    await importDate(server, getDay(1));
+    await createFollower(server);
+    await server.importRows({ films: [{ id: 'film', remove: 'yes' }] });
+    server.setTime(`${getDay(1)}T09:00:00Z`);
+    await server.runJobs();
+    expect(server.pushes).toEqual([]);
+  });
+
+  test('follow a change of time zone', async () => {
+    await importDate(server, getDay(40));
+    const user = await createFollower(server);
+    await user.send('PUT', '/settings', { timezone: 'Asia/Kathmandu' });
+    expect(await getFireTimes(user)).toMatchObject({
+      d0: `${getDay(40)}T03:15:00.000Z`,
+    });
+  });
+
+  test('are right for users who follow during an import', async () => {
+    await importDate(server, getDay(40));
+    const [, ...users] = await Promise.all([
+      importDate(server, getDay(47)),
+      ...Array.from({ length: 8 }, () => createFollower(server)),
+    ]);
+    await server.runJobs();
+    for (const user of users)
+      expect(await getFireTimes(user)).toMatchObject({
+        d0: `${getDay(47)}T09:00:00.000Z`,
+      });
+  });
+});
+
+describe('Pro', () => {
+  let user: TestUser;
+
+  beforeEach(async () => {
+    await importDate(server, getDay(20));
+    await importDate(server, getDay(60), { type: 'digital' });
+    user = await createFollower(server);
+  });
+
+  test('a free user has no digital reminder', async () => {
+    expect(await listPendingKinds(user)).not.toContain('digital');
+  });
+
+  test('reminders, including the digital one, fire at the chosen time', async () => {
+    await user.buyPro();
+    await user.send('PUT', '/settings', { reminder_time: '20:30' });
+    expect(await getFireTimes(user)).toMatchObject({
+      d7: `${getDay(13)}T20:30:00.000Z`,
+      digital: `${getDay(60)}T20:30:00.000Z`,
+    });
+  });
+
+  test('expiry removes the digital reminder and restores 09:00 without any request', async () => {
+    await user.buyPro(`${getDay(1)}T00:00:00Z`);
+    await user.send('PUT', '/settings', { reminder_time: '20:30' });
+    server.setTime(`${getDay(1)}T00:00:00Z`);
+    await server.runJobs();
+    expect(await getFireTimes(user)).toEqual({
+      d7: `${getDay(13)}T09:00:00.000Z`,
+      d1: `${getDay(19)}T09:00:00.000Z`,
+      d0: `${getDay(20)}T09:00:00.000Z`,
+    });
+  });
+});

@@ -1,0 +1,120 @@
+import ICAL from 'ical.js';
+import { beforeEach, describe, expect, test } from 'vitest';
+import {
+  BASE_CATALOGUE,
+  createDateRow,
+  createFollower,
+  createSaleRow,
+  importDate,
+} from './support/films';
+import { setUpServer } from './support/fixtures';
+import { getDay, type TestUser } from './support/server';
+
+const server = await setUpServer();
+let user: TestUser;
+
+beforeEach(async () => {
+  await server.importRows({
+    ...BASE_CATALOGUE,
+    release_dates: [createDateRow(getDay(20))],
+  });
+  user = await createFollower(server);
+});
+
+describe('GET /calendar', () => {
+  beforeEach(() =>
+    server.importRows({
+      release_dates: [createDateRow(getDay(60), { type: 'digital' })],
+      ticket_sales: [createSaleRow(`${getDay(5)}T23:30:00Z`)],
+      re_releases: [-2, 200].map(offset => ({
+        film_id: 'film',
+        country: 'GB',
+        start_date: getDay(offset),
+      })),
+    }),
+  );
+
+  async function listTypes() {
+    return (await user.get('/calendar')).items.map(
+      (entry: { type: string }) => entry.type,
+    );
+  }
+
+  test('gives a free user upcoming entries in order, without digital ones', async () => {
+    expect(await listTypes()).toEqual(['tickets', 'theatrical', 'rerelease']);
+  });
+
+  test('gives Pro the digital entries', async () => {
+    await user.buyPro();
+    expect(await listTypes()).toEqual([
+      'tickets',
+      'theatrical',
+      'digital',
+      'rerelease',
+    ]);
+  });
+
+  test("puts a sale on the user's local day", async () => {
+    await user.send('PUT', '/settings', { timezone: 'Asia/Tokyo' });
+    expect((await user.get('/calendar')).items[0]).toMatchObject({
+      date: getDay(6),
+      time: '08:30',
+    });
+  });
+
+  test("gives each entry's next reminder", async () => {
+    expect((await user.get('/calendar')).items[1].next_reminder).toMatchObject({
+      kind: 'd7',
+      date: getDay(13),
+    });
+  });
+});
+
+describe('the iCalendar address', () => {
+  async function fetchEvents() {
+    const { calendar_url } = await user.send('POST', '/calendar/subscription');
+    const calendar = new ICAL.Component(
+      ICAL.parse((await server.api.inject(calendar_url)).body),
+    );
+    return calendar
+      .getAllSubcomponents('vevent')
+      .map(component => new ICAL.Event(component));
+  }
+
+  test('has one all-day event per date', async () => {
+    const events = await fetchEvents();
+    expect(
+      events.map(event => [String(event.startDate), String(event.endDate)]),
+    ).toEqual([[getDay(20), getDay(21)]]);
+  });
+
+  test('keeps the UID when the date moves', async () => {
+    const [before] = await fetchEvents();
+    await importDate(server, getDay(27));
+    const [after] = await fetchEvents();
+    expect([after.uid, String(after.startDate)]).toEqual([
+      before.uid,
+      getDay(27),
+    ]);
+  });
+
+  test.each(['', '2027-03'])('has no event for the date %j', async date => {
+    await importDate(server, date);
+    expect(await fetchEvents()).toEqual([]);
+  });
+
+  test('keeps iCalendar syntax in a title as text', async () => {
+    const title = 'A, B; C\\ END:VEVENT 夜のフェリー'.repeat(4);
+    await server.importRows({ films: [{ id: 'film', title }] });
+    expect((await fetchEvents()).map(event => event.summary)).toEqual([
+      `${title} (In cinemas)`,
+    ]);
+  });
+
+  test('stops working when revoked', async () => {
+    const { calendar_url } = await user.send('POST', '/calendar/subscription');
+    await user.send('DELETE', '/calendar/subscription');
+    await user.send('POST', '/calendar/subscription');
+    expect((await server.api.inject(calendar_url)).statusCode).toBe(404);
+  });
+});
