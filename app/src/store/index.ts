@@ -16,6 +16,7 @@ import { overlaysSlice } from './slices/overlays';
 import { sessionSlice } from './slices/session';
 import { settingsSlice } from './slices/settings';
 import { createStorage, type Storage } from './storage';
+import { migrateDatabase } from './storage/migrations';
 
 interface ThunkDependencies extends StoreDependencies {
   /** The latest outbox drain. Each new one waits for it, which keeps writes in order. */
@@ -64,7 +65,9 @@ const revalidateCachedQueries: Middleware = store => next => action => {
 
 /** Resolves to a store whose persisted slices are loaded. */
 export async function createStore(services: Services) {
-  const storage = createStorage(services.openDatabase);
+  const database = await services.openDatabase();
+  await migrateDatabase(database);
+  const storage = createStorage(database);
   const extraArgument: ThunkDependencies = {
     services,
     storage,

@@ -1,6 +1,5 @@
-import type { Services } from '@/services/types';
+import type { SqliteDatabase } from '@/services/types';
 import type { QueuedWrite } from '../writes';
-import { migrateDatabase } from './migrations';
 
 const MAX_CACHED_RESPONSES = 2000;
 
@@ -14,14 +13,13 @@ interface OutboxRow {
   is_sent: number;
 }
 
-export function createStorage(openDatabase: Services['openDatabase']) {
-  const connection = openDatabase().then(migrateDatabase);
-  let lastWrite: Promise<unknown> = connection;
+export function createStorage(database: SqliteDatabase) {
+  let lastWrite = Promise.resolve();
 
   /** Chains writes, because expo-sqlite may run concurrent calls in any order. */
   function runWrite(source: string, ...parameters: string[]) {
     const write = lastWrite.then(async () => {
-      await (await connection).runAsync(source, parameters);
+      await database.runAsync(source, parameters);
     });
     lastWrite = write.catch(() => {});
     return write;
@@ -29,7 +27,7 @@ export function createStorage(openDatabase: Services['openDatabase']) {
 
   async function selectRows<Row>(source: string, ...parameters: string[]) {
     await lastWrite;
-    return (await connection).getAllAsync<Row>(source, parameters);
+    return database.getAllAsync<Row>(source, parameters);
   }
 
   return {

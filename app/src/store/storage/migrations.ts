@@ -27,5 +27,4 @@ export async function migrateDatabase(database: SqliteDatabase) {
       `begin; ${statements} pragma user_version = ${version + 1}; commit;`,
     );
   }
-  return database;
 }

@@ -1,0 +1,79 @@
+export const SESSION = { token: 'session-token', user_id: 'user' };
+
+export const FILM = {
+  id: 'film',
+  title: 'Night Ferry',
+  year: 2027,
+  rating_avg: null,
+  poster_url: null,
+  poster_thumbnail_url: null,
+  poster_color: null,
+  theatrical_date: '2027-02-12',
+  is_us_fallback: false,
+  digital_date: null,
+  tickets_on_sale: false,
+};
+
+const DIRECTOR = { target_type: 'person', target_id: 'director', name: 'Dana' };
+
+const DEFAULT_BODIES = {
+  '/account': {
+    user: { id: SESSION.user_id, email: 'ana@example.com' },
+    settings: {
+      country: 'GB',
+      country_source: 'device',
+      reminder_time: '09:00',
+      timezone: 'UTC',
+      alerts: { release: true, tickets: true, rerelease: true, digital: true },
+    },
+    has_country: true,
+    entitlement: { tier: 'free', expires_at: null },
+    calendar_url: null,
+    can_push: false,
+    ticket_countries: ['US'],
+  },
+  '/feed': {
+    coming_soon: [
+      {
+        ...FILM,
+        reason: 'Because you follow Dana (Director)',
+        links: [{ ...DIRECTOR, role: 'director' }],
+      },
+    ],
+    newly_released: [],
+  },
+  '/library': {
+    follows: [{ ...DIRECTOR, roles: null, image_url: null, film: null }],
+    saved: [],
+    hidden: [],
+    updated_at: null,
+  },
+  '/calendar': { items: [] },
+  '/reminders': { items: [] },
+  '/alerts': { items: [], unread_count: 0, next_offset: null },
+  '/suggestions': { people: [], studios: [] },
+  '/films/film': {
+    ...FILM,
+    country: 'GB',
+    synopsis: 'The last crossing.',
+    trailer_url: null,
+    ticket_sale: null,
+    genres: [],
+    studios: [],
+    cast: [],
+    crew: [],
+    re_releases: [],
+    watch_offers: [],
+    date_history: [],
+    reminders: [],
+  },
+};
+
+/** Answers each path with its entry in `bodies`, its default body, or an empty object. */
+export function createMockFetch(bodies = {}) {
+  return async (request: Request) => {
+    const body =
+      { ...DEFAULT_BODIES, ...bodies }[new URL(request.url).pathname] ?? {};
+    return new Response(JSON.stringify(body));
+  };
+}

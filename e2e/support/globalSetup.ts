@@ -1,0 +1,1 @@
+export { exportWebApp as default } from './stack';
