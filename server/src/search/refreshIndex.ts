@@ -15,6 +15,9 @@ export async function refreshSearchIndex(transaction: Database) {
     from changed_films changed join films film on film.id = changed.film_id
     where film_studios.film_id = changed.film_id;
 
+    -- Each source's cursor is read to its end, so it needs the cheapest plan, not the fastest start.
+    set local cursor_tuple_fraction = 1;
+
     create temporary table staged_search_entries (like search_entries, fragments text[]) on commit drop
   `.execute(transaction);
 

@@ -1,5 +1,5 @@
 import type { SearchGroup, SearchQuery, SearchResults } from '@forereel/core';
-import { type RawBuilder, sql } from 'kysely';
+import { type Expression, type RawBuilder, sql } from 'kysely';
 import type { ServerContext } from '../context';
 import {
   type FilmSummaryRow,
@@ -10,7 +10,7 @@ import { toPage } from '../http/pagination';
 import type { Viewer } from '../http/types';
 import { planSearch } from './query/plan';
 import { loadVocabularies } from './query/vocabulary';
-import { PERSON, STUDIO } from './summaries';
+import { PERSON, type PersonRow, type ProfileRow, STUDIO } from './summaries';
 import { splitWords } from './text/words';
 
 const GROUPS = {
@@ -36,7 +36,13 @@ export async function searchCatalogue(
     words,
   );
 
-  async function findPage<Row>(group: SearchGroup, summary: RawBuilder<Row>) {
+  async function findPage<Row>(
+    group: SearchGroup,
+    selectSummary: (
+      id: Expression<unknown>,
+      viewer: Viewer,
+    ) => RawBuilder<unknown>,
+  ) {
     const { type, previewSize } = GROUPS[group];
     const pageSize = query.group ? PAGE_SIZE : previewSize;
     const resultLimit = Math.min(offset + pageSize + 1, MAX_RESULTS);
@@ -48,18 +54,17 @@ export async function searchCatalogue(
     const { rows } = await sql<Row>`
       select summary.*
       from find_matches(${type}, ${JSON.stringify(tiers)}, ${resultLimit}) with ordinality as found (id, rank)
-      cross join lateral ${summary} summary
+      cross join lateral ${selectSummary(sql`found.id`, viewer)} summary
       where found.rank > ${offset}
       order by found.rank
     `.execute(db);
     return toPage(rows, offset, pageSize);
   }
 
-  const id = sql`found.id`;
   const [people, studios, films] = await Promise.all([
-    findPage('people', PERSON.selectSummary(id, viewer)),
-    findPage('studios', STUDIO.selectSummary(id, viewer)),
-    findPage('films', selectFilmSummary(id, viewer).$castTo<FilmSummaryRow>()),
+    findPage<PersonRow>('people', PERSON.selectSummary),
+    findPage<ProfileRow>('studios', STUDIO.selectSummary),
+    findPage<FilmSummaryRow>('films', selectFilmSummary),
   ]);
   return {
     people: people.items.map(row => PERSON.toSummary(config, viewer, row)),

@@ -22,6 +22,7 @@ const PERSON_CASES: Case[] = [
   ['a missing space', 'deltoro', 'Guillermo del Toro'],
   ['an extra space', 'de vito', 'Danny DeVito'],
   ['a name without spaces', 'tildaswinton', 'Tilda Swinton'],
+  ['a letter for the space', 'tildabswinton', 'Tilda Swinton'],
   ['a wrong letter', 'swimton', 'Tilda Swinton'],
   ['a wrong first letter', 'zwinton', 'Tilda Swinton'],
   ['a missing letter', 'swnton', 'Tilda Swinton'],

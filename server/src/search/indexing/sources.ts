@@ -26,8 +26,9 @@ const ESTIMATED_VOTES = sql`(
 const CREDIT_WEIGHT = sql`case credit.role
   when 'director' then 1
   when 'actor' then 4 / (4 + greatest(coalesce(credit."order", 4), 0)::float8)
+  when 'writer' then 0.4
+  when 'producer' then 0.4
   when 'other' then 0.1
-  else 0.4
 end`;
 
 const FILM_SOURCE = sql<SourceRow>`
@@ -39,34 +40,35 @@ const FILM_SOURCE = sql<SourceRow>`
   left join films film on film.id = changed.film_id
 `;
 
+// One grouped join, not a subquery per person, so that a large import can use hash joins.
 const PERSON_SOURCE = sql<SourceRow>`
   select
-    changed.person_id as target_id, array_remove(array[person.name], null) as names,
+    career.person_id as target_id, array_remove(array[person.name], null) as names,
     coalesce(person.popularity, career.popularity, 0) as popularity, career.known_for_film_id,
     array(
-      select role::text from unnest(career.roles) as credited (role)
+      select role::text from unnest(career.roles) as credited (role) where role is not null
       group by credited.role order by count(*) desc, credited.role limit ${sql.lit(MAX_ROLE_COUNT)}
     ) as roles
   from (
-    select person_id from changed_people
-    union
-    select person_id from changed_films join credits using (film_id)
-  ) changed
-  left join people person on person.id = changed.person_id
-  cross join lateral (
     select
-      sum(popularity) as popularity, array_agg(role) as roles,
+      person_id, sum(popularity order by popularity) as popularity, array_agg(role) as roles,
       (array_agg(film_id order by votes desc nulls last, popularity desc, film_id))[1] as known_for_film_id
     from (
       select
-        credit.film_id, credit.role,
+        person_id, credit.film_id, credit.role,
         ${FILM_POPULARITY} * ${CREDIT_WEIGHT} as popularity, film.rating_votes * ${CREDIT_WEIGHT} as votes
-      from credits credit
-      join films film on film.id = credit.film_id
-      join search_entries entry on entry.target_type = 'film' and entry.target_id = credit.film_id
-      where credit.person_id = changed.person_id
+      from (
+        select person_id from changed_people
+        union
+        select person_id from changed_films join credits using (film_id)
+      ) changed
+      left join credits credit using (person_id)
+      left join films film on film.id = credit.film_id
+      left join search_entries entry on entry.target_type = 'film' and entry.target_id = credit.film_id
     ) weighted
+    group by person_id
   ) career
+  left join people person on person.id = career.person_id
 `;
 
 const STUDIO_SOURCE = sql<SourceRow>`

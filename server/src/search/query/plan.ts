@@ -2,7 +2,12 @@ import type { TargetType } from '@forereel/core';
 import minBy from 'lodash/minBy.js';
 import range from 'lodash/range.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { getNameTerms, toDocumentPattern, toYearWord } from '../text/terms';
+import {
+  getExtraLetterTerms,
+  getNameTerms,
+  toDocumentPattern,
+  toYearWord,
+} from '../text/terms';
 import { getCorrectedVariants } from './corrections';
 import { MAX_QUERY_TYPOS } from './typos';
 import {
@@ -26,7 +31,7 @@ interface Scan {
 
 export interface Tier {
   scans: Scan[];
-  /** Runs only when no earlier tier has a match. */
+  /** This tier and the later ones run only when no earlier tier has a match. */
   is_fallback: boolean;
 }
 
@@ -99,17 +104,25 @@ export function planSearch(
   const corrected = variants.typed.flatMap(variant =>
     getCorrectedVariants(variant, vocabulary),
   );
+  const extraLetterScans = getExtraLetterTerms(queryWords).map(term => ({
+    term,
+    patterns: [],
+  }));
+  const isIndexedName = (scan: Scan) => vocabulary.name.has(scan.term);
   const correctedTiers = range(1, MAX_QUERY_TYPOS + 1).flatMap(typoCount => {
     const tierVariants = corrected.filter(
       variant => variant.typoCount === typoCount,
     );
+    const nameScans = tierVariants.flatMap(createNameScans);
+    if (typoCount === 1)
+      nameScans.push(...extraLetterScans.filter(isIndexedName));
     return [
-      createTier(tierVariants.flatMap(createNameScans), typoCount > 1),
+      createTier(nameScans, typoCount > 1),
       createTier(tierVariants.flatMap(createWordScans)),
     ];
   });
   return [
-    createTier(variants.typed.flatMap(createNameScans)),
+    createTier(variants.typed.flatMap(createNameScans).filter(isIndexedName)),
     createTier(uncorrected.map(toWholeWords).flatMap(createWordScans)),
     createTier(uncorrected.flatMap(createWordScans)),
     createTier(variants.relaxed.flatMap(createWordScans)),

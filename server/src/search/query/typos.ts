@@ -1,4 +1,3 @@
-import getEditDistance from 'damerau-levenshtein';
 import { isUnspacedWord } from '../text/words';
 
 const MIN_LENGTH_FOR_ONE_TYPO = 3;
@@ -12,33 +11,54 @@ export const MAX_QUERY_TYPOS = 3;
 /** Returns the query words whose spelling may be corrected. */
 export function getCorrectableWords(words: string[]) {
   if (words.join('').length < MIN_QUERY_LETTERS) return [];
-  return words.filter(
-    word =>
-      word.length > 1 &&
-      !/^\d/.test(word) &&
-      !(isUnspacedWord(word) && word.length < MIN_QUERY_LETTERS),
+  return words.filter(word => {
+    const minLength = isUnspacedWord(word) ? MIN_QUERY_LETTERS : 2;
+    return word.length >= minLength && !/^\d/.test(word);
+  });
+}
+
+/**
+ * True when at most `maxEdits` insertions, deletions, substitutions and transpositions turn
+ * `typed` into `word`. A full distance matrix is too slow for hundreds of words per query.
+ */
+function isWithinEdits(typed: string, word: string, maxEdits: number): boolean {
+  if (typed === word) return true;
+  if (maxEdits === 0 || Math.abs(typed.length - word.length) > maxEdits)
+    return false;
+
+  let index = 0;
+  while (typed[index] === word[index]) index++;
+  const typedRest = typed.slice(index);
+  const wordRest = word.slice(index);
+  const isTransposed =
+    typedRest[0] === wordRest[1] && typedRest[1] === wordRest[0];
+  return (
+    isWithinEdits(typedRest.slice(1), wordRest.slice(1), maxEdits - 1) ||
+    isWithinEdits(typedRest.slice(1), wordRest, maxEdits - 1) ||
+    isWithinEdits(typedRest, wordRest.slice(1), maxEdits - 1) ||
+    (isTransposed &&
+      isWithinEdits(typedRest.slice(2), wordRest.slice(2), maxEdits - 1))
   );
 }
 
-/** Returns the edit distance from `typed` to `word`, or null when it is more than their length allows. */
+function isMisspelledPrefix(typed: string, word: string) {
+  return (
+    typed.length >= MIN_UNFINISHED_LENGTH &&
+    [-1, 0, 1].some(lengthChange =>
+      isWithinEdits(typed, word.slice(0, typed.length + lengthChange), 1),
+    )
+  );
+}
+
+/** Returns the typos that make `word` the different `typed`, or null when their length allows fewer. */
 export function countTypos(typed: string, word: string) {
   const length = Math.max(typed.length, word.length);
-  if (length < MIN_LENGTH_FOR_ONE_TYPO) return null;
-  const maxTypoCount = length >= MIN_LENGTH_FOR_TWO_TYPOS ? 2 : 1;
-  if (Math.abs(typed.length - word.length) <= maxTypoCount) {
-    const { steps } = getEditDistance(typed, word);
-    if (steps <= maxTypoCount) return steps;
-  }
+  if (length >= MIN_LENGTH_FOR_ONE_TYPO && isWithinEdits(typed, word, 1))
+    return 1;
+  if (length >= MIN_LENGTH_FOR_TWO_TYPOS && isWithinEdits(typed, word, 2))
+    return 2;
   // The missing end of a misspelled word counts as its second typo.
-  const isUnfinished =
-    typed.length >= MIN_UNFINISHED_LENGTH &&
-    word.length > typed.length &&
-    [-1, 0, 1].some(
-      lengthChange =>
-        getEditDistance(typed, word.slice(0, typed.length + lengthChange))
-          .steps === 1,
-    );
-  return isUnfinished ? 2 : null;
+  return isMisspelledPrefix(typed, word) ? 2 : null;
 }
 
 /** The shortest query is corrected only by adding or swapping a letter: "dnue", but not "asdf". */

@@ -2,7 +2,7 @@ import type { TargetType } from '@forereel/core';
 import { sql } from 'kysely';
 import uniq from 'lodash/uniq.js';
 import type { Database } from '../../database/connection';
-import { getNameTerms } from '../text/terms';
+import { getExtraLetterTerms, getNameTerms } from '../text/terms';
 import { getCorrectableWords } from './typos';
 import { getTexts, getVariants, type QueryWord } from './variants';
 
@@ -29,7 +29,7 @@ export async function loadVocabularies(
   types: TargetType[],
   queryWords: string[],
 ) {
-  const nameTerms: string[] = [];
+  const nameTerms = getExtraLetterTerms(queryWords);
   const words: string[] = [];
   for (const type of types) {
     const variants = getVariants(type, queryWords);

@@ -1,4 +1,5 @@
 import type { TargetType } from '@forereel/core';
+import range from 'lodash/range.js';
 import uniq from 'lodash/uniq.js';
 import { isOptionalWord, toCanonicalWords } from './synonyms';
 import { truncateText } from './words';
@@ -6,6 +7,7 @@ import { truncateText } from './words';
 /** Distinguishes the term of a whole name from a word. */
 export const NAME_TERM_PREFIX = '=';
 const MAX_NAME_TERM_LENGTH = 64;
+const MIN_TWO_WORD_LENGTH = 7;
 
 /** Has no spaces, so that "walle" equals "WALL-E" and "di caprio" equals "DiCaprio". */
 export function toNameTerm(words: string[]) {
@@ -18,6 +20,15 @@ export function getNameTerms(type: TargetType, words: string[]) {
     (word, index) => index === 0 || !isOptionalWord(type, word),
   );
   return uniq([toNameTerm(words), toNameTerm(essentialWords)]);
+}
+
+/** Returns the name terms of `words` without one inner letter, which may have been meant as a space. */
+export function getExtraLetterTerms(words: string[]) {
+  const letters = [...words.join('')];
+  if (letters.length < MIN_TWO_WORD_LENGTH) return [];
+  return range(2, letters.length - 2).map(index =>
+    toNameTerm(letters.toSpliced(index, 1)),
+  );
 }
 
 /** A film's year as a document word that no title word can equal. */
