@@ -52,9 +52,9 @@ test('a month heading stays in view while its entries scroll', async ({
   await user.follow('person', 'marek-oyelaran');
   await user.follow('person', 'ines-marlowe');
   await app.signIn('/calendar');
-  await app.getButton(/^Salt Meridian ·/).hover();
+  await app.getButton(/^Salt Meridian In cinemas/).hover();
   await page.mouse.wheel(0, 160);
-  await expect(app.getButton(/^Salt Meridian ·/)).not.toBeInViewport();
+  await expect(app.getButton(/^Salt Meridian In cinemas/)).not.toBeInViewport();
   await expect(app.getText('January 2027').last()).toBeInViewport();
 });
 

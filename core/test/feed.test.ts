@@ -67,16 +67,16 @@ test('Newly Released starts with the latest release', () => {
 });
 
 test.each([
-  ['2027-01-08', 'theatrical'],
-  ['2027-01-07', 'digital'],
+  [false, 'theatrical'],
+  [true, 'digital'],
 ])(
-  'with a local digital date and the US date %s, a film is listed as %s',
-  (theatrical_date, type) => {
+  'with a local digital date and is_us_fallback %j, a film is listed as %s',
+  (is_us_fallback, type) => {
     expect(
-      getListedRelease(
-        { theatrical_date, is_us_fallback: true, digital_date: '2027-04-01' },
-        TODAY,
-      ),
+      getListedRelease({
+        ...createFilm('A', '2027-02-01', '2027-04-01'),
+        is_us_fallback,
+      }),
     ).toMatchObject({ type });
   },
 );

@@ -87,7 +87,8 @@ create table follow_tombstones (
 
 create table film_states (
   user_id uuid not null references users on delete cascade,
-  film_id catalogue_id not null references films on delete cascade,
+  -- A foreign key would deadlock a user's write with an import that removes the film.
+  film_id catalogue_id not null,
   saved boolean not null default false,
   hidden boolean not null default false,
   saved_updated_at timestamptz,

@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import times from 'lodash/times';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { lockUsers } from '../src/alerts/reconcile';
+import { writeFilmFlag } from '../src/follows/filmStates';
 import {
   BASE_CATALOGUE,
   createDateRow,
@@ -142,6 +145,36 @@ test('hiding removes a film from feed, calendar and reminders but keeps the foll
     times(4, () => ({ status: 'cancelled' })),
   );
   expect(await countFollows()).toBe(1);
+});
+
+test('saving a film while an import removes it fails neither', async () => {
+  // A user's write holds this lock, which makes the import wait just before its commit.
+  const [removal] = await server.context.db
+    .transaction()
+    .execute(async transaction => {
+      await lockUsers(transaction, [user.id]);
+      const pendingImport = server.importRows({
+        films: [{ id: 'film', remove: 'yes' }],
+      });
+      const waitingLocks = sql`select from pg_stat_activity where datname = current_database() and wait_event = 'advisory'`;
+      await vi.waitUntil(
+        async () =>
+          (await waitingLocks.execute(server.context.db)).rows.length > 0,
+        60_000,
+      );
+      await writeFilmFlag(transaction, {
+        userId: user.id,
+        filmId: 'film',
+        flag: 'saved',
+        value: true,
+        updatedAt: new Date(),
+      });
+      return [pendingImport];
+    });
+  await removal;
+  expect(
+    await server.context.db.selectFrom('film_states').selectAll().execute(),
+  ).toEqual([]);
 });
 
 describe('the last write wins', () => {

@@ -1,5 +1,6 @@
-import { Linking, Platform, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import tw from 'twrnc';
+import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { useStoreSelector } from '@/hooks/useStore';
 import { useServices } from '@/services/context';
 import { api } from '@/store/api';
@@ -8,16 +9,21 @@ import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
-function getSubscribeAction(calendarUrl: string) {
+function SubscribeButton({ calendarUrl }: { calendarUrl: string }) {
+  const openUrl = useOpenUrl();
   const webcalUrl = calendarUrl.replace(/^https?/, 'webcal');
-  const [label, url] =
-    Platform.OS === 'ios'
-      ? ['Add to Apple Calendar', webcalUrl]
-      : [
-          'Add to Google Calendar',
-          `https://calendar.google.com/calendar/r?cid=${encodeURIComponent(webcalUrl)}`,
-        ];
-  return { label, onPress: () => Linking.openURL(url) };
+  if (Platform.OS === 'ios')
+    return (
+      <Button
+        label="Add to Apple Calendar"
+        onPress={() => openUrl(webcalUrl)}
+      />
+    );
+
+  const googleUrl = `https://calendar.google.com/calendar/r?cid=${encodeURIComponent(webcalUrl)}`;
+  return (
+    <Button label="Add to Google Calendar" onPress={() => openUrl(googleUrl)} />
+  );
 }
 
 export function CalendarSubscriptionSheet({
@@ -49,7 +55,7 @@ export function CalendarSubscriptionSheet({
             <Text selectable variant="caption" color="muted">
               {calendarUrl}
             </Text>
-            <Button {...getSubscribeAction(calendarUrl)} />
+            <SubscribeButton calendarUrl={calendarUrl} />
             <Button
               label="Share address"
               variant="secondary"

@@ -1,5 +1,5 @@
 import type { Follow } from '@forereel/core';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import tw from 'twrnc';
 import { radius, space } from '@/constants/theme';
 import { useFollow } from '@/hooks/useFollow';
@@ -11,19 +11,24 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const AVATAR_SIZE = 48;
+// Below this width, measured at the user's text size, the name needs the icon's room.
+const MIN_WIDTH_FOR_ICON = 360;
 
 function FollowPill({ target }: { target: Follow }) {
   const { isFollowing, toggleFollow } = useFollow(target);
   const label = isFollowing ? 'Following' : 'Follow';
+  const icon = isFollowing ? 'checkmark' : 'add';
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcon = width / fontScale >= MIN_WIDTH_FOR_ICON;
   return (
     <Pill
       label={label}
       aria-label={`${label} ${target.name}`}
       accessibilityHint={isFollowing ? 'Unfollows' : undefined}
-      icon={isFollowing ? 'checkmark' : 'add'}
+      icon={hasIcon ? icon : undefined}
       isAccented={!isFollowing}
       onPress={toggleFollow}
-      style={styles.pill}
+      style={hasIcon ? styles.pillWithIcon : styles.pill}
     />
   );
 }
@@ -86,7 +91,8 @@ export function FollowRowSkeleton({ count = 6 }) {
 
 const styles = StyleSheet.create({
   // Fits both labels, so that a tap does not reflow the row.
-  pill: { minWidth: 112 },
+  pill: { minWidth: 92 },
+  pillWithIcon: { minWidth: 112 },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

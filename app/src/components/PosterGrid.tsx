@@ -35,11 +35,7 @@ function PosterCard<Film extends FilmSummary>({
     (film.tickets_on_sale ? 'Tickets' : null);
   return (
     <View style={styles.card}>
-      <Touchable
-        aria-label={`${film.title}, ${caption}`}
-        onPress={() => openTarget('film', film.id)}
-        style={tw`grow`}
-      >
+      <Touchable onPress={() => openTarget('film', film.id)} style={tw`grow`}>
         <Poster
           title={film.title}
           url={film.poster_url}

@@ -27,7 +27,11 @@ export function usePurchase() {
         return false;
       }
       const { error } = await claimPurchase(purchase.receipt);
-      showNotice(error?.message ?? 'Welcome to Forereel Pro.');
+      showNotice(
+        error
+          ? `${error.message} You can try again with Restore purchases.`
+          : 'Welcome to Forereel Pro.',
+      );
       return !error;
     } catch {
       showNotice('The store could not complete that. Nothing has changed.');

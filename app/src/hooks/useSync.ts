@@ -43,10 +43,14 @@ export function useSync() {
 
   useEffect(() => {
     if (!token || !isConnected || !needsRetry) return;
-    const timer = setInterval(
-      () => dispatch(syncWithServer()),
-      RETRY_INTERVAL_MS,
-    );
+    // A sync that waits for a timeout outlasts the interval, and retries must not pile up.
+    let isSyncing = false;
+    const timer = setInterval(async () => {
+      if (isSyncing) return;
+      isSyncing = true;
+      await dispatch(syncWithServer());
+      isSyncing = false;
+    }, RETRY_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [token, isConnected, needsRetry, dispatch]);
 }

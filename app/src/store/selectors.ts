@@ -4,6 +4,7 @@ import {
   type FeedItem,
   formatReason,
   FREE_LIMITS,
+  getLastDay,
   isUpcoming,
   type Library,
   type Settings,
@@ -148,8 +149,12 @@ export const selectCalendarEntries = createSelector(
   [
     (state: RootState) => selectCalendarQuery(state).data?.items,
     selectExcludedFilmIds,
+    selectToday,
   ],
-  (entries, excludedIds) =>
-    (entries ?? []).filter(entry => !excludedIds.has(entry.film_id)),
+  (entries, excludedIds, today) =>
+    (entries ?? []).filter(
+      entry =>
+        !excludedIds.has(entry.film_id) && getLastDay(entry.date) >= today,
+    ),
   REUSE_EQUAL_RESULT,
 );

@@ -18,7 +18,7 @@ export const UNDATED_LABEL = 'Date to be announced';
 const MAX_COUNTDOWN_DAYS = 99;
 
 export function formatReleaseLine(film: FilmSummary, locale: DateLocale) {
-  const release = getListedRelease(film, locale.today);
+  const release = getListedRelease(film);
   if (!release) return UNDATED_LABEL;
   if (release.is_us_fallback)
     return `No local date yet – US: ${formatDate(release.date, locale, { weekday: false })}`;
@@ -30,7 +30,7 @@ export function formatReleaseLine(film: FilmSummary, locale: DateLocale) {
 
 /** The release date in the room that a poster card has. */
 export function formatShortRelease(film: FilmSummary, locale: DateLocale) {
-  const release = getListedRelease(film, locale.today);
+  const release = getListedRelease(film);
   const isAhead = isUpcoming(film, locale.today);
   if (!release) return isAhead ? UNDATED_LABEL : String(film.year);
   const date = formatDate(release.date, locale, { weekday: isAhead });
@@ -48,7 +48,7 @@ export function formatDigitalRelease(
 }
 
 export function formatCountdownTag(film: FilmSummary, today: string) {
-  const release = getListedRelease(film, today);
+  const release = getListedRelease(film);
   if (!release || !isExactDay(release.date)) return null;
   const dayCount = countDaysBetween(today, release.date);
   if (dayCount < 0 || dayCount > MAX_COUNTDOWN_DAYS) return null;

@@ -7,24 +7,18 @@ export interface Release {
   is_us_fallback: boolean;
 }
 
-/**
- * Returns the date a film is listed by: local theatrical, else US theatrical,
- * else local digital. A US date that has passed yields to a local digital one.
- */
-export function getListedRelease(
-  film: FilmDates,
-  today: string,
-): Release | null {
-  const { theatrical_date, digital_date, is_us_fallback } = film;
-  const theatrical: Release | null = theatrical_date
+/** Returns the date a film is listed by: local theatrical, else local digital, else US theatrical. */
+export function getListedRelease({
+  theatrical_date,
+  digital_date,
+  is_us_fallback,
+}: FilmDates): Release | null {
+  if (digital_date && (!theatrical_date || is_us_fallback)) {
+    return { date: digital_date, type: 'digital', is_us_fallback: false };
+  }
+  return theatrical_date
     ? { date: theatrical_date, type: 'theatrical', is_us_fallback }
     : null;
-  const digital: Release | null = digital_date
-    ? { date: digital_date, type: 'digital', is_us_fallback: false }
-    : null;
-  if (is_us_fallback && !isReleaseAhead(theatrical, today))
-    return digital ?? theatrical;
-  return theatrical ?? digital;
 }
 
 export function isReleaseAhead(release: Release | null, today: string) {
@@ -36,7 +30,7 @@ export function isUpcoming(
   film: FilmDates & { year: number | null },
   today: string,
 ) {
-  const release = getListedRelease(film, today);
+  const release = getListedRelease(film);
   if (release) return isReleaseAhead(release, today);
   return film.year === null || film.year >= getYear(today);
 }

@@ -9,7 +9,7 @@ const collator = new Intl.Collator('en', { numeric: true });
 function getSortDate(film: FilmSummary, sort: FilmSort, today: string) {
   if (sort === 'title') return null;
   if (sort === 'digital') return film.digital_date;
-  return getListedRelease(film, today)?.date ?? null;
+  return getListedRelease(film)?.date ?? null;
 }
 
 /** A month sorts after each of its days, and a year after each of its months. */

@@ -36,6 +36,21 @@ async function listQueuedVersions(db: Database) {
   return rows.map(row => row.version);
 }
 
+export function reconcileQueuedFilms(
+  { db, clock }: Pick<ServerContext, 'db' | 'clock'>,
+  userIds: string[],
+) {
+  return db.transaction().execute(async transaction => {
+    await lockUsers(transaction, userIds);
+    await reconcileReminders(
+      transaction,
+      { userIds, filmIds: QUEUED_FILM_IDS },
+      'catalogue',
+      clock.now(),
+    );
+  });
+}
+
 /** Reconciles every user affected by the queued film changes. Safe to repeat after a crash. */
 export async function processFilmChanges({
   db,
@@ -46,16 +61,7 @@ export async function processFilmChanges({
     if (versions.length === 0) return;
     await pMap(
       await listAffectedUserBatches(db),
-      userIds =>
-        db.transaction().execute(async transaction => {
-          await lockUsers(transaction, userIds);
-          await reconcileReminders(
-            transaction,
-            { userIds, filmIds: QUEUED_FILM_IDS },
-            'catalogue',
-            clock.now(),
-          );
-        }),
+      userIds => reconcileQueuedFilms({ db, clock }, userIds),
       { concurrency: CONCURRENT_BATCHES },
     );
     await sql`delete from film_changes where version = any(${versions})`.execute(

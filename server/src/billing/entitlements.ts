@@ -17,10 +17,7 @@ async function verifyReceipt(
     return await receiptVerifier.verify(receipt);
   } catch (error) {
     logger.error({ err: error }, 'The receipt verifier failed');
-    throw new ApiError(
-      'unavailable',
-      'We could not check your purchase. Try Restore purchases in a moment.',
-    );
+    throw new ApiError('unavailable', 'We could not check your purchase.');
   }
 }
 

@@ -3,7 +3,7 @@ import { queueFilmChanges, recordFilmChanges } from '../alerts/recordChanges';
 import { refreshFilmTargets } from '../links/refresh';
 import { refreshSearchIndex } from '../search/refreshIndex';
 import { recordRelinkedStudios } from './rows/changedIds';
-import { deleteOrphanedFollows } from './rows/sideEffects';
+import { deleteOrphanedUserRows } from './rows/sideEffects';
 import { analyzeIfLarge, countRows } from './rows/statistics';
 import type { ImportRun, StagedFile } from './types';
 
@@ -34,6 +34,6 @@ export async function propagateChanges(run: ImportRun, files: StagedFile[]) {
   } else {
     await recordFilmChanges(transaction);
   }
-  for (const file of files) await deleteOrphanedFollows(transaction, file);
+  for (const file of files) await deleteOrphanedUserRows(transaction, file);
   return { searchDurationMs };
 }

@@ -21,6 +21,12 @@ export async function registerPlugins(api: Api, config: Config) {
     throw new ApiError('not_found', 'There is nothing at this address.');
   });
 
+  // Many clients send a JSON content type with every request, and Fastify would then demand a body.
+  api.addHook('onRequest', async ({ headers }) => {
+    if (!Number(headers['content-length']) && !headers['transfer-encoding'])
+      delete headers['content-type'];
+  });
+
   await api.register(helmet, {
     crossOriginResourcePolicy: { policy: 'cross-origin' },
   });

@@ -69,9 +69,11 @@ export class AlertModel {
 
   getListedDate(dates) {
     const { country } = this.settings;
-    const keys = this.isAhead(dates['US theatrical'])
-      ? [`${country} theatrical`, 'US theatrical', `${country} digital`]
-      : [`${country} theatrical`, `${country} digital`, 'US theatrical'];
+    const keys = [
+      `${country} theatrical`,
+      `${country} digital`,
+      'US theatrical',
+    ];
     const key = keys.find(candidate => dates[candidate]);
     return { key, date: dates[key] };
   }

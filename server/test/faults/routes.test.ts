@@ -196,6 +196,19 @@ describe('invalid input', () => {
     }
   });
 
+  test('a JSON content type without a body is accepted', async () => {
+    const headers = {
+      authorization: `Bearer ${user.token}`,
+      'content-type': 'application/json',
+    };
+    const response = await server.api.inject({
+      method: 'DELETE',
+      url: '/devices',
+      headers,
+    });
+    expect(response.statusCode).toBe(200);
+  });
+
   test.each([
     [
       'NUL',

@@ -1,5 +1,5 @@
 import { type Alert, joinLabels } from '@forereel/core';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import tw from 'twrnc';
 import { Card } from '@/components/Card';
 import { IconLabel } from '@/components/IconLabel';
@@ -11,12 +11,14 @@ import { Touchable } from '@/components/Touchable';
 import { ALERT_STYLES } from '@/constants/events';
 import { layout, palette, radius, space } from '@/constants/theme';
 import { useOpenTarget } from '@/hooks/useOpenTarget';
+import { useOpenUrl } from '@/hooks/useOpenUrl';
 
 const POSTER_WIDTH = 52;
 const PADDING = 10;
 
 export function AlertRow({ alert, onRead }: { alert: Alert; onRead(): void }) {
   const openTarget = useOpenTarget();
+  const openUrl = useOpenUrl();
   const { label, headline, detail, ticket_url, is_read } = alert;
 
   function openFilm() {
@@ -26,7 +28,7 @@ export function AlertRow({ alert, onRead }: { alert: Alert; onRead(): void }) {
 
   function openTickets(url: string) {
     if (!is_read) onRead();
-    Linking.openURL(url);
+    openUrl(url);
   }
 
   return (

@@ -3,7 +3,6 @@ import {
   formatCalendarEntry,
   formatDate,
   isExactDay,
-  joinLabels,
   parseDay,
 } from '@forereel/core';
 import { memo } from 'react';
@@ -62,12 +61,7 @@ export const EntryRow = memo(function EntryRow({
         {isFirstOfDay && <DayLabel date={entry.date} />}
       </View>
       <Touchable
-        aria-label={joinLabels(
-          entry.title,
-          formatDate(entry.date, locale),
-          label,
-          reminder,
-        )}
+        accessibilityHint={formatDate(entry.date, locale)}
         onPress={() => openTarget('film', entry.film_id)}
         style={styles.card}
       >

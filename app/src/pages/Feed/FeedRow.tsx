@@ -25,7 +25,7 @@ export const FeedRow = memo(function FeedRow({ film }: { film: FeedItem }) {
   const openTarget = useOpenTarget();
   const isDigitalSort = useStoreSelector(selectFilmSort) === 'digital';
   const hasDigitalLine =
-    isDigitalSort && getListedRelease(film, locale.today)?.type !== 'digital';
+    isDigitalSort && getListedRelease(film)?.type !== 'digital';
   const tint = film.poster_color ?? getFallbackGradient(film.title)[0];
 
   return (

@@ -1,4 +1,3 @@
-import { joinLabels } from '@forereel/core';
 import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { Poster } from '@/components/Poster';
@@ -23,26 +22,23 @@ export function NextUpRail() {
     <>
       <SectionTitle title="Next up" />
       <Rail>
-        {films.map(film => {
-          const tag = formatCountdownTag(film, today);
-          return (
-            <Touchable
-              key={film.id}
-              aria-label={joinLabels('Next up', film.title, tag)}
-              onPress={() => openTarget('film', film.id)}
-              style={styles.item}
-            >
-              <Poster
-                title={film.title}
-                url={film.poster_thumbnail_url}
-                tag={tag}
-              />
-              <Text variant="tag" numberOfLines={1}>
-                {film.title}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {films.map(film => (
+          <Touchable
+            key={film.id}
+
+            onPress={() => openTarget('film', film.id)}
+            style={styles.item}
+          >
+            <Poster
+              title={film.title}
+              url={film.poster_thumbnail_url}
+              tag={formatCountdownTag(film, today)}
+            />
+            <Text variant="tag" numberOfLines={1}>
+              {film.title}
+            </Text>
+          </Touchable>
+        ))}
       </Rail>
     </>
   );

@@ -8,7 +8,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { SortButton } from '@/components/SortButton';
 import { StatusBanner } from '@/components/StatusBanner';
 import { TabHeader } from '@/components/TabHeader';
-import { useDateLocale, useStoreSelector } from '@/hooks/useStore';
+import { useStoreSelector } from '@/hooks/useStore';
 import { api } from '@/store/api';
 import { selectFeed, selectFilmSort } from '@/store/selectors';
 import { UNDATED_LABEL } from '@/text/films';
@@ -25,11 +25,11 @@ export function FeedPage() {
   const query = api.useGetFeedQuery();
   const feed = useStoreSelector(selectFeed);
   const sort = useStoreSelector(selectFilmSort);
-  const { today } = useDateLocale();
+
   const [segment, setSegment] = useState<keyof Feed>('coming_soon');
   const [undatedFilms, films] = partition(
     feed[segment],
-    film => sort === 'theatrical' && !getListedRelease(film, today),
+    film => sort === 'theatrical' && !getListedRelease(film),
   );
 
   return (

@@ -6,11 +6,11 @@ import {
   isUpcoming,
   type DateLocale,
 } from '@forereel/core';
-import { Linking } from 'react-native';
 import { Card } from '@/components/Card';
 import { DetailRow } from '@/components/DetailRow';
 import { TextButton } from '@/components/TextButton';
 import { EVENT_STYLES } from '@/constants/events';
+import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { useDateLocale } from '@/hooks/useStore';
 import { formatLocalTime } from '@/text/films';
 
@@ -28,6 +28,7 @@ function describeTheatricalRelease(film: FilmDetail, locale: DateLocale) {
 
 export function ReleaseCard({ film }: { film: FilmDetail }) {
   const locale = useDateLocale();
+  const openUrl = useOpenUrl();
   const sale = film.ticket_sale;
   return (
     <Card>
@@ -40,7 +41,7 @@ export function ReleaseCard({ film }: { film: FilmDetail }) {
           <TextButton
             role="link"
             label="Get tickets"
-            onPress={() => Linking.openURL(sale.ticket_url)}
+            onPress={() => openUrl(sale.ticket_url)}
           />
         </DetailRow>
       )}

@@ -24,6 +24,7 @@ export function useSignIn() {
   );
   // With a token, this page stays up only until the account has loaded.
   const hasToken = useStoreSelector(state => state.session.token !== null);
+  const { error: accountError } = api.endpoints.getAccount.useQueryState();
   const [requestMail] = api.useRequestSignInMailMutation();
   const [createSession] = api.useCreateSessionMutation();
   const [email, setEmail] = useState(previousEmail ?? '');
@@ -76,7 +77,7 @@ export function useSignIn() {
     setEmail,
     isAwaitingCode,
     isBusy: isPending || hasToken,
-    errorMessage: error?.message,
+    errorMessage: (hasToken ? accountError : error)?.message,
     canRetry: error?.error === 'timeout' || error?.error === 'offline',
     sendMail,
     submitCredentials,

@@ -13,14 +13,12 @@ export async function applyPlans(transaction: Database, plans: CohortPlan[]) {
     ),
     cancelled as (
       update reminders set status = 'cancelled', due_at = null
-      where ctid = any(array(
-        select (
-          select ctid from reminders
-          where (user_id, film_id, kind, event_key) = (member.user_id, plan.film_id, event.kind, event.event_key)
+      where user_id = any(array(select unnest(user_ids) from plan where cancellations <> '[]'))
+        and status in ('pending', 'failed')
+        and (user_id, film_id, kind, event_key) in (
+          select unnest(user_ids), film_id, kind, event_key
+          from plan, jsonb_to_recordset(cancellations) as event (kind reminder_kind, event_key text)
         )
-        from plan, jsonb_to_recordset(cancellations) as event (kind reminder_kind, event_key text),
-          unnest(user_ids) as member (user_id)
-      )) and due_at is not null
     ),
     upserted as (
       insert into reminders (id, user_id, film_id, kind, event_key, status, fire_at, due_at, expires_at, details)
@@ -39,9 +37,9 @@ export async function applyPlans(transaction: Database, plans: CohortPlan[]) {
     ),
     forgotten as (
       delete from known_dates
-      where (user_id, film_id) in (
-        select unnest(user_ids), film_id from plan where has_new_dates and known_dates is null
-      )
+      using plan
+      where known_dates.user_id = any(plan.user_ids) and known_dates.film_id = plan.film_id
+        and has_new_dates and plan.known_dates is null
     )
     insert into known_dates (user_id, film_id, dates)
     select unnest(user_ids), film_id, known_dates from plan where has_new_dates and known_dates is not null

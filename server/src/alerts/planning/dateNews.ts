@@ -14,7 +14,7 @@ export function planDateNews(
   { source, now, today }: PlanContext,
 ): DateNewsPlan {
   const { film, known_dates } = cohort;
-  const release = getListedRelease(film.dates, today);
+  const release = getListedRelease(film.dates);
   const isAhead = isReleaseAhead(release, today);
   const knownDates = { ...film.dates, country: cohort.country };
   const unsent = cohort.unsent.find(
@@ -55,7 +55,7 @@ export function planDateNews(
   // Until a change is sent, the user still knows the date from before it.
   const previous_release = unsent
     ? (unsent.details.previous_release ?? null)
-    : getListedRelease(known_dates, today);
+    : getListedRelease(known_dates);
   const isNews =
     !isDeepStrictEqual(previous_release, release) &&
     (isAhead || isReleaseAhead(previous_release, today));

@@ -69,7 +69,7 @@ export async function applySideEffects(run: ImportRun, file: StagedFile) {
     await statement.execute(run.transaction);
 }
 
-export async function deleteOrphanedFollows(
+export async function deleteOrphanedUserRows(
   transaction: Database,
   { table }: StagedFile,
 ) {
@@ -79,4 +79,8 @@ export async function deleteOrphanedFollows(
     delete from follows
     where target_type = ${TARGET_TYPES[target]} and target_id in ${selectRemovedIds(target)}
   `.execute(transaction);
+  if (target !== 'films') return;
+  await sql`delete from film_states where film_id in ${selectRemovedIds(target)}`.execute(
+    transaction,
+  );
 }
