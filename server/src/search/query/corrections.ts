@@ -1,8 +1,8 @@
+import sortBy from 'lodash/sortBy.js';
 import {
   countTypos,
   getCorrectableWords,
   isPlausibleCorrection,
-  MAX_QUERY_TYPOS,
 } from './typos';
 import {
   getTexts,
@@ -25,19 +25,26 @@ function getCorrections(
   typed: string,
   queryWords: string[],
   vocabulary: Vocabulary,
+  maxTypoCount: number,
 ) {
   if (!getCorrectableWords(queryWords).includes(typed)) return [];
-  return [...vocabulary.word].flatMap(([text, entryCount]) => {
+  const corrections = [...vocabulary.word].flatMap(([text, entryCount]) => {
     if (text.startsWith(typed)) return [];
-    const typoCount = countTypos(typed, text);
+    const typoCount = countTypos(typed, text, maxTypoCount);
     return typoCount && isPlausibleCorrection(queryWords, text)
       ? [{ word: { text, isPrefix: false }, typoCount, likelihood: entryCount }]
       : [];
   });
+  // A fixed order makes every page of a query keep the same variants.
+  return sortBy(corrections, ({ word }) => word.text);
 }
 
 /** Returns the likeliest corrections of `variant`, fewest typos first, by a beam search over its words. */
-export function getCorrectedVariants(variant: Variant, vocabulary: Vocabulary) {
+export function getCorrectedVariants(
+  variant: Variant,
+  vocabulary: Vocabulary,
+  maxTypoCount: number,
+) {
   const queryWords = getTexts(variant);
   const canonicalWords = toCanonicalVariant(variant).words;
   let beam: CorrectedVariant[] = [
@@ -52,7 +59,7 @@ export function getCorrectedVariants(variant: Variant, vocabulary: Vocabulary) {
       ...[...spellings]
         .filter(word => getScanCost(vocabulary, word) > 0)
         .map(word => ({ word, typoCount: 0, likelihood: 1 })),
-      ...getCorrections(typedWord.text, queryWords, vocabulary),
+      ...getCorrections(typedWord.text, queryWords, vocabulary, maxTypoCount),
     ];
     beam = beam
       .flatMap(partial =>
@@ -63,7 +70,7 @@ export function getCorrectedVariants(variant: Variant, vocabulary: Vocabulary) {
           likelihood: partial.likelihood * option.likelihood,
         })),
       )
-      .filter(partial => partial.typoCount <= MAX_QUERY_TYPOS)
+      .filter(partial => partial.typoCount <= maxTypoCount)
       .sort((a, b) => a.typoCount - b.typoCount || b.likelihood - a.likelihood)
       .slice(0, MAX_VARIANTS);
   }

@@ -101,15 +101,27 @@ export function planSearch(
 
   const variants = getVariants(type, queryWords);
   const uncorrected = [...variants.typed, ...variants.canonical];
+  const isIndexedName = (scan: Scan) => vocabulary.name.has(scan.term);
+  const uncorrectedTiers = [
+    createTier(variants.typed.flatMap(createNameScans).filter(isIndexedName)),
+    createTier(uncorrected.map(toWholeWords).flatMap(createWordScans)),
+    createTier(uncorrected.flatMap(createWordScans)),
+    createTier(variants.relaxed.flatMap(createWordScans)),
+  ];
+
+  // A scan without patterns always has a match, after which no fallback tier would run.
+  const hasCertainMatch = uncorrectedTiers.some(tier =>
+    tier.scans.some(scan => scan.patterns.length === 0),
+  );
+  const maxTypoCount = hasCertainMatch ? 1 : MAX_QUERY_TYPOS;
   const corrected = variants.typed.flatMap(variant =>
-    getCorrectedVariants(variant, vocabulary),
+    getCorrectedVariants(variant, vocabulary, maxTypoCount),
   );
   const extraLetterScans = getExtraLetterTerms(queryWords).map(term => ({
     term,
     patterns: [],
   }));
-  const isIndexedName = (scan: Scan) => vocabulary.name.has(scan.term);
-  const correctedTiers = range(1, MAX_QUERY_TYPOS + 1).flatMap(typoCount => {
+  const correctedTiers = range(1, maxTypoCount + 1).flatMap(typoCount => {
     const tierVariants = corrected.filter(
       variant => variant.typoCount === typoCount,
     );
@@ -121,11 +133,7 @@ export function planSearch(
       createTier(tierVariants.flatMap(createWordScans)),
     ];
   });
-  return [
-    createTier(variants.typed.flatMap(createNameScans).filter(isIndexedName)),
-    createTier(uncorrected.map(toWholeWords).flatMap(createWordScans)),
-    createTier(uncorrected.flatMap(createWordScans)),
-    createTier(variants.relaxed.flatMap(createWordScans)),
-    ...correctedTiers,
-  ].filter(tier => tier.scans.length > 0);
+  return [...uncorrectedTiers, ...correctedTiers].filter(
+    tier => tier.scans.length > 0,
+  );
 }

@@ -50,11 +50,12 @@ function isMisspelledPrefix(typed: string, word: string) {
   );
 }
 
-/** Returns the typos that make `word` the different `typed`, or null when their length allows fewer. */
-export function countTypos(typed: string, word: string) {
+/** Returns the typos that turn `word` into `typed`, or null when their length or `maxTypoCount` allows fewer. */
+export function countTypos(typed: string, word: string, maxTypoCount: number) {
   const length = Math.max(typed.length, word.length);
   if (length >= MIN_LENGTH_FOR_ONE_TYPO && isWithinEdits(typed, word, 1))
     return 1;
+  if (maxTypoCount < 2) return null;
   if (length >= MIN_LENGTH_FOR_TWO_TYPOS && isWithinEdits(typed, word, 2))
     return 2;
   // The missing end of a misspelled word counts as its second typo.

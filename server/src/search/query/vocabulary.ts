@@ -19,8 +19,7 @@ export interface Vocabulary {
 interface VocabularyRow {
   entry_type: TargetType;
   kind: keyof Vocabulary;
-  found_term: string;
-  cost: number;
+  costs: [term: string, cost: number][];
 }
 
 /** A type that has nothing like `queryWords` gets no vocabulary, and needs no further query. */
@@ -41,7 +40,9 @@ export async function loadVocabularies(
     words.push(...Object.values(variants).flat().flatMap(getTexts));
   }
   const { rows } = await sql<VocabularyRow>`
-    select * from look_up_terms(${types}, ${uniq(nameTerms)}, ${uniq(words)}, ${uniq(getCorrectableWords(queryWords))})
+    select entry_type, kind, json_agg(json_build_array(found_term, cost)) as costs
+    from look_up_terms(${types}, ${uniq(nameTerms)}, ${uniq(words)}, ${uniq(getCorrectableWords(queryWords))})
+    group by entry_type, kind
   `.execute(db);
 
   const vocabularies = new Map<TargetType, Vocabulary>();
@@ -51,7 +52,7 @@ export async function loadVocabularies(
       word: new Map(),
       prefix: new Map(),
     };
-    vocabulary[row.kind].set(row.found_term, row.cost);
+    vocabulary[row.kind] = new Map(row.costs);
     vocabularies.set(row.entry_type, vocabulary);
   }
   return vocabularies;
