@@ -26,7 +26,7 @@ test('a day sorts before its month, its year and no date', () => {
     createFilm('C', '2027-12'),
     createFilm('D', '2027-12-31'),
   ];
-  expect(getTitles(sortFilms(films, 'theatrical', TODAY))).toEqual([
+  expect(getTitles(sortFilms(films, 'theatrical'))).toEqual([
     'D',
     'C',
     'B',
@@ -40,18 +40,14 @@ test('the digital sort puts films without a digital date last', () => {
     createFilm('B', '2027-03-01', '2027-09-01'),
     createFilm('C', '2027-04-01', '2027-05-01'),
   ];
-  expect(getTitles(sortFilms(films, 'digital', TODAY))).toEqual([
-    'C',
-    'B',
-    'A',
-  ]);
+  expect(getTitles(sortFilms(films, 'digital'))).toEqual(['C', 'B', 'A']);
 });
 
 test('the title sort ignores accents and compares numbers by value', () => {
   const films = ['Fox 10', 'Fox 2', 'Écho'].map(title =>
     createFilm(title, null),
   );
-  expect(getTitles(sortFilms(films, 'title', TODAY))).toEqual([
+  expect(getTitles(sortFilms(films, 'title'))).toEqual([
     'Écho',
     'Fox 2',
     'Fox 10',

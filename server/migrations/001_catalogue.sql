@@ -111,14 +111,14 @@ create table watch_offers (
   primary key (film_id, country, service_name, kind)
 );
 
--- Derived from films.studio_ids. The year lets a studio's page read one index range.
+-- Derived from films.studio_ids. sort_date lets a studio's page read one index range.
 create table film_studios (
   film_id catalogue_id not null references films on delete cascade,
   studio_id catalogue_id not null references studios on delete cascade,
-  year integer,
+  sort_date text collate "C",
   primary key (film_id, studio_id)
 );
-create index film_studios_by_studio on film_studios (studio_id, year desc nulls last, film_id);
+create index film_studios_by_studio on film_studios (studio_id, sort_date desc nulls last, film_id);
 
 -- Everything a user can follow to be linked to a film.
 create view film_targets as

@@ -175,7 +175,3 @@ begin
   end loop;
   return query select unnest(ids);
 end $$;
-
--- Lets a studio's page read one index range, however many films share a year.
-alter table film_studios add column sort_date text collate "C";
-create index film_studios_by_sort_date on film_studios (studio_id, sort_date desc nulls last, film_id);

@@ -6,7 +6,7 @@ import {
 } from './catalogue';
 import { createTextSchema, offsetSchema } from './primitives';
 
-export const MIN_QUERY_LENGTH = 2;
+const MIN_QUERY_LENGTH = 2;
 export const MAX_QUERY_LENGTH = 200;
 
 const searchGroupSchema = z.enum(['people', 'studios', 'films']);

@@ -3,7 +3,12 @@ import utc from 'dayjs/plugin/utc.js';
 
 dayjs.extend(utc);
 
-const ISO_DAY_FORMAT = 'YYYY-MM-DD';
+const ISO_DAY_LENGTH = 'YYYY-MM-DD'.length;
+
+/** Several times faster than format(), which matters for a long feed. */
+function toIsoDay(day: dayjs.Dayjs) {
+  return day.toISOString().slice(0, ISO_DAY_LENGTH);
+}
 
 /** Calendar days are parsed as UTC so that no time zone can shift them. */
 export function parseDay(date: string) {
@@ -11,7 +16,7 @@ export function parseDay(date: string) {
 }
 
 export function getDatePrecision(date: string) {
-  if (date.length === ISO_DAY_FORMAT.length) return 'day';
+  if (date.length === ISO_DAY_LENGTH) return 'day';
   return date.length === 'YYYY-MM'.length ? 'month' : 'year';
 }
 
@@ -22,7 +27,7 @@ export function isExactDay(date: string) {
 /** Returns the last day that a day, month or year covers. */
 export function getLastDay(date: string) {
   if (isExactDay(date)) return date;
-  return parseDay(date).endOf(getDatePrecision(date)).format(ISO_DAY_FORMAT);
+  return toIsoDay(parseDay(date).endOf(getDatePrecision(date)));
 }
 
 export function getYear(date: string) {
@@ -30,7 +35,7 @@ export function getYear(date: string) {
 }
 
 export function addDays(day: string, dayCount: number) {
-  return parseDay(day).add(dayCount, 'day').format(ISO_DAY_FORMAT);
+  return toIsoDay(parseDay(day).add(dayCount, 'day'));
 }
 
 export function countDaysBetween(startDay: string, endDay: string) {

@@ -21,7 +21,7 @@ export function buildFeed<Film extends FilmSummary>(
   }
   const releasedDirection = sort === 'theatrical' ? 'descending' : 'ascending';
   return {
-    coming_soon: sortFilms(upcoming, sort, today),
-    newly_released: sortFilms(released, sort, today, releasedDirection),
+    coming_soon: sortFilms(upcoming, sort),
+    newly_released: sortFilms(released, sort, releasedDirection),
   };
 }

@@ -6,7 +6,7 @@ export type FilmSort = 'theatrical' | 'digital' | 'title';
 
 const collator = new Intl.Collator('en', { numeric: true });
 
-function getSortDate(film: FilmSummary, sort: FilmSort, today: string) {
+function getSortDate(film: FilmSummary, sort: FilmSort) {
   if (sort === 'title') return null;
   if (sort === 'digital') return film.digital_date;
   return getListedRelease(film)?.date ?? null;
@@ -21,13 +21,12 @@ export function getDateSortKey(date: string) {
 export function sortFilms<Film extends FilmSummary>(
   films: readonly Film[],
   sort: FilmSort,
-  today: string,
   direction: 'ascending' | 'descending' = 'ascending',
 ) {
   const sign = direction === 'ascending' ? 1 : -1;
   return films
     .map(film => {
-      const date = getSortDate(film, sort, today);
+      const date = getSortDate(film, sort);
       return { film, key: date && getDateSortKey(date) };
     })
     .sort((a, b) => {

@@ -1,30 +1,32 @@
-import { isCountdownKind } from '@forereel/core';
 import { sql } from 'kysely';
-import chunk from 'lodash/chunk.js';
 import pMap from 'p-map';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { runWithLock } from '../database/locks';
-import { selectPairs } from './planning/loadCohorts';
-import {
-  lockUsers,
-  planReminders,
-  QUEUED_FILM_IDS,
-  reconcileReminders,
-} from './reconcile';
+import { selectLinks, selectTargetsOfFilms } from '../links/queries';
+import type { ReconcileScope } from './planning/loadCohorts';
+import { lockUsers, planReminders, reconcileReminders } from './reconcile';
 
 // Small enough that a user's own write waits only briefly for a batch's locks.
-const USERS_PER_BATCH = 1000;
+const USER_FILM_PAIRS_PER_BATCH = 1000;
 const CONCURRENT_BATCHES = 3;
 
-async function listAffectedUserBatches(db: Database) {
-  const { rows } = await sql<{ user_id: string }>`
-    select distinct user_id from ${selectPairs(QUEUED_FILM_IDS)} pair order by user_id
+/** Splits the users who are linked to a queued film, or have a reminder for one, into batches. */
+async function listAffectedScopes(db: Database) {
+  const { rows } = await sql<ReconcileScope>`
+    select json_agg(distinct user_id) as "userIds", json_agg(distinct film_id) as "filmIds"
+    from (
+      select *, rank() over (order by user_id) / ${sql.lit(USER_FILM_PAIRS_PER_BATCH)} as batch_index
+      from (
+        select user_id, film_id::text from ${selectLinks(selectTargetsOfFilms(sql`film_changes`))} link
+        union
+        select user_id, film_id from reminders
+        where film_id = any(array(select film_id::text from film_changes)) and due_at is not null
+      ) pair
+    ) numbered
+    group by batch_index
   `.execute(db);
-  return chunk(
-    rows.map(row => row.user_id),
-    USERS_PER_BATCH,
-  );
+  return rows;
 }
 
 async function listQueuedVersions(db: Database) {
@@ -38,16 +40,11 @@ async function listQueuedVersions(db: Database) {
 
 export function reconcileQueuedFilms(
   { db, clock }: Pick<ServerContext, 'db' | 'clock'>,
-  userIds: string[],
+  scope: ReconcileScope,
 ) {
   return db.transaction().execute(async transaction => {
-    await lockUsers(transaction, userIds);
-    await reconcileReminders(
-      transaction,
-      { userIds, filmIds: QUEUED_FILM_IDS },
-      'catalogue',
-      clock.now(),
-    );
+    await lockUsers(transaction, scope.userIds);
+    await reconcileReminders(transaction, scope, 'catalogue', clock.now());
   });
 }
 
@@ -60,8 +57,8 @@ export async function processFilmChanges({
     const versions = await listQueuedVersions(db);
     if (versions.length === 0) return;
     await pMap(
-      await listAffectedUserBatches(db),
-      userIds => reconcileQueuedFilms({ db, clock }, userIds),
+      await listAffectedScopes(db),
+      scope => reconcileQueuedFilms({ db, clock }, scope),
       { concurrency: CONCURRENT_BATCHES },
     );
     await sql`delete from film_changes where version = any(${versions})`.execute(
@@ -73,19 +70,11 @@ export async function processFilmChanges({
 /** Counts the users whom the queued film changes alert at once, without writing anything. */
 export async function countAlertedUsers(transaction: Database, now: Date) {
   let userCount = 0;
-  for (const userIds of await listAffectedUserBatches(transaction)) {
-    const plans = await planReminders(
-      transaction,
-      { userIds, filmIds: QUEUED_FILM_IDS },
-      'catalogue',
-      now,
-    );
+  for (const scope of await listAffectedScopes(transaction)) {
+    const plans = await planReminders(transaction, scope, 'catalogue', now);
     const alertedUserIds = plans
       .filter(plan =>
-        plan.upserts.some(
-          ({ kind, fire_at }) =>
-            !isCountdownKind(kind) && fire_at <= now.getTime(),
-        ),
+        plan.upserts.some(({ fire_at }) => fire_at <= now.getTime()),
       )
       .flatMap(plan => plan.user_ids);
     userCount += new Set(alertedUserIds).size;

@@ -1,6 +1,10 @@
 import { isCountdownKind, joinLabels } from '@forereel/core';
 import { sql } from 'kysely';
-import { ALL_TARGETS, LINKS_AS_JSON, selectLinks } from '../links/queries';
+import {
+  LINKS_AS_JSON,
+  selectLinks,
+  selectTargetsOfFilms,
+} from '../links/queries';
 import { toLocalTime } from '../time/zones';
 import { type AlertSource, formatAlert } from './text';
 
@@ -12,8 +16,9 @@ export const ALERT_SOURCE_COLUMNS = sql`
   reminder.details,
   (select title from films where id = reminder.film_id) as film_title,
   (
-    select ${LINKS_AS_JSON} -> 0 from ${selectLinks(ALL_TARGETS)} link
-    where link.user_id = reminder.user_id and link.film_id = reminder.film_id
+    select ${LINKS_AS_JSON} -> 0
+    from ${selectLinks(selectTargetsOfFilms(sql`(select reminder.film_id)`))} link
+    where link.user_id = reminder.user_id
   ) as link
 `;
 

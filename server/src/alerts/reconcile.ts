@@ -5,8 +5,7 @@ import { applyPlans } from './planning/applyPlans';
 import { loadCohorts, type ReconcileScope } from './planning/loadCohorts';
 import { planCohort } from './planning/plan';
 import type { ChangeSource } from './planning/types';
-
-export const QUEUED_FILM_IDS = sql`array(select film_id::text from film_changes)`;
+import { IS_UNSENT } from './unsent';
 
 /** Excludes other writers of these users, and import commits, until the transaction ends. */
 export async function lockUsers(transaction: Database, userIds: string[]) {
@@ -41,8 +40,7 @@ export async function reconcileReminders(
     // Waits for date news in mid-delivery: whether it was sent decides the next alert.
     await sql`
       select from reminders
-      where user_id = any(${scope.userIds}::uuid[]) and film_id = any(${scope.filmIds})
-        and kind in ('announced', 'date_changed') and due_at is not null
+      where user_id = any(${scope.userIds}::uuid[]) and kind in ('announced', 'date_changed') and ${IS_UNSENT}
       for update
     `.execute(transaction);
   }

@@ -4,7 +4,10 @@ import type { Database } from '../database/connection';
 import { createUnauthorizedError } from '../http/errors';
 import { selectActiveTargets, selectLinks } from '../links/queries';
 import { toLocalDay } from '../time/zones';
-import { lockUsers, QUEUED_FILM_IDS, reconcileReminders } from './reconcile';
+import { lockUsers, reconcileReminders } from './reconcile';
+import { IS_UNSENT } from './unsent';
+
+const QUEUED_FILM_IDS = sql`array(select film_id from film_changes)`;
 
 interface UserWriteScope {
   userId: string;
@@ -22,7 +25,7 @@ function selectAffectedFilmIds({ userId, now, target }: UserWriteScope) {
   return sql`array(
     select film_id::text from ${activeFilms}
     union
-    select film_id from reminders where user_id = ${userId} and status in ('pending', 'failed') and fire_at <= ${now}
+    select film_id from reminders where user_id = ${userId} and ${IS_UNSENT} and fire_at <= ${now}
   )`;
 }
 

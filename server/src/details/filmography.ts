@@ -9,7 +9,7 @@ import {
 } from '../films/summaries';
 import { toPage } from '../http/pagination';
 import type { Viewer } from '../http/types';
-import { FILM_SORT_DATE } from '../search/sortDate';
+import { FILM_SORT_DATE } from '../links/queries';
 import type { ProfileType } from '../search/summaries';
 
 const PAGE_SIZE = 24;
@@ -73,7 +73,7 @@ export async function getFilmography(
   ]);
   const page = toPage(past, offset, PAGE_SIZE);
   return {
-    upcoming: sortFilms(upcoming, 'theatrical', viewer.today),
+    upcoming: sortFilms(upcoming, 'theatrical'),
     past: page.items,
     next_offset: page.next_offset,
   };

@@ -7,7 +7,23 @@ export const FILM_YEAR = sql`coalesce(
   (select left(min(date), 4)::int from release_dates where film_id = film.id)
 )`;
 
-export const ALL_TARGETS = sql`film_targets`;
+/** The date that orders the row aliased as `film` in a filmography, the same in every country. */
+export const FILM_SORT_DATE = sql`(
+  select coalesce(
+    min(date) filter (where type = 'theatrical' and country = 'US'),
+    min(date),
+    film.year::text
+  )
+  from release_dates where film_id = film.id
+)`;
+
+/** The targets of each film_id in `films`. OFFSET 0 keeps it an index lookup per film. */
+export function selectTargetsOfFilms(films: RawBuilder<unknown>) {
+  return sql`(
+    select target.* from ${films} film
+    cross join lateral (select * from film_targets where film_id = film.film_id offset 0) target
+  )`;
+}
 
 /** The targets of films that can still be in a feed on `today`. */
 export function selectActiveTargets(today: string) {

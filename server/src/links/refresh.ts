@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 import { addMilliseconds, DAY_MS } from '../time/durations';
 import { toLocalDay } from '../time/zones';
-import { FILM_YEAR } from './queries';
+import { FILM_SORT_DATE, FILM_YEAR } from './queries';
 
 /** The earliest last_event_day that a feed can show in any time zone. */
 export function getFirstActiveDay(now: Date) {
@@ -18,8 +18,8 @@ export async function refreshFilmTargets(transaction: Database, now: Date) {
   await sql`
     delete from film_studios where film_id in (select film_id from changed_films);
 
-    insert into film_studios (film_id, studio_id, year)
-    select distinct film.id, studio.id, film.year
+    insert into film_studios (film_id, studio_id, sort_date)
+    select distinct film.id, studio.id, ${FILM_SORT_DATE}
     from changed_films changed
     join films film on film.id = changed.film_id
     cross join unnest(film.studio_ids) as listed (studio_id)

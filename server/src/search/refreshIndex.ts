@@ -3,7 +3,6 @@ import type { Database } from '../database/connection';
 import { applyStagedEntries } from './indexing/apply';
 import { SOURCES } from './indexing/sources';
 import { stageEntries } from './indexing/stage';
-import { FILM_SORT_DATE } from './sortDate';
 
 /** From this many changed entries, the planner's statistics cannot wait for autovacuum. */
 const ANALYZE_THRESHOLD = 5000;
@@ -11,10 +10,6 @@ const ANALYZE_THRESHOLD = 5000;
 /** Updates derived data for the temporary tables changed_films, changed_people and changed_studios. */
 export async function refreshSearchIndex(transaction: Database) {
   await sql`
-    update film_studios set sort_date = ${FILM_SORT_DATE}
-    from changed_films changed join films film on film.id = changed.film_id
-    where film_studios.film_id = changed.film_id;
-
     -- Each source's cursor is read to its end, so it needs the cheapest plan, not the fastest start.
     set local cursor_tuple_fraction = 1;
 

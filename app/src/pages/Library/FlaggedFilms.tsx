@@ -41,7 +41,7 @@ export function FlaggedFilms({ flag }: { flag: FilmFlag }) {
           }}
         />
       )}
-      {renderPosterRows(sortFilms(films, sort, locale.today), {
+      {renderPosterRows(sortFilms(films, sort), {
         flag,
         formatCaption: film => formatRelease(film, locale),
       })}

@@ -1,4 +1,4 @@
-import { MIN_QUERY_LENGTH, type SearchGroup } from '@forereel/core';
+import { type SearchGroup, searchQuerySchema } from '@forereel/core';
 import {
   type NavigationProp,
   type RouteProp,
@@ -39,8 +39,9 @@ export function SearchPage() {
   const [text, setText] = useState('');
   const [group, setGroup] = useState<SearchGroup>();
   const query = useDebouncedValue(text.trim(), DEBOUNCE_MS);
-  const hasQuery =
-    Math.min(text.trim().length, query.length) >= MIN_QUERY_LENGTH;
+  const hasQuery = [text, query].every(
+    q => searchQuerySchema.safeParse({ q }).success,
+  );
 
   const recordSearch = useCallback(() => {
     if (hasQuery) dispatch(searchRecorded(query));

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
+import { IS_UNSENT } from '../unsent';
 import type { CohortPlan } from './plan';
 
 /** Writes every plan for each of its users in one statement. A sent reminder is never reset. */
@@ -14,7 +15,7 @@ export async function applyPlans(transaction: Database, plans: CohortPlan[]) {
     cancelled as (
       update reminders set status = 'cancelled', due_at = null
       where user_id = any(array(select unnest(user_ids) from plan where cancellations <> '[]'))
-        and status in ('pending', 'failed')
+        and ${IS_UNSENT}
         and (user_id, film_id, kind, event_key) in (
           select unnest(user_ids), film_id, kind, event_key
           from plan, jsonb_to_recordset(cancellations) as event (kind reminder_kind, event_key text)

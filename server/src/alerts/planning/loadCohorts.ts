@@ -5,29 +5,40 @@ import {
   selectFilmDates,
   selectReReleases,
 } from '../../films/summaries';
-import { ALL_TARGETS, selectLinks } from '../../links/queries';
+import { selectLinks, selectTargetsOfFilms } from '../../links/queries';
 import { selectIsPro, selectReminderTime } from '../../users/tier';
 import { SALE_EVENT_KEY } from '../recordChanges';
+import { IS_UNSENT } from '../unsent';
 import type { Cohort } from './types';
 
 export interface ReconcileScope {
   userIds: string[];
-  /** An SQL array of film ids. */
-  filmIds: RawBuilder<unknown>;
+  /** The ids, or an SQL expression that yields their array. */
+  filmIds: string[] | RawBuilder<unknown>;
 }
 
 function toEpochMs(column: string) {
   return sql`(date_part('epoch', ${sql.ref(column)}) * 1000)::bigint`;
 }
 
-/** Rows of (user_id, film_id, is_linked): the links to `filmIds` and their unsent reminders. */
-export function selectPairs(filmIds: RawBuilder<unknown>) {
+/** Rows of (user_id, film_id, is_linked) in `scope` that are linked or have an unsent reminder. */
+function selectPairs({ userIds, filmIds }: ReconcileScope) {
+  const sortedUserIds = userIds.toSorted();
+  // The id range is one index probe per target, where the id list would be one per user.
+  // "is true" keeps both lists as hashed filters rather than joins.
   return sql`(
-    select user_id, film_id::text, true as is_linked from ${selectLinks(ALL_TARGETS)} link
-    where film_id = any(${filmIds})
-    union all
-    select user_id, film_id, false from reminders
-    where film_id = any(${filmIds}) and due_at is not null
+    with scope as materialized (select unnest(${filmIds}::text[]) collate "C" as film_id)
+    select user_id, film_id, bool_or(is_linked) as is_linked
+    from (
+      select user_id, film_id::text, true as is_linked
+      from ${selectLinks(selectTargetsOfFilms(sql`scope`))} link
+      where user_id between ${sortedUserIds[0]} and ${sortedUserIds.at(-1)}
+      union all
+      select user_id, film_id, false from reminders
+      where user_id = any(${userIds}::uuid[]) and ${IS_UNSENT}
+    ) pair
+    where (user_id in (select unnest(${userIds}::uuid[])) and film_id in (select film_id from scope)) is true
+    group by user_id, film_id
   )`;
 }
 
@@ -55,7 +66,7 @@ function selectFilmFacts(now: Date) {
 
 export async function loadCohorts(
   transaction: Database,
-  { userIds, filmIds }: ReconcileScope,
+  scope: ReconcileScope,
   now: Date,
 ) {
   const { rows } = await sql<Cohort>`
@@ -73,17 +84,12 @@ export async function loadCohorts(
             'fire_at', ${toEpochMs('fire_at')}, 'expires_at', ${toEpochMs('expires_at')}
           )
           from reminders
-          where user_id = pair.user_id and film_id = pair.film_id and due_at is not null
+          where user_id = pair.user_id and film_id = pair.film_id and ${IS_UNSENT}
           order by kind, event_key
         ) as unsent,
         json_agg(pair.user_id) as user_ids
-      from (
-        select user_id, film_id, bool_or(is_linked) as is_linked
-        from ${selectPairs(filmIds)} pair
-        where user_id = any(${userIds}::uuid[])
-        group by user_id, film_id
-      ) pair
-      join settings using (user_id)
+      from ${selectPairs(scope)} pair
+      cross join lateral (select * from settings where user_id = pair.user_id limit 1) settings
       group by 1, 2, 3, 4, 5, 6, 7, 8, 9, 10
     ) cohort
   `.execute(transaction);

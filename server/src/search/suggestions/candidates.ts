@@ -1,6 +1,5 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { Viewer } from '../../http/types';
-import { ALL_TARGETS } from '../../links/queries';
 import { type ProfileType, selectUpcomingCandidates } from '../summaries';
 
 // These bound the work for a user with many follows, or one who follows a large studio.
@@ -43,7 +42,7 @@ export function selectCollaborators(
        order by sort_date desc nulls last, film_id limit ${filmLimit})
     ) latest
     cross join lateral (
-      select distinct target_id from ${ALL_TARGETS}
+      select distinct target_id from film_targets
       where film_id = latest.film_id and target_type = ${sql.lit(type)}
     ) target
     group by target.target_id
