@@ -63,6 +63,7 @@ export default defineConfig(
       },
     },
     rules: {
+      curly: ['error', 'multi-line'],
       // TypeScript checks these, and faster.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',

@@ -4,8 +4,9 @@ import { App } from '@/App';
 import { createDeviceServices } from './device';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-if (!apiUrl)
+if (!apiUrl) {
   throw new Error('EXPO_PUBLIC_API_URL was not set when the app was bundled');
+}
 
 const services = createDeviceServices(apiUrl);
 

@@ -51,11 +51,12 @@ for (const [path, text, controlName] of SCREENS) {
     await user.send('PUT', '/film-state/paper-tides', { saved: true });
     setClock(backend, new Date(`${getDay(18)}T15:00:00Z`));
     await app.signIn(path);
-    if (controlName)
+    if (controlName) {
       await page
         .getByRole('button', { name: controlName })
         .or(page.getByRole('tab', { name: controlName }))
         .click();
+    }
     await expect(app.getText(text).first()).toBeVisible();
     await expectNoSeriousViolations(page);
   });

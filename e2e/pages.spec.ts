@@ -39,8 +39,9 @@ test('feed rows label US, digital, month and missing dates', async ({
   for (const id of Object.keys(expectedLines)) await user.follow('film', id);
   await page.setViewportSize({ width: 390, height: 1400 });
   await app.signIn();
-  for (const line of Object.values(expectedLines))
+  for (const line of Object.values(expectedLines)) {
     await expect(page.getByTestId('feed-row').getByText(line)).toBeVisible();
+  }
 });
 
 test('a month heading stays in view while its entries scroll', async ({

@@ -25,16 +25,18 @@ async function createDevice(user: TestUser, clockSkewMs: number) {
       now: () => new Date(server.context.clock.now().getTime() + clockSkewMs),
     },
     async fetch(request: Request) {
-      if (device.network === 'offline')
+      if (device.network === 'offline') {
         throw new TypeError('Network request failed');
+      }
       const { body, statusCode } = await server.api.inject({
         method: request.method,
         url: request.url,
         headers: Object.fromEntries(request.headers),
         payload: await request.text(),
       });
-      if (device.network === 'dropResponses')
+      if (device.network === 'dropResponses') {
         throw new TypeError('Network request failed');
+      }
       return new Response(body, { status: statusCode });
     },
   });
@@ -53,8 +55,9 @@ async function createDevice(user: TestUser, clockSkewMs: number) {
 
 function createWrite({ action, id, value }) {
   const film = { id, title: id };
-  if (action === 'saved' || action === 'hidden')
+  if (action === 'saved' || action === 'hidden') {
     return { type: action, film, value };
+  }
   const follow =
     action === 'film'
       ? createFilmFollow(film)

@@ -15,12 +15,14 @@ export const appleSignIn: AppleSignInService = {
         requestedScopes: [AppleAuthentication.AppleAuthenticationScope.EMAIL],
         nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonce),
       });
-      if (!identityToken)
+      if (!identityToken) {
         throw new Error('The Apple credential has no identityToken');
+      }
       return { identity_token: identityToken, nonce };
     } catch (error) {
-      if ((error as { code?: string }).code === 'ERR_REQUEST_CANCELED')
+      if ((error as { code?: string }).code === 'ERR_REQUEST_CANCELED') {
         return null;
+      }
       throw error;
     }
   },

@@ -21,8 +21,9 @@ function TrailerPlayer({ url }: TrailerPlayerProps) {
 
 export function createBrowserServices(devConsole: DevConsole): Services {
   // A test login replaces the current session instead of being ignored.
-  if (new URLSearchParams(location.search).has('token'))
+  if (new URLSearchParams(location.search).has('token')) {
     localStorage.removeItem(TOKEN_KEY);
+  }
 
   const tabLock = acquireTabLock();
   return {

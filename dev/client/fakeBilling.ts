@@ -27,8 +27,9 @@ export function createFakeBilling(
     getProducts: async () => PRODUCTS,
     async purchase(productId) {
       const { switches } = await fetchDevState();
-      if (switches.purchase === 'fail')
+      if (switches.purchase === 'fail') {
         throw new Error('The purchase switch is set to "fail"');
+      }
       if (switches.purchase === 'cancel') return null;
       const receipt: FakeReceipt = {
         subscriptionId: createId(),

@@ -39,8 +39,9 @@ export function createFakePush({ state, clock }: DevConsole): PushService {
 
   setInterval(() => {
     for (const reminder of scheduled.values()) {
-      if (new Date(reminder.fire_at) <= clock.now())
+      if (new Date(reminder.fire_at) <= clock.now()) {
         fireNotification({ ...reminder, filmId: reminder.film_id });
+      }
     }
   }, LOCAL_CHECK_INTERVAL_MS);
 

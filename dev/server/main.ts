@@ -22,8 +22,9 @@ async function runDevEnvironment() {
 
   const databaseUrl = await ensureDevDatabase();
   // `npm run import` reads this file, so it reaches the same database.
-  if (!existsSync(ENV_FILE) && !process.env.DATABASE_URL)
+  if (!existsSync(ENV_FILE) && !process.env.DATABASE_URL) {
     writeFileSync(ENV_FILE, `DATABASE_URL=${databaseUrl}\n`);
+  }
 
   const backend = await startDevBackend({
     host,

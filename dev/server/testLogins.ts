@@ -32,8 +32,9 @@ async function listFollows({ context }: DevBackend, login: TestLogin) {
         : FREE_LIMITS.follows - follows.length - PERSON_IDS.length,
     )
     .execute();
-  for (const id of [...otherPeople.map(person => person.id), ...PERSON_IDS])
+  for (const id of [...otherPeople.map(person => person.id), ...PERSON_IDS]) {
     follows.push(['person', id]);
+  }
   return follows;
 }
 
@@ -51,8 +52,9 @@ async function prepareAccount(
   if ((await client.get('/account')).has_country) return;
 
   await client.send('PUT', '/settings', { country: 'GB' });
-  for (const [type, id] of await listFollows(backend, login))
+  for (const [type, id] of await listFollows(backend, login)) {
     await client.follow(type, id);
+  }
   if (login === 'pro') {
     const receipt: FakeReceipt = {
       subscriptionId: client.id,

@@ -12,10 +12,11 @@ function findChromium() {
         EXECUTABLE_NAMES.map(name => path.join(directory, name)),
       )
       .find(existsSync);
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error(
       'Chromium is not on PATH. Install it or set CHROMIUM_PATH.',
     );
+  }
   return executablePath;
 }
 

@@ -27,8 +27,9 @@ export async function exportWebApp() {
     ]),
     'exit',
   );
-  if (exitCode !== 0)
+  if (exitCode !== 0) {
     throw new Error(`expo export exited with code ${exitCode}`);
+  }
 }
 
 /** Serves the exported app against the dev backend, on a database of its own. */

@@ -15,8 +15,9 @@ function parseArguments() {
     allowPositionals: true,
   });
   const [directory] = positionals;
-  if (!directory || positionals.length > 1)
+  if (!directory || positionals.length > 1) {
     throw new Error('Usage: npm run import -- DIRECTORY [--dry-run]');
+  }
   return {
     // npm runs scripts from the package root, and keeps the caller's directory in INIT_CWD.
     directory: path.resolve(process.env.INIT_CWD ?? '', directory),

@@ -12,13 +12,14 @@ import { Text } from './Text';
 function SubscribeButton({ calendarUrl }: { calendarUrl: string }) {
   const openUrl = useOpenUrl();
   const webcalUrl = calendarUrl.replace(/^https?/, 'webcal');
-  if (Platform.OS === 'ios')
+  if (Platform.OS === 'ios') {
     return (
       <Button
         label="Add to Apple Calendar"
         onPress={() => openUrl(webcalUrl)}
       />
     );
+  }
 
   const googleUrl = `https://calendar.google.com/calendar/r?cid=${encodeURIComponent(webcalUrl)}`;
   return (

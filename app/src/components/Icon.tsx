@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { palette, type PaletteColor } from '@/constants/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -9,8 +10,12 @@ interface Props {
   color?: PaletteColor;
 }
 
-export function Icon({ name, size = 22, color = 'text' }: Props) {
+export const Icon = memo(function Icon({
+  name,
+  size = 22,
+  color = 'text',
+}: Props) {
   return (
     <Ionicons aria-hidden name={name} size={size} color={palette[color]} />
   );
-}
+});

@@ -13,14 +13,14 @@ export function useFollow(target: Follow) {
 
   function toggleFollow() {
     playLightHaptic();
-    if (follow)
+    if (follow) {
       dispatch(
         submitUndoableWrite(
           { type: 'unfollow', follow },
           `Unfollowed ${follow.name}`,
         ),
       );
-    else dispatch(submitWrite({ type: 'follow', follow: target }));
+    } else dispatch(submitWrite({ type: 'follow', follow: target }));
   }
 
   return { follow, isFollowing: follow !== undefined, toggleFollow };

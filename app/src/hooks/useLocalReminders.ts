@@ -36,8 +36,9 @@ export function useLocalReminders() {
       .then(async () => {
         await push.cancelAllLocal();
         for (const reminder of reminders) {
-          if (isCurrent && new Date(reminder.fire_at) > clock.now())
+          if (isCurrent && new Date(reminder.fire_at) > clock.now()) {
             await push.scheduleLocal(reminder);
+          }
         }
       })
       .catch(crashReporter.recordError);

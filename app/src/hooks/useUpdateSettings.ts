@@ -9,10 +9,11 @@ export function useUpdateSettings() {
 
   async function updateSettings(update: SettingsUpdate) {
     const { error } = await sendUpdate(update);
-    if (error)
+    if (error) {
       dispatch(
         noticeShown({ message: `That was not saved. ${error.message}` }),
       );
+    }
   }
 
   return { updateSettings, isSaving: isLoading };

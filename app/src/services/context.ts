@@ -5,7 +5,8 @@ export const ServicesContext = createContext<Services | null>(null);
 
 export function useServices() {
   const services = use(ServicesContext);
-  if (!services)
+  if (!services) {
     throw new Error('useServices requires a ServicesContext provider');
+  }
   return services;
 }

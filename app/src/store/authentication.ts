@@ -38,8 +38,9 @@ function clearLocalSession(): Thunk {
 
 export function startSession(session: Session): Thunk {
   return async (dispatch, getState, { services, storage }) => {
-    if (getState().session.userId !== session.user_id)
+    if (getState().session.userId !== session.user_id) {
       await dispatch(clearLocalSession());
+    }
     await services.tokenStore.set(session.token);
     dispatch(outboxLoaded(await storage.outbox.list(session.user_id)));
     dispatch(signedIn(session));

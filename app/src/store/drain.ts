@@ -46,8 +46,9 @@ function showFollowResult(follow: Follow, addedFilmCount: number): Thunk<void> {
 }
 
 function createRefusalAction(write: Write, { limit, message }: RequestError) {
-  if (limit && 'follow' in write)
+  if (limit && 'follow' in write) {
     return blockedFollowChanged({ limit, follow: write.follow });
+  }
   const name = 'follow' in write ? write.follow.name : write.film.title;
   return noticeShown({
     message: `Your change to ${name} was undone. ${message}`,

@@ -16,8 +16,9 @@ export function prefetchFilmPages(
       if (
         cached &&
         services.clock.now().getTime() - cached.fetched_at < MAX_PAGE_AGE_MS
-      )
+      ) {
         continue;
+      }
       await dispatch(api.endpoints.getFilm.initiate(id, { subscribe: false }));
     }
     await storage.responses.prune();

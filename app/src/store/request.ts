@@ -38,16 +38,18 @@ const SESSION_ENDED: RequestError = {
 };
 
 function toRequestError({ status, data }: FetchBaseQueryError): RequestError {
-  if (status === 'TIMEOUT_ERROR')
+  if (status === 'TIMEOUT_ERROR') {
     return {
       error: 'timeout',
       message: 'Forereel is taking too long to answer.',
     };
-  if (status === 'FETCH_ERROR')
+  }
+  if (status === 'FETCH_ERROR') {
     return {
       error: 'offline',
       message: 'Could not reach Forereel. Check your connection.',
     };
+  }
   return (
     errorBodySchema.safeParse(data).data ?? {
       error: 'unavailable',
@@ -81,8 +83,9 @@ export const sendRequest: BaseQueryFn<
     headers: isPublic ? {} : { authorization: `Bearer ${token}` },
   })(fetchArgs, context, {});
   // A response to an earlier session must not reach the current one's state.
-  if (!isPublic && getSession().token !== token)
+  if (!isPublic && getSession().token !== token) {
     return { error: SESSION_ENDED };
+  }
 
   const error = response.error && toRequestError(response.error);
   if (!context.signal.aborted) {
@@ -93,8 +96,9 @@ export const sendRequest: BaseQueryFn<
       }),
     );
   }
-  if (error?.error === 'unauthorized' && !isPublic)
+  if (error?.error === 'unauthorized' && !isPublic) {
     context.dispatch(sessionExpired());
+  }
   if (error) return { error };
   if (!isCached || !userId) return { data: response.data };
 

@@ -36,8 +36,9 @@ function syncRegion({ settings, has_country }: Account): Thunk {
       ...(isTrackingDevice &&
         country !== settings.country && { country, country_source: 'device' }),
     };
-    if (Object.keys(update).length > 0)
+    if (Object.keys(update).length > 0) {
       await dispatch(api.endpoints.updateSettings.initiate(update, UNTRACKED));
+    }
   };
 }
 
@@ -46,10 +47,11 @@ function syncEntitlement({ entitlement }: Account): Thunk {
   return async (dispatch, _getState, { services }) => {
     if (!entitlement.expires_at) return;
     const purchase = await services.billing?.getEntitlement();
-    if (purchase)
+    if (purchase) {
       await dispatch(
         api.endpoints.claimPurchase.initiate(purchase.receipt, UNTRACKED),
       );
+    }
   };
 }
 
@@ -62,10 +64,11 @@ function syncPushRegistration(): Thunk {
       selectAccount(state)?.can_push
     ) {
       const device = await services.push.getToken();
-      if (device)
+      if (device) {
         await dispatch(
           api.endpoints.registerDevice.initiate(device, UNTRACKED),
         );
+      }
     } else if (state.settings.isDeviceRegistered) {
       await dispatch(
         api.endpoints.unregisterDevice.initiate(undefined, UNTRACKED),

@@ -56,11 +56,12 @@ export function applyWrite(library: Library, write: Write): Library {
   }
   const isTarget = (follow: Follow) =>
     getTargetKey(follow) === getTargetKey(write.follow);
-  if (write.type === 'unfollow')
+  if (write.type === 'unfollow') {
     return {
       ...library,
       follows: library.follows.filter(follow => !isTarget(follow)),
     };
+  }
   return {
     ...library,
     follows: library.follows.some(isTarget)

@@ -20,8 +20,9 @@ const MAX_COUNTDOWN_DAYS = 99;
 export function formatReleaseLine(film: FilmSummary, locale: DateLocale) {
   const release = getListedRelease(film);
   if (!release) return UNDATED_LABEL;
-  if (release.is_us_fallback)
+  if (release.is_us_fallback) {
     return `No local date yet – US: ${formatDate(release.date, locale, { weekday: false })}`;
+  }
   return joinLabels(
     release.type === 'digital' && EVENT_LABELS.digital,
     formatDate(release.date, locale),

@@ -16,8 +16,9 @@ export function buildFeed<Film extends FilmSummary>(
   const released: Film[] = [];
   for (const film of films) {
     if (isUpcoming(film, today)) upcoming.push(film);
-    else if (isReleaseAhead(getListedRelease(film), firstDay))
+    else if (isReleaseAhead(getListedRelease(film), firstDay)) {
       released.push(film);
+    }
   }
   const releasedDirection = sort === 'theatrical' ? 'descending' : 'ascending';
   return {

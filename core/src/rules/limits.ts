@@ -10,7 +10,8 @@ export function findExceededLimit(
   targetType: TargetType,
 ): FreeLimit | null {
   if (counts.follows >= FREE_LIMITS.follows) return 'follows';
-  if (targetType === 'studio' && counts.studios >= FREE_LIMITS.studios)
+  if (targetType === 'studio' && counts.studios >= FREE_LIMITS.studios) {
     return 'studios';
+  }
   return null;
 }

@@ -61,20 +61,22 @@ function describeDateNews(
   const previousNote =
     previous &&
     `Was ${formatDate(previous.date, locale, { weekday: false })}${previous.is_us_fallback ? ' in the US' : ''}`;
-  if (!release)
+  if (!release) {
     return {
       label: 'Date withdrawn',
       predicate: 'no longer has a date',
       note: previousNote,
     };
+  }
 
   const predicate = formatRelease(release, locale);
-  if (!previous)
+  if (!previous) {
     return {
       label: 'New date',
       predicate,
       note: release.is_us_fallback ? NO_LOCAL_DATE : null,
     };
+  }
   if (previous.is_us_fallback !== release.is_us_fallback) {
     return {
       label: release.is_us_fallback ? 'Date changed' : 'Local date',
@@ -116,23 +118,28 @@ function describeEvent(
   locale: DateLocale,
 ): AlertText {
   const { name, release, start_date } = details;
-  if (kind === 'tickets')
+  if (kind === 'tickets') {
     return {
       label: 'Tickets on sale',
       predicate: `is on sale now${name ? ` at ${name}` : ''}`,
     };
-  if (kind === 'streaming')
+  }
+  if (kind === 'streaming') {
     return { label: 'Now streaming', predicate: `is now on ${name}` };
-  if (start_date)
+  }
+  if (start_date) {
     return {
       label: 'Back in cinemas',
       predicate: `returns ${formatDate(start_date, locale)}`,
       note: name,
     };
-  if (!release || kind === 'announced' || kind === 'date_changed')
+  }
+  if (!release || kind === 'announced' || kind === 'date_changed') {
     return describeDateNews(details, locale);
-  if (kind === 'digital')
+  }
+  if (kind === 'digital') {
     return { label: 'Out on digital', predicate: 'is ready to watch at home' };
+  }
   return describeCountdown(release, locale);
 }
 

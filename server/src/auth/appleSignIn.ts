@@ -53,8 +53,9 @@ async function verifyIdentityToken(
     if (
       error instanceof errors.JOSEError &&
       !KEY_SERVER_ERROR_CODES.includes(error.code)
-    )
+    ) {
       return undefined;
+    }
     logger.error({ err: error }, "Fetching Apple's signing keys failed");
     throw new ApiError(
       'unavailable',

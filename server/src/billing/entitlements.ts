@@ -11,8 +11,9 @@ async function verifyReceipt(
   { receiptVerifier, logger }: ServerContext,
   receipt: string,
 ) {
-  if (!receiptVerifier)
+  if (!receiptVerifier) {
     throw new ApiError('not_configured', 'Forereel Pro is not on sale yet.');
+  }
   try {
     return await receiptVerifier.verify(receipt);
   } catch (error) {
@@ -58,11 +59,12 @@ export async function claimPurchase(
   receipt: string,
 ) {
   const purchase = await verifyReceipt(context, receipt);
-  if (!purchase)
+  if (!purchase) {
     throw new ApiError(
       'invalid_receipt',
       'The store did not confirm that purchase.',
     );
+  }
   if (purchase.expiresAt && purchase.expiresAt <= viewer.now) {
     throw new ApiError('invalid_receipt', 'That subscription has ended.');
   }

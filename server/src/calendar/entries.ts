@@ -47,16 +47,19 @@ function listFilmEvents(film: FilmRow, timezone: string) {
     date: start_date,
     label,
   }));
-  if (film.on_sale_at)
+  if (film.on_sale_at) {
     events.push({
       type: 'tickets',
       ...toLocalTime(film.on_sale_at, timezone),
       label: film.chain,
     });
-  if (film.theatrical_date)
+  }
+  if (film.theatrical_date) {
     events.push({ type: 'theatrical', date: film.theatrical_date });
-  if (film.digital_date)
+  }
+  if (film.digital_date) {
     events.push({ type: 'digital', date: film.digital_date });
+  }
   return events;
 }
 

@@ -53,11 +53,12 @@ export async function renderSubscription(
     from calendar_subscriptions join settings using (user_id)
     where token = ${token}
   `.execute(context.db);
-  if (!rows[0])
+  if (!rows[0]) {
     throw new ApiError(
       'not_found',
       'This calendar address is no longer in use.',
     );
+  }
 
   const viewer = toViewer(rows[0], now);
   const entries = await listCalendarEntries(context, viewer);

@@ -57,8 +57,9 @@ function toCsvFile(directory: string, name: string): CsvFile | undefined {
 
 function toMediaFile(name: string): MediaFile | undefined {
   const kind = getMediaKind(name);
-  if (!kind || !MEDIA_PREFIX.test(name) || name.length > MAX_NAME_LENGTH)
+  if (!kind || !MEDIA_PREFIX.test(name) || name.length > MAX_NAME_LENGTH) {
     return undefined;
+  }
   return { name, mediaPath: name.replace(MEDIA_PREFIX, '').normalize(), kind };
 }
 

@@ -76,8 +76,9 @@ export async function importCatalogue(
 
       await createChangedIdTables(transaction);
       const changes: ImportReport['changes'] = {};
-      for (const file of files)
+      for (const file of files) {
         changes[file.table.name] = await applyFile(run, file);
+      }
       if (mediaCounts) changes.media = mediaCounts;
       const { searchDurationMs } = await propagateChanges(run, files);
       const alertedUserCount = isDryRun

@@ -74,8 +74,9 @@ export async function importMedia(
     if (
       fileName === previousName &&
       isStored(mediaDirectory, file.kind, fileName)
-    )
+    ) {
       return undefined;
+    }
     const picture =
       file.kind === 'picture' ? await decodePicture(sourcePath) : undefined;
     return { sourcePath, fileName, picture };
@@ -117,8 +118,9 @@ export async function importMedia(
     );
     const rows = results.filter(row => row !== undefined);
     await saveRows(run, rows);
-    for (const row of rows)
+    for (const row of rows) {
       counts[previousNames.has(row.path) ? 'updated' : 'added'] += 1;
+    }
     counts.unchanged -= rows.length;
   }
   await analyzeIfLarge(run.transaction, counts.added, ['media_files']);

@@ -35,10 +35,11 @@ async function getPendingFingerprint(directory: string) {
   const { fingerprint, entryCount, lastChangeTime, hasPartialFile } = snapshot;
 
   if (hasReport && (await readFile(reportPath, 'utf8')).includes(fingerprint)) {
-    if (entryCount >= LARGE_DIRECTORY_ENTRY_COUNT)
+    if (entryCount >= LARGE_DIRECTORY_ENTRY_COUNT) {
       recentlyScanned.set(directory, true, {
         ttl: entryCount * RESCAN_DELAY_PER_ENTRY_MS,
       });
+    }
     return undefined;
   }
   // File times follow the system clock, not context.clock.
@@ -54,8 +55,9 @@ async function importDirectory(
 ) {
   async function assertUnchanged() {
     const snapshot = await takeSnapshot(directory);
-    if (snapshot?.fingerprint !== fingerprint)
+    if (snapshot?.fingerprint !== fingerprint) {
       throw new DirectoryChangedError();
+    }
   }
   try {
     const report = await importCatalogue(context, directory, {

@@ -22,8 +22,9 @@ export async function checkFileSize(
   kind: keyof typeof MAX_FILE_BYTES,
 ) {
   const { size } = await stat(filePath);
-  if (size > MAX_FILE_BYTES[kind])
+  if (size > MAX_FILE_BYTES[kind]) {
     throw new Error(
       `the file is larger than the limit of ${MAX_FILE_BYTES[kind] / MEGABYTE} MB`,
     );
+  }
 }

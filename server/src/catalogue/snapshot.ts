@@ -17,8 +17,9 @@ async function* walkTree(
   if (!stats.isDirectory()) return;
   // The import reports a directory that cannot be read.
   const children = await readdir(entryPath).catch(() => []);
-  for (const child of children.sort())
+  for (const child of children.sort()) {
     yield* walkTree(root, path.join(name, child));
+  }
 }
 
 /** Summarizes the files of `directory` without reading them. Undefined if one disappears. */
@@ -29,8 +30,9 @@ export async function takeSnapshot(directory: string) {
   let hasPartialFile = false;
   try {
     for await (const { name, stats } of walkTree(directory)) {
-      if (!stats.isDirectory() && !path.basename(name).startsWith('.'))
+      if (!stats.isDirectory() && !path.basename(name).startsWith('.')) {
         hash.update(JSON.stringify([name, stats.size, stats.mtimeMs]));
+      }
       entryCount += 1;
       // A copy can preserve mtime, but not ctime.
       lastChangeTime = Math.max(lastChangeTime, stats.ctimeMs);

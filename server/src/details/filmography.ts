@@ -24,8 +24,9 @@ interface FilmographyQuery {
 /** A subquery with the film_id and sort_date of each of the profile's films. */
 function selectDatedFilms({ type, id }: FilmographyQuery, viewer: Viewer) {
   // A studio has too many films to look up each one's local date.
-  if (type === 'studio')
+  if (type === 'studio') {
     return sql`(select film_id, sort_date from film_studios where studio_id = ${id}::text)`;
+  }
   return sql`(
     select film.id as film_id, coalesce(dates.theatrical_date, dates.digital_date, ${FILM_SORT_DATE}) as sort_date
     from films film

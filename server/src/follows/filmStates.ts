@@ -49,7 +49,7 @@ export function updateFilmState(
       if (await registerWrite(transaction, viewer, write)) {
         for (const flag of FLAGS) {
           const value = write[flag];
-          if (value !== undefined)
+          if (value !== undefined) {
             await writeFilmFlag(transaction, {
               userId,
               filmId,
@@ -57,6 +57,7 @@ export function updateFilmState(
               value,
               updatedAt,
             });
+          }
         }
       }
       const state = await transaction

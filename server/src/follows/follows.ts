@@ -99,8 +99,9 @@ export function followTarget(db: Database, viewer: Viewer, write: FollowWrite) {
         isFollowing || viewer.isPro
           ? null
           : findExceededLimit(counts, target_type);
-      if (limit)
+      if (limit) {
         throw new ApiError('limit_reached', LIMIT_MESSAGES[limit], { limit });
+      }
 
       await transaction
         .insertInto('follows')

@@ -23,8 +23,9 @@ export async function registerPlugins(api: Api, config: Config) {
 
   // Many clients send a JSON content type with every request, and Fastify would then demand a body.
   api.addHook('onRequest', async ({ headers }) => {
-    if (!Number(headers['content-length']) && !headers['transfer-encoding'])
+    if (!Number(headers['content-length']) && !headers['transfer-encoding']) {
       delete headers['content-type'];
+    }
   });
 
   await api.register(helmet, {

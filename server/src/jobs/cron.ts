@@ -15,8 +15,9 @@ export async function startCron({ db, pool, clock, logger }: ServerContext) {
     noHandleSignals: true,
     crontab: CRONTAB,
     logger: new Logger(() => (level, message) => {
-      if (level === 'error')
+      if (level === 'error') {
         logger.error({ err: new Error(message) }, 'Scheduled job failed');
+      }
     }),
     taskList: {
       check_ticket_sales: () => requeueTicketSales(db, clock.now()),

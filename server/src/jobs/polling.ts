@@ -24,8 +24,9 @@ export function startPolling(
         logger.error({ err: error, job: name }, 'Job failed'),
       );
       // sleep() rejects only when the signal aborts it.
-      if (!hasMoreWork)
+      if (!hasMoreWork) {
         await sleep(intervalMs, undefined, { signal }).catch(() => {});
+      }
     }
   }
 

@@ -79,8 +79,9 @@ export class AlertModel {
   }
 
   addNews(kind, country = this.settings.country) {
-    if (country === this.settings.country && this.isEnabled(kind))
+    if (country === this.settings.country && this.isEnabled(kind)) {
       this.news.push({ kind, country });
+    }
   }
 
   /** Returns whether the event is seen for the first time. */
@@ -105,8 +106,9 @@ export class AlertModel {
       if (
         hasChanged &&
         (this.isAhead(previous.date) || this.isAhead(current.date))
-      )
+      ) {
         this.addNews('date_changed');
+      }
     }
     this.reschedule();
   }
@@ -133,13 +135,14 @@ export class AlertModel {
       },
     );
     const saleTime = this.saleTimes[country];
-    if (saleTime)
+    if (saleTime) {
       scheduled.push({
         kind: 'tickets',
         key: `tickets ${country}`,
         fireAt: saleTime,
         expiresAt: Infinity,
       });
+    }
     return scheduled;
   }
 

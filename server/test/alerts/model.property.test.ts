@@ -64,8 +64,9 @@ const catalogueChanges = {
     await server.importRows({
       re_releases: [{ film_id: 'film', country, start_date: day }],
     });
-    if (model.recordEvent('rerelease', country, day) && model.isAhead(day))
+    if (model.recordEvent('rerelease', country, day) && model.isAhead(day)) {
       model.addNews('rerelease', country);
+    }
   },
   async setOffer({ country, isOn }) {
     await server.importRows({
@@ -79,8 +80,9 @@ const catalogueChanges = {
         },
       ],
     });
-    if (isOn && model.recordEvent('streaming', country))
+    if (isOn && model.recordEvent('streaming', country)) {
       model.addNews('streaming', country);
+    }
   },
 };
 

@@ -121,10 +121,11 @@ describe('countdown reminders', () => {
       ...Array.from({ length: 8 }, () => createFollower(server)),
     ]);
     await server.runJobs();
-    for (const user of users)
+    for (const user of users) {
       expect(await getFireTimes(user)).toMatchObject({
         d0: `${getDay(47)}T09:00:00.000Z`,
       });
+    }
   });
 });
 

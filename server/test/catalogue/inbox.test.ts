@@ -66,8 +66,9 @@ it('imports directories in name order', async () => {
 
 it('waits for a recent copy that preserved modification times', async () => {
   await writeFilm('monday', 'Harbour');
-  for (const name of ['monday/films.csv', 'monday'])
+  for (const name of ['monday/films.csv', 'monday']) {
     await utimes(path.join(inbox, name), 0, 0);
+  }
 
   await processInbox(context);
 

@@ -188,8 +188,9 @@ describe('GET /media', () => {
 
   it('is exempt from the rate limit', async () => {
     await importFiles(POSTER);
-    for (let index = 0; index < RATE_LIMIT; index += 1)
+    for (let index = 0; index < RATE_LIMIT; index += 1) {
       await requestMedia('thumbnail');
+    }
 
     expect((await requestMedia('thumbnail')).statusCode).toBe(200);
   });

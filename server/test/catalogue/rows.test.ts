@@ -124,8 +124,9 @@ describe('release dates', () => {
   });
 
   it('records each added, moved and withdrawn date once', async () => {
-    for (const date of ['2027-07', '2027-07', '', ''])
+    for (const date of ['2027-07', '2027-07', '', '']) {
       await importFiles(createDateFile(date));
+    }
 
     const changed_at = server.context.clock.now();
     expect(

@@ -44,12 +44,13 @@ export function AlertsPage() {
 
   async function markAllRead({ fire_at }: Alert) {
     const { error } = await markRead({ until: fire_at });
-    if (error)
+    if (error) {
       dispatch(
         noticeShown({
           message: `Alerts were not marked as read. ${error.message}`,
         }),
       );
+    }
   }
 
   return (

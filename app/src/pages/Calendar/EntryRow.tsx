@@ -23,12 +23,13 @@ import { formatLocalTime } from '@/text/films';
 const DAY_COLUMN_WIDTH = 40;
 
 function DayLabel({ date }: { date: string }) {
-  if (!isExactDay(date))
+  if (!isExactDay(date)) {
     return (
       <Text variant="tag" color="muted" maxFontSizeMultiplier={1.3}>
         TBA
       </Text>
     );
+  }
   return (
     <>
       <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>

@@ -19,10 +19,12 @@ function describeChange(
   const [previous, current] = [change.previous_date, change.date].map(
     date => date && formatDate(date, locale, { weekday: false }),
   );
-  if (!current)
+  if (!current) {
     return { icon: 'close-circle-outline', label: `${previous} withdrawn` };
-  if (!previous)
+  }
+  if (!previous) {
     return { icon: 'sparkles-outline', label: `Set for ${current}` };
+  }
   return {
     icon: 'swap-horizontal',
     label: `Moved from ${previous} to ${current}`,

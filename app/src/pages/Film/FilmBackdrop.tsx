@@ -7,8 +7,9 @@ import { getFallbackGradient } from '@/components/Picture';
 import { applyOpacity, palette } from '@/constants/theme';
 
 export function FilmBackdrop({ film }: { film: FilmSummary }) {
-  if (!film.poster_thumbnail_url)
+  if (!film.poster_thumbnail_url) {
     return <Backdrop color={getFallbackGradient(film.title)[0]} />;
+  }
   return (
     <View style={styles.backdrop}>
       <Image

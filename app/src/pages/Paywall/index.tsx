@@ -39,8 +39,9 @@ export function PaywallPage({ navigation }: PageProps<'Paywall'>) {
   );
 
   function closePaywall(isPro: boolean) {
-    if (isPro && blocked)
+    if (isPro && blocked) {
       dispatch(submitWrite({ type: 'follow', follow: blocked.follow }));
+    }
     // The user may have closed the page while the store was working.
     if (navigation.isFocused()) navigation.goBack();
   }

@@ -50,8 +50,9 @@ export function Results({ query, group, onSelectGroup, onClear }: Props) {
   const films = listResults('films');
   const isEmpty = people.length + studios.length + films.length === 0;
 
-  if (!search.currentData && (isEmpty || search.isError))
+  if (!search.currentData && (isEmpty || search.isError)) {
     return <QueryFallback query={search} skeleton={skeleton} />;
+  }
   if (isEmpty) {
     return (
       <EmptyState

@@ -16,8 +16,9 @@ export function CodeForm({ signIn }: { signIn: SignInController }) {
   function updateCode(text: string) {
     const digits = text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
     setCode(digits);
-    if (digits.length === SIGN_IN_CODE_LENGTH && digits !== code)
+    if (digits.length === SIGN_IN_CODE_LENGTH && digits !== code) {
       submitCredentials({ email, code: digits });
+    }
   }
 
   async function resendMail() {

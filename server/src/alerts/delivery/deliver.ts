@@ -39,8 +39,9 @@ function listFailures(pushes: Push[], results: PushResult[]) {
         continue;
       }
       const retryTokens = retryTokensByReminder.get(reminder) ?? [];
-      if (results[index] === 'retryable_failure')
+      if (results[index] === 'retryable_failure') {
         retryTokens.push(message.device.push_token);
+      }
       retryTokensByReminder.set(reminder, retryTokens);
     }
   }

@@ -73,8 +73,9 @@ export function createGorushSender({
       }),
       signal: AbortSignal.timeout(timeoutMs),
     });
-    if (!response.ok)
+    if (!response.ok) {
       throw new Error(`The push gateway answered HTTP ${response.status}`);
+    }
     const { logs } = responseSchema.parse(await response.json());
 
     return messages.map(({ id, device }): PushResult => {

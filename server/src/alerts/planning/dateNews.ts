@@ -23,11 +23,13 @@ export function planDateNews(
   const isUnannounced = !known_dates || unsent?.kind === 'announced';
 
   // Forgetting a cancelled announcement lets a later change announce the film.
-  if (isUnannounced && !(cohort.is_linked && isAhead))
+  if (isUnannounced && !(cohort.is_linked && isAhead)) {
     return { alert: null, knownDates: null };
+  }
   if (!cohort.is_linked) return { alert: null, knownDates: known_dates };
-  if (known_dates && known_dates.country !== cohort.country)
+  if (known_dates && known_dates.country !== cohort.country) {
     return { alert: null, knownDates };
+  }
   if (
     source === 'user' ||
     isDeepStrictEqual(unsent?.details.release, release)

@@ -51,8 +51,9 @@ export function planCohort(cohort: Cohort, source: ChangeSource, now: Date) {
       !cohort.unsent.some(stored => isDeepStrictEqual(reminder, stored)),
   );
   const hasNewDates = !isDeepStrictEqual(knownDates, cohort.known_dates);
-  if (cancellations.length === 0 && upserts.length === 0 && !hasNewDates)
+  if (cancellations.length === 0 && upserts.length === 0 && !hasNewDates) {
     return null;
+  }
   return {
     user_ids: cohort.user_ids,
     film_id: cohort.film_id,

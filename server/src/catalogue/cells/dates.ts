@@ -77,21 +77,24 @@ export function parsePartialDate(text: string) {
     ? [text]
     : candidateCache.memo(text);
   const [date, otherDate] = new Set(candidates.filter(isInYearRange));
-  if (!date)
+  if (!date) {
     throw new CellError(
       'is not a valid date; write it as 2027-03-05 or 5 March 2027, with a four-digit year',
     );
-  if (otherDate)
+  }
+  if (otherDate) {
     throw new CellError(
       `is ambiguous, since day and month can be swapped; write ${date} or ${otherDate}`,
     );
+  }
   return date;
 }
 
 export function parseDay(text: string) {
   const date = parsePartialDate(text);
-  if (date.length < 'YYYY-MM-DD'.length)
+  if (date.length < 'YYYY-MM-DD'.length) {
     throw new CellError('has no day; write it as 2027-03-05');
+  }
   return date;
 }
 
@@ -102,20 +105,23 @@ export function parseTimestamp(text: string) {
     meridiem = '',
     zone,
   } = TIMESTAMP.exec(parseName(text))?.groups ?? {};
-  if (!day)
+  if (!day) {
     throw new CellError(
       `is not a date with a time and a time zone, such as ${TIMESTAMP_EXAMPLE}`,
     );
+  }
   const offset = zone && UTC_OFFSET.exec(zone);
-  if (!offset)
+  if (!offset) {
     throw new CellError(
       `has no time zone offset; end it with Z or an offset, as in ${TIMESTAMP_EXAMPLE}`,
     );
+  }
   const [, sign = '+', hours = '0', minutes = '00'] = offset;
   const instant = new Date(
     `${parseDay(day)} ${time} ${meridiem} UTC${sign}${hours.padStart(2, '0')}${minutes}`,
   );
-  if (Number.isNaN(instant.getTime()) || Number(hours) > 14)
+  if (Number.isNaN(instant.getTime()) || Number(hours) > 14) {
     throw new CellError('has an invalid time or offset');
+  }
   return instant.toISOString();
 }

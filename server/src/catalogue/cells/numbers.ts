@@ -22,8 +22,9 @@ export function createIntegerParser(min: number, max: number): CellParser {
     const candidates = listCandidates(text).filter(
       value => Number.isInteger(value) && value >= min && value <= max,
     );
-    if (candidates.length === 0)
+    if (candidates.length === 0) {
       throw new CellError(`is not a whole number from ${min} to ${max}`);
+    }
     // In a column of whole numbers, 1,000 and 1.000 are a thousand.
     return Math.max(...candidates);
   };
@@ -34,8 +35,9 @@ export function createDecimalParser(min: number, max: number): CellParser {
     const [value, decimalCommaValue] = new Set(
       listCandidates(text).filter(value => value >= min && value <= max),
     );
-    if (value === undefined)
+    if (value === undefined) {
       throw new CellError(`is not a number from ${min} to ${max}`);
+    }
     if (decimalCommaValue === undefined || text.includes('.')) return value;
     // Spreadsheets delimit with semicolons where the comma is the decimal separator.
     if (delimiter === ';') return decimalCommaValue;

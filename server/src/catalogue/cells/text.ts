@@ -10,10 +10,11 @@ import { CellError } from './types';
 
 export function createTextParser(maxLength: number) {
   return (text: string) => {
-    if (text.length > maxLength)
+    if (text.length > maxLength) {
       throw new CellError(
         `is longer than the limit of ${maxLength} characters`,
       );
+    }
     if (text.includes('\0')) throw new CellError('contains a NUL character');
     return text.normalize().replaceAll('\r\n', '\n');
   };
@@ -25,24 +26,27 @@ const parseUrlText = createTextParser(MAX_URL_LENGTH);
 export function parseList(text: string) {
   const items = new Set(text.split('|').map(item => parseName(item.trim())));
   items.delete('');
-  if (items.size > MAX_LIST_ITEMS)
+  if (items.size > MAX_LIST_ITEMS) {
     throw new CellError(`has more than the limit of ${MAX_LIST_ITEMS} items`);
+  }
   return items.size > 0 ? [...items] : null;
 }
 
 export function createEnumParser(values: readonly string[]) {
   return (text: string) => {
     const value = text.toLowerCase();
-    if (!values.includes(value))
+    if (!values.includes(value)) {
       throw new CellError(`is not one of ${values.join(', ')}`);
+    }
     return value;
   };
 }
 
 export function parseCountry(text: string) {
   const code = text.toUpperCase();
-  if (!isCountryCode(code))
+  if (!isCountryCode(code)) {
     throw new CellError('is not a two-letter country code such as US or GB');
+  }
   return code;
 }
 
@@ -53,27 +57,31 @@ export function parseBoolean(text: string) {
 }
 
 export function parseHttpUrl(text: string) {
-  if (!/^https?:\/\/\S+$/i.test(text) || !URL.canParse(text))
+  if (!/^https?:\/\/\S+$/i.test(text) || !URL.canParse(text)) {
     throw new CellError('is not an http(s) link');
+  }
   return parseUrlText(text);
 }
 
 /** The parser returns the path relative to media/. */
 export function createMediaPathParser(kind: MediaKind) {
   return (text: string) => {
-    if (/^[a-z]{2,}:/i.test(text))
+    if (/^[a-z]{2,}:/i.test(text)) {
       throw new CellError('is a link; expected a path under media/');
+    }
     const mediaPath = path.posix.normalize(
       parseName(text)
         .replaceAll('\\', '/')
         .replace(/^(\.\/)?media\/+/i, ''),
     );
-    if (/^(\/|\.\.(\/|$)|[a-z]:)/i.test(mediaPath))
+    if (/^(\/|\.\.(\/|$)|[a-z]:)/i.test(mediaPath)) {
       throw new CellError('leaves the media/ directory');
-    if (getMediaKind(mediaPath) !== kind)
+    }
+    if (getMediaKind(mediaPath) !== kind) {
       throw new CellError(
         `is not a ${kind} (${MEDIA_EXTENSIONS[kind].join(', ')})`,
       );
+    }
     return mediaPath;
   };
 }

@@ -67,11 +67,12 @@ function checkColumns(file: CsvFile, header: Header, problems: ProblemLog) {
   const { line, cells, columns } = header;
   const keys = Object.keys(file.table.keys);
   const missingKeys = keys.filter(key => !columns.includes(key));
-  if (missingKeys.length > 0)
+  if (missingKeys.length > 0) {
     throw new CsvFileError(
       `the header has no column named ${missingKeys.join(' or ')}`,
       line,
     );
+  }
 
   for (const [index, column] of columns.entries()) {
     if (!column) {
@@ -96,8 +97,9 @@ export async function readHeader(file: CsvFile, problems: ProblemLog) {
     [...listCandidates(await readFirstChunk(file.path), file.table)],
     candidate => candidate.columns.filter(Boolean).length,
   );
-  if (!header)
+  if (!header) {
     throw new CsvFileError('the file is empty; expected a header row');
+  }
   checkColumns(file, header, problems);
   return header;
 }

@@ -32,8 +32,9 @@ export async function* readTextChunks(filePath: string) {
     await checkFileSize(filePath, 'csv');
     for await (const bytes of createReadStream(filePath, {
       highWaterMark: CHUNK_BYTES,
-    }))
+    })) {
       yield decoder.decode(bytes, { stream: true });
+    }
     yield decoder.decode();
   } catch (error) {
     const { code, message } = error as NodeJS.ErrnoException;
@@ -87,11 +88,12 @@ export async function* readRecordBatches(filePath: string, dialect: Dialect) {
   let pendingBytes = 0;
   for await (const { data, errors } of parseChunks(filePath, dialect)) {
     pendingBytes = data.length > 0 ? 0 : pendingBytes + CHUNK_BYTES;
-    if (pendingBytes > MAX_ROW_BYTES)
+    if (pendingBytes > MAX_ROW_BYTES) {
       throw new CsvFileError(
         `the row is larger than the limit of ${MAX_ROW_BYTES / MEGABYTE} MB; check for an unclosed quote`,
         line,
       );
+    }
     // An error past the last row belongs to a record that the next chunk completes.
     const quoteError = errors.find(({ row = 0 }) => row < data.length);
     const records: CsvRecord[] = [];
@@ -101,10 +103,11 @@ export async function* readRecordBatches(filePath: string, dialect: Dialect) {
       line += countLines(rawCells, dialect.newline);
     }
     yield records;
-    if (quoteError)
+    if (quoteError) {
       throw new CsvFileError(
         'a quoted cell is not closed properly; write a quote inside one as ""',
         line,
       );
+    }
   }
 }

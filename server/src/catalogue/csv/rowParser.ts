@@ -43,8 +43,9 @@ export function createRowParser(
   function parseCell(record: CsvRecord, column: Column) {
     const text = record.cells[column.index];
     if (!text) {
-      if (column.isRequired)
+      if (column.isRequired) {
         addError(record, column.name, 'a value is required');
+      }
       return null;
     }
     try {

@@ -20,8 +20,9 @@ export async function copyRows(
   batches: AsyncIterable<CellValue[][]> | Iterable<CellValue[][]>,
 ) {
   async function* encodeBatches() {
-    for await (const rows of batches)
+    for await (const rows of batches) {
       yield rows.map(row => `${row.map(encodeValue).join(',')}\n`).join('');
+    }
   }
   const columnList = columns.map(pg.escapeIdentifier).join(', ');
   const stream = client.query(

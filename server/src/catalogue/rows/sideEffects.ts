@@ -65,8 +65,9 @@ function listStatements(file: StagedFile, now: Date) {
 
 /** Writes what `file` changes in other tables. It reads rows that applying `file` replaces. */
 export async function applySideEffects(run: ImportRun, file: StagedFile) {
-  for (const statement of listStatements(file, run.now))
+  for (const statement of listStatements(file, run.now)) {
     await statement.execute(run.transaction);
+  }
 }
 
 export async function deleteOrphanedUserRows(

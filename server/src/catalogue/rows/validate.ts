@@ -27,11 +27,13 @@ function* listChecks(file: StagedFile, files: StagedFile[]) {
   for (const [column, schema] of Object.entries({ ...keys, ...values })) {
     const isInFile = column in keys || file.valueColumns.includes(column);
     const target = schema.idOf ?? schema.idsOf;
-    if (!isInFile && schema.isRequired)
+    if (!isInFile && schema.isRequired) {
       yield selectIncompleteRows(file, column);
+    }
     if (isInFile && schema.isMediaPath) yield selectMissingMedia(file, column);
-    if (isInFile && target)
+    if (isInFile && target) {
       yield* selectInvalidIds(file, column, target, files);
+    }
   }
 }
 
@@ -40,8 +42,9 @@ export async function validateRows(run: ImportRun, files: StagedFile[]) {
   for (const file of files) {
     run.reportProgress(`Checking ${file.name}`);
     for (const query of listChecks(file, files)) {
-      for (const error of await runCheck(run, file, query))
+      for (const error of await runCheck(run, file, query)) {
         run.problems.addError(error);
+      }
     }
     if (!file.table.keys.id) continue;
     // Not an error, since importing the same removal twice must succeed.
@@ -49,7 +52,8 @@ export async function validateRows(run: ImportRun, files: StagedFile[]) {
       run,
       file,
       selectUnmatchedRemovals(file),
-    ))
+    )) {
       run.problems.addWarning(warning);
+    }
   }
 }

@@ -126,8 +126,9 @@ export function planSearch(
       variant => variant.typoCount === typoCount,
     );
     const nameScans = tierVariants.flatMap(createNameScans);
-    if (typoCount === 1)
+    if (typoCount === 1) {
       nameScans.push(...extraLetterScans.filter(isIndexedName));
+    }
     return [
       createTier(nameScans, typoCount > 1),
       createTier(tierVariants.flatMap(createWordScans)),

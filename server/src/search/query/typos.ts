@@ -23,8 +23,9 @@ export function getCorrectableWords(words: string[]) {
  */
 function isWithinEdits(typed: string, word: string, maxEdits: number): boolean {
   if (typed === word) return true;
-  if (maxEdits === 0 || Math.abs(typed.length - word.length) > maxEdits)
+  if (maxEdits === 0 || Math.abs(typed.length - word.length) > maxEdits) {
     return false;
+  }
 
   let index = 0;
   while (typed[index] === word[index]) index++;
@@ -53,11 +54,13 @@ function isMisspelledPrefix(typed: string, word: string) {
 /** Returns the typos that turn `word` into `typed`, or null when their length or `maxTypoCount` allows fewer. */
 export function countTypos(typed: string, word: string, maxTypoCount: number) {
   const length = Math.max(typed.length, word.length);
-  if (length >= MIN_LENGTH_FOR_ONE_TYPO && isWithinEdits(typed, word, 1))
+  if (length >= MIN_LENGTH_FOR_ONE_TYPO && isWithinEdits(typed, word, 1)) {
     return 1;
+  }
   if (maxTypoCount < 2) return null;
-  if (length >= MIN_LENGTH_FOR_TWO_TYPOS && isWithinEdits(typed, word, 2))
+  if (length >= MIN_LENGTH_FOR_TWO_TYPOS && isWithinEdits(typed, word, 2)) {
     return 2;
+  }
   // The missing end of a misspelled word counts as its second typo.
   return isMisspelledPrefix(typed, word) ? 2 : null;
 }

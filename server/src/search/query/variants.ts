@@ -24,8 +24,9 @@ export function getTexts({ words }: Variant) {
 function getTypedVariants(type: TargetType, texts: string[]): Variant[] {
   const words = texts.map(text => ({ text, isPrefix: true }));
   const yearIndex = texts.findLastIndex(text => YEAR.test(text));
-  if (type !== 'film' || yearIndex === -1 || words.length === 1)
+  if (type !== 'film' || yearIndex === -1 || words.length === 1) {
     return [{ words }];
+  }
   return [
     { words },
     { words: words.toSpliced(yearIndex, 1), year: texts[yearIndex] },

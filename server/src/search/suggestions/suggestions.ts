@@ -83,8 +83,9 @@ async function suggestProfiles<Row extends ProfileRow, Summary>(
 
   const collaborators = selectCollaborators(type, viewer);
   let rows = await loadWithUpcomingFilms(collaborators);
-  if (rows.length < count)
+  if (rows.length < count) {
     rows = unionBy(rows, await loadUnfollowed(collaborators, count), 'id');
+  }
   if (rows.length < count) rows = unionBy(rows, await loadPopular(), 'id');
   return rows.slice(0, count).map(row => ({
     ...toSummary(config, viewer, row),
