@@ -65,7 +65,7 @@ for (const [path, text, controlName] of SCREENS) {
 test('search results have no serious violation', async ({ app, page }) => {
   await app.signIn();
   await app.searchFor('mar');
-  await expect(app.getText('See all').first()).toBeVisible();
+  await expect(app.getText('Marigold Hour')).toBeVisible();
   await expectNoSeriousViolations(page);
 });
 

@@ -50,6 +50,11 @@ test('lists the local date history, newest first', async () => {
   ]);
 });
 
+test('has no history for a date that was past when first imported', async () => {
+  await importDate(server, '2020-03-06');
+  expect((await user.get('/films/film')).date_history).toEqual([]);
+});
+
 test("lists the user's future reminders in local time", async () => {
   await importDate(server, getDay(5));
   await server.runJobs();

@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
   dialog: {
     alignSelf: 'center',
     width: '86%',
+    marginHorizontal: 0,
     maxWidth: 380,
     maxHeight: '90%',
     borderRadius: radius.sheet,

@@ -3,7 +3,7 @@ import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 import type { PushService, Services, SqliteDatabase } from '@/services/types';
 
 /** A real SQLite database in memory, which outlives a store as a file would. */
-export async function createSqliteDatabase(): Promise<SqliteDatabase> {
+async function createSqliteDatabase(): Promise<SqliteDatabase> {
   const database = new (await initSqlJs()).Database();
   return {
     execAsync: async source => void database.exec(source),

@@ -75,7 +75,6 @@ export const studioDetailSchema = studioSummarySchema.extend(
 export type Role = z.infer<typeof roleSchema>;
 export type TargetType = z.infer<typeof targetTypeSchema>;
 export type ReleaseType = z.infer<typeof releaseTypeSchema>;
-export type OfferKind = z.infer<typeof offerKindSchema>;
 export type FilmDates = z.infer<typeof filmDatesSchema>;
 export type FilmSummary = z.infer<typeof filmSummarySchema>;
 export type PersonSummary = z.infer<typeof personSummarySchema>;

@@ -87,6 +87,8 @@ function selectFilmDetail(id: string, viewer: Viewer) {
           and (country = ${viewer.country} or (
             country = 'US' and type = 'theatrical' and (summary.is_us_fallback or summary.theatrical_date is null)
           ))
+          -- A date that was already past when first imported was never announced.
+          and (previous_date is not null or date >= left(changed_at::text, length(date)))
         order by change.id desc
       )) as date_history,
       ${selectReReleases(filmId, viewer.country)} as re_releases,

@@ -10,7 +10,7 @@ const MAX_NAME_TERM_LENGTH = 64;
 const MIN_TWO_WORD_LENGTH = 7;
 
 /** Has no spaces, so that "walle" equals "WALL-E" and "di caprio" equals "DiCaprio". */
-export function toNameTerm(words: string[]) {
+function toNameTerm(words: string[]) {
   return truncateText(NAME_TERM_PREFIX + words.join(''), MAX_NAME_TERM_LENGTH);
 }
 
