@@ -162,13 +162,11 @@ test('saving a film while an import removes it fails neither', async () => {
           (await waitingLocks.execute(server.context.db)).rows.length > 0,
         60_000,
       );
-      await writeFilmFlag(transaction, {
-        userId: user.id,
-        filmId: 'film',
-        flag: 'saved',
-        value: true,
-        updatedAt: new Date(),
-      });
+      await writeFilmFlag(
+        transaction,
+        { userId: user.id, now: new Date() },
+        { filmId: 'film', flag: 'saved', value: true, updatedAt: new Date() },
+      );
       return [pendingImport];
     });
   await removal;
@@ -201,6 +199,18 @@ describe('the last write wins', () => {
     await writeFilmState({ saved: true, ...YEARS_AHEAD });
     expect(await writeFilmState({ saved: false })).toMatchObject({
       saved: false,
+    });
+  });
+
+  test('a current write wins after the server clock is set back', async () => {
+    await user.follow('person', 'actor');
+    await writeFilmState({ saved: true });
+    server.setTime(EARLIER.updated_at);
+    await user.unfollow('person', 'actor');
+    await writeFilmState({ saved: false });
+    expect(await user.get('/library')).toMatchObject({
+      follows: [],
+      saved: [],
     });
   });
 

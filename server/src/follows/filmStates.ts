@@ -9,7 +9,6 @@ import { getWriteTime, registerWrite } from './writes';
 const FLAGS = ['saved', 'hidden'] as const;
 
 interface FlagWrite {
-  userId: string;
   filmId: string;
   flag: (typeof FLAGS)[number];
   value: boolean;
@@ -19,7 +18,8 @@ interface FlagWrite {
 /** Each flag has its own timestamp, so a late save does not undo a hide. */
 export async function writeFilmFlag(
   transaction: Database,
-  { userId, filmId, flag, value, updatedAt }: FlagWrite,
+  { userId, now }: Viewer,
+  { filmId, flag, value, updatedAt }: FlagWrite,
 ) {
   const flagColumn = sql.ref(flag);
   const timeColumn = sql.ref(`${flag}_updated_at`);
@@ -28,7 +28,7 @@ export async function writeFilmFlag(
     values (${userId}, ${filmId}, ${value}, ${updatedAt})
     on conflict (user_id, film_id) do update
     set ${flagColumn} = excluded.${flagColumn}, ${timeColumn} = excluded.${timeColumn}
-    where stored.${timeColumn} is null or stored.${timeColumn} <= excluded.${timeColumn}
+    where stored.${timeColumn} is null or least(stored.${timeColumn}, ${now}) <= excluded.${timeColumn}
   `.execute(transaction);
 }
 
@@ -50,8 +50,7 @@ export function updateFilmState(
         for (const flag of FLAGS) {
           const value = write[flag];
           if (value !== undefined) {
-            await writeFilmFlag(transaction, {
-              userId,
+            await writeFilmFlag(transaction, viewer, {
               filmId,
               flag,
               value,

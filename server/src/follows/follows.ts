@@ -54,11 +54,14 @@ async function prepareWrite(
     .executeTakeFirstOrThrow();
   const updatedAt = getWriteTime(write, viewer.now);
   const storedAt = state.followed_at ?? state.unfollowed_at;
+  // A stored time can be ahead of this server's clock, and a current write must still win.
+  const isLatest =
+    storedAt === null || storedAt <= updatedAt || viewer.now <= updatedAt;
   const isNew = await registerWrite(transaction, viewer, write);
   return {
     counts: state,
     isFollowing: state.followed_at !== null,
-    shouldApply: isNew && (storedAt === null || storedAt <= updatedAt),
+    shouldApply: isNew && isLatest,
     updatedAt,
   };
 }
@@ -120,8 +123,7 @@ export function followTarget(db: Database, viewer: Viewer, write: FollowWrite) {
         )
         .execute();
       if (target_type === 'film') {
-        await writeFilmFlag(transaction, {
-          userId,
+        await writeFilmFlag(transaction, viewer, {
           filmId: target_id,
           flag: 'hidden',
           value: false,
