@@ -27,6 +27,8 @@ function createAppDriver(page: Page, backend: DevBackend, user: User) {
     async searchFor(query: string) {
       await getTab('Search').click();
       await page.getByRole('searchbox').fill(query);
+      // The chips appear once the results have replaced the suggestions.
+      await expect(getTab('Films')).toBeVisible();
     },
     /** Signs in on a phone that has already been asked about notifications. */
     async signIn(path?: string, email = user.email) {
