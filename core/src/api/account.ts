@@ -19,13 +19,13 @@ export const settingsSchema = z.object({
   country: countrySchema,
   country_source: z.enum(['device', 'manual']),
   reminder_time: timeOfDaySchema,
-  timezone: timezoneSchema,
+  timezone: z.string(),
   alerts: alertTogglesSchema,
 });
 
 export const settingsUpdateSchema = settingsSchema
   .omit({ user_id: true })
-  .extend({ alerts: alertTogglesSchema.partial() })
+  .extend({ timezone: timezoneSchema, alerts: alertTogglesSchema.partial() })
   .partial();
 
 export const entitlementSchema = z.object({

@@ -1,20 +1,15 @@
-import type { DateLocale, Follow } from '@forereel/core';
+import { type DateLocale, type Follow, sortFilms } from '@forereel/core';
 import { EmptyState } from '@/components/EmptyState';
 import { FollowRow } from '@/components/FollowRow';
 import { List } from '@/components/List';
 import { SectionTitle } from '@/components/SectionTitle';
 import { useOpenSearch } from '@/hooks/useOpenSearch';
 import { useDateLocale, useStoreSelector } from '@/hooks/useStore';
-import { selectIsPro, selectLibrary } from '@/store/selectors';
+import { selectFilmSort, selectIsPro, selectLibrary } from '@/store/selectors';
+import { createFilmFollow } from '@/store/writes';
 import { formatShortRelease } from '@/text/films';
 import { formatRoles } from '@/text/people';
 import { FreeLimitMeter } from './FreeLimitMeter';
-
-const SECTIONS = [
-  { type: 'person', title: 'People' },
-  { type: 'studio', title: 'Studios' },
-  { type: 'film', title: 'Films' },
-] as const;
 
 function formatCaption(
   { target_type, film, roles }: Follow,
@@ -30,6 +25,22 @@ export function FollowList() {
   const openSearch = useOpenSearch();
   const isPro = useStoreSelector(selectIsPro);
   const follows = useStoreSelector(state => selectLibrary(state).follows);
+  const sort = useStoreSelector(selectFilmSort);
+  const films = follows.flatMap(follow => follow.film ?? []);
+
+  function renderSection(title: string, sectionFollows: Follow[]) {
+    if (sectionFollows.length === 0) return null;
+    return [
+      <SectionTitle key={title} title={title} />,
+      sectionFollows.map(follow => (
+        <FollowRow
+          key={follow.target_id}
+          target={follow}
+          caption={formatCaption(follow, locale)}
+        />
+      )),
+    ];
+  }
 
   return (
     <List>
@@ -42,20 +53,15 @@ export function FollowList() {
           action={{ label: 'Find people to follow', onPress: openSearch }}
         />
       )}
-      {SECTIONS.map(({ type, title }) => {
-        const rows = follows
-          .filter(follow => follow.target_type === type)
-          .map(follow => (
-            <FollowRow
-              key={follow.target_id}
-              target={follow}
-              caption={formatCaption(follow, locale)}
-            />
-          ));
-        return (
-          rows.length > 0 && [<SectionTitle key={type} title={title} />, rows]
-        );
-      })}
+      {renderSection(
+        'People',
+        follows.filter(follow => follow.target_type === 'person'),
+      )}
+      {renderSection(
+        'Studios',
+        follows.filter(follow => follow.target_type === 'studio'),
+      )}
+      {renderSection('Films', sortFilms(films, sort).map(createFilmFollow))}
     </List>
   );
 }

@@ -30,7 +30,7 @@ export function LibraryPage() {
         options={SEGMENTS}
         value={segment}
         onChange={setSegment}
-        trailing={isFilmList && <SortButton />}
+        trailing={<SortButton />}
       />
       {!query.data && (
         <QueryFallback
