@@ -43,6 +43,8 @@ export function reconcileQueuedFilms(
   scope: ReconcileScope,
 ) {
   return db.transaction().execute(async transaction => {
+    // The films stay queued until a later, durable commit, so a lost batch is simply redone.
+    await sql`set local synchronous_commit = off`.execute(transaction);
     await lockUsers(transaction, scope.userIds);
     await reconcileReminders(transaction, scope, 'catalogue', clock.now());
   });

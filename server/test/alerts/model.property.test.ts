@@ -188,7 +188,7 @@ test(
 
     await fc.assert(property, {
       seed: 2027,
-      numRuns: Number(process.env.PROPERTY_RUNS ?? 25),
+      numRuns: 25,
       endOnFailure: true,
     });
     expect(coveredKinds.size).toBe(10);

@@ -64,13 +64,23 @@ function selectFilmFacts(now: Date) {
   )`;
 }
 
+/** A cohort's users have identical unsent reminders, so only those of its first user are read. */
+const COHORT_UNSENT = sql`to_json(array(
+  select json_build_object(
+    'kind', kind, 'event_key', event_key, 'details', details,
+    'fire_at', ${toEpochMs('fire_at')}, 'expires_at', ${toEpochMs('expires_at')}
+  )
+  from reminders
+  where user_id = (cohort.user_ids ->> 0)::uuid and film_id = cohort.film_id and ${IS_UNSENT}
+))`;
+
 export async function loadCohorts(
   transaction: Database,
   scope: ReconcileScope,
   now: Date,
 ) {
   const { rows } = await sql<Cohort>`
-    select cohort.*, ${selectFilmFacts(now)} as film
+    select cohort.*, ${selectFilmFacts(now)} as film, ${COHORT_UNSENT} as unsent
     from (
       select
         pair.film_id, pair.is_linked,
@@ -78,15 +88,10 @@ export async function loadCohorts(
         ${selectIsPro(now)} as is_pro,
         ${selectReminderTime(now)} as reminder_time,
         (select dates from known_dates where user_id = pair.user_id and film_id = pair.film_id) as known_dates,
-        array(
-          select jsonb_build_object(
-            'kind', kind, 'event_key', event_key, 'details', details,
-            'fire_at', ${toEpochMs('fire_at')}, 'expires_at', ${toEpochMs('expires_at')}
-          )
-          from reminders
-          where user_id = pair.user_id and film_id = pair.film_id and ${IS_UNSENT}
-          order by kind, event_key
-        ) as unsent,
+        (
+          select sha256(string_agg(record_send((kind, event_key, fire_at, expires_at, details)), ''))
+          from reminders where user_id = pair.user_id and film_id = pair.film_id and ${IS_UNSENT}
+        ) as unsent_digest,
         json_agg(pair.user_id) as user_ids
       from ${selectPairs(scope)} pair
       cross join lateral (select * from settings where user_id = pair.user_id limit 1) settings
