@@ -70,6 +70,21 @@ describe('GET /calendar', () => {
   });
 });
 
+test('sales on one day are ordered by time', async () => {
+  await server.importRows({
+    films: [{ id: 'later', title: 'A Later Sale' }],
+    ticket_sales: [
+      createSaleRow(`${getDay(5)}T10:00:00Z`),
+      createSaleRow(`${getDay(5)}T18:00:00Z`, { film_id: 'later' }),
+    ],
+  });
+  await user.follow('film', 'later');
+  expect((await user.get('/calendar')).items.slice(0, 2)).toMatchObject([
+    { time: '10:00' },
+    { time: '18:00' },
+  ]);
+});
+
 describe('the iCalendar address', () => {
   async function fetchEvents() {
     const { calendar_url } = await user.send('POST', '/calendar/subscription');

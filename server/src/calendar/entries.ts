@@ -115,5 +115,9 @@ export async function listCalendarEntries(
         };
       }),
   );
-  return sortBy(entries, [entry => getDateSortKey(entry.date), 'title']);
+  return sortBy(entries, [
+    entry => getDateSortKey(entry.date),
+    'time',
+    'title',
+  ]);
 }
