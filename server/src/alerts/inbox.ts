@@ -9,6 +9,7 @@ import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { toPage } from '../http/pagination';
 import type { Viewer } from '../http/types';
+import { selectFileName } from '../media/queries';
 import { getMediaUrl } from '../media/urls';
 import { toLocalDay } from '../time/zones';
 import { ALERT_SOURCE_COLUMNS } from './notifications';
@@ -39,7 +40,7 @@ export async function listAlerts(
   const { rows } = await sql<InboxRow>`
     select
       reminder.id, reminder.film_id, reminder.fire_at, reminder.is_read, reminder.unread_count,
-      (select file_name from media_files where path = reminder.poster_url) as poster_file,
+      ${selectFileName('reminder.poster_url')} as poster_file,
       ${ALERT_SOURCE_COLUMNS}
     from (
       select reminders.*, films.poster_url, count(*) filter (where not is_read) over ()::int as unread_count

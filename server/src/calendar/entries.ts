@@ -21,6 +21,7 @@ import {
 } from '../films/summaries';
 import type { Viewer } from '../http/types';
 import { selectActiveTargets, selectLinks } from '../links/queries';
+import { selectFileName } from '../media/queries';
 import { getMediaUrl } from '../media/urls';
 import { toLocalTime } from '../time/zones';
 
@@ -71,7 +72,7 @@ export async function listCalendarEntries(
   const { rows } = await sql<FilmRow>`
     select
       linked.film_id, film.title, dates.*, sale.on_sale_at, sale.chain,
-      (select file_name from media_files where path = film.poster_url) as poster_file,
+      ${selectFileName('film.poster_url')} as poster_file,
       ${selectReReleases(filmId, viewer.country)} as re_releases,
       ${selectScheduledReminders(filmId, viewer)} as reminders
     from (

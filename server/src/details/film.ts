@@ -22,6 +22,7 @@ import {
 } from '../films/summaries';
 import { createNotFoundError } from '../films/targets';
 import type { Viewer } from '../http/types';
+import { selectFileName } from '../media/queries';
 import { getMediaUrl } from '../media/urls';
 import { toLocalDay, toLocalTime } from '../time/zones';
 
@@ -48,10 +49,6 @@ interface FilmDetailRow
   sale: { on_sale_at: string; ticket_url: string; chain: string | null } | null;
   date_history: (Omit<DateChange, 'changed_on'> & { changed_at: string })[];
   reminders: ScheduledReminderRow[];
-}
-
-function selectFileName(pathColumn: string) {
-  return sql`(select file_name from media_files where path = ${sql.ref(pathColumn)})`;
 }
 
 function selectFilmDetail(id: string, viewer: Viewer) {

@@ -5,7 +5,7 @@ import type { Viewer } from '../http/types';
 import { FILM_YEAR } from '../links/queries';
 import { getMediaUrl } from '../media/urls';
 
-type SqlValue = Expression<unknown> | string;
+export type SqlValue = Expression<unknown> | string;
 
 export interface FilmSummaryRow extends Omit<
   FilmSummary,

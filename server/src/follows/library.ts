@@ -7,6 +7,7 @@ import {
   toFilmSummary,
 } from '../films/summaries';
 import type { Viewer } from '../http/types';
+import { selectFileName } from '../media/queries';
 import { getMediaUrl } from '../media/urls';
 
 interface FollowRow extends Omit<Follow, 'image_url' | 'film'> {
@@ -18,7 +19,7 @@ function selectFollows(viewer: Viewer) {
   return sql<FollowRow[]>`to_json(array(
     select json_build_object(
       'target_type', target_type, 'target_id', target_id, 'roles', roles, 'name', target.name,
-      'image_file', (select file_name from media_files where path = target.image_path),
+      'image_file', ${selectFileName('target.image_path')},
       'film', case when target_type = 'film' then (
         select to_json(summary) from ${selectFilmSummary(sql`target_id`, viewer)} summary
       ) end

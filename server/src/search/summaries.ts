@@ -6,15 +6,15 @@ import {
   ROLE_LABELS,
   type StudioSummary,
 } from '@forereel/core';
-import { type Expression, type RawBuilder, sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import upperFirst from 'lodash/upperFirst.js';
 import type { Config } from '../config';
-import { selectFilmDates } from '../films/summaries';
+import { selectFilmDates, type SqlValue } from '../films/summaries';
 import type { Viewer } from '../http/types';
 import { FILM_YEAR, selectActiveTargets } from '../links/queries';
+import { selectFileName } from '../media/queries';
 import { getMediaUrl } from '../media/urls';
 
-type SqlValue = Expression<unknown> | string;
 export type ProfileType = 'person' | 'studio';
 
 export interface ProfileRow {
@@ -77,7 +77,7 @@ export const PERSON: ProfileKind<PersonRow, PersonSummary> = {
   selectSummary: (id, viewer) => sql`(
     select
       person.id, person.name, person.professions, coalesce(entry.roles::text[], '{}') as roles,
-      (select file_name from media_files where path = person.photo_url) as image_file,
+      ${selectFileName('person.photo_url')} as image_file,
       (select title from films where id = entry.known_for_film_id) as known_for,
       ${selectActiveFilms('person', sql`person.id`, viewer)} as active_films
     from people person
@@ -100,7 +100,7 @@ export const STUDIO: ProfileKind<ProfileRow, StudioSummary> = {
   selectSummary: (id, viewer) => sql`(
     select
       studio.id, studio.name,
-      (select file_name from media_files where path = studio.logo_url) as image_file,
+      ${selectFileName('studio.logo_url')} as image_file,
       ${selectActiveFilms('studio', sql`studio.id`, viewer)} as active_films
     from studios studio
     where studio.id = ${id}::text
