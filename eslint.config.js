@@ -19,6 +19,7 @@ const SERVER_LAYERS = [
   'billing',
   'details',
   'search',
+  'profiles',
   'calendar',
   'feed',
   'follows',

@@ -11,7 +11,6 @@ import {
   registerCalendarRoutes,
 } from './calendar/routes';
 import type { ServerContext } from './context';
-import { registerProfileRoutes } from './details/profileRoutes';
 import { registerFilmRoutes, registerShareRoute } from './details/routes';
 import { registerFeedRoutes } from './feed/routes';
 import { registerFollowRoutes } from './follows/routes';
@@ -19,6 +18,7 @@ import { handleError } from './http/errors';
 import { registerPlugins } from './http/plugins';
 import { type Api, EMPTY_RESPONSE } from './http/types';
 import { registerMediaRoutes } from './media/routes';
+import { registerProfileRoutes } from './profiles/routes';
 import { registerSearchRoutes } from './search/routes';
 
 const MAX_BODY_BYTES = 64 * 1024;

@@ -22,10 +22,11 @@ async function getMigrations() {
   return migrations;
 }
 
+export function createMigrator(db: Database) {
+  return new Migrator({ db, provider: { getMigrations } });
+}
+
 export async function migrateDatabase(db: Database) {
-  const { error } = await new Migrator({
-    db,
-    provider: { getMigrations },
-  }).migrateToLatest();
+  const { error } = await createMigrator(db).migrateToLatest();
   if (error) throw error;
 }

@@ -5,10 +5,14 @@ import {
 } from '@forereel/core';
 import type { ServerContext } from '../context';
 import type { Api } from '../http/types';
+import { DictionaryCache } from './dictionary/cache';
 import { searchCatalogue } from './search';
 import { getSuggestions } from './suggestions/suggestions';
 
 export function registerSearchRoutes(api: Api, context: ServerContext) {
+  const dictionaryCache = new DictionaryCache(context.db);
+  api.addHook('onListen', () => dictionaryCache.refresh());
+
   api.get(
     '/search',
     {
@@ -18,7 +22,10 @@ export function registerSearchRoutes(api: Api, context: ServerContext) {
         response: { 200: searchResultsSchema },
       },
     },
-    ({ viewer, query }) => searchCatalogue(context, viewer, query),
+    ({ viewer, query }) =>
+      dictionaryCache.runWithLatest(dictionaries =>
+        searchCatalogue(context, dictionaries, viewer, query),
+      ),
   );
 
   api.get(

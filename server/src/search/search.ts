@@ -8,9 +8,14 @@ import {
 } from '../films/summaries';
 import { toPage } from '../http/pagination';
 import type { Viewer } from '../http/types';
+import {
+  PERSON,
+  type PersonRow,
+  type ProfileRow,
+  STUDIO,
+} from '../profiles/summaries';
+import type { Dictionaries } from './dictionary/cache';
 import { planSearch } from './query/plan';
-import { loadVocabularies } from './query/vocabulary';
-import { PERSON, type PersonRow, type ProfileRow, STUDIO } from './summaries';
 import { splitWords } from './text/words';
 
 const GROUPS = {
@@ -21,20 +26,18 @@ const GROUPS = {
 const PAGE_SIZE = 20;
 const MAX_RESULTS = 1000;
 const MAX_QUERY_WORDS = 16;
+const MAX_QUERY_TYPOS = 3;
 
 export async function searchCatalogue(
-  { db, config }: ServerContext,
+  context: ServerContext,
+  dictionaries: Dictionaries,
   viewer: Viewer,
   query: SearchQuery,
+  maxTypoCount = 1,
 ): Promise<SearchResults> {
+  const { db, config } = context;
   const { offset } = query;
   const words = splitWords(query.q).slice(0, MAX_QUERY_WORDS);
-  const groups = query.group ? [GROUPS[query.group]] : Object.values(GROUPS);
-  const vocabularies = await loadVocabularies(
-    db,
-    groups.map(group => group.type),
-    words,
-  );
 
   async function findPage<Row>(
     group: SearchGroup,
@@ -44,21 +47,26 @@ export async function searchCatalogue(
     ) => RawBuilder<unknown>,
   ) {
     const { type, previewSize } = GROUPS[group];
+    const isRequested = (query.group ?? group) === group;
+    const tiers = isRequested
+      ? planSearch(type, words, dictionaries[type], maxTypoCount)
+      : [];
+    if (tiers.length === 0) {
+      return { items: [], next_offset: null, hasMatch: false };
+    }
+
     const pageSize = query.group ? PAGE_SIZE : previewSize;
     const resultLimit = Math.min(offset + pageSize + 1, MAX_RESULTS);
-    const vocabulary = vocabularies.get(type);
-    const tiers = vocabulary
-      ? planSearch(type, words, vocabulary, resultLimit)
-      : [];
-    if (tiers.length === 0) return toPage<Row>([], offset, pageSize);
+    // The first match is always selected, to tell a page past the end from no match at all.
     const { rows } = await sql<Row>`
       select summary.*
       from find_matches(${type}, ${JSON.stringify(tiers)}, ${resultLimit}) with ordinality as found (id, rank)
       cross join lateral ${selectSummary(sql`found.id`, viewer)} summary
-      where found.rank > ${offset}
+      where found.rank > ${offset} or found.rank = 1
       order by found.rank
     `.execute(db);
-    return toPage(rows, offset, pageSize);
+    const page = toPage(offset > 0 ? rows.slice(1) : rows, offset, pageSize);
+    return { ...page, hasMatch: rows.length > 0 };
   }
 
   const [people, studios, films] = await Promise.all([
@@ -66,6 +74,16 @@ export async function searchCatalogue(
     findPage<ProfileRow>('studios', STUDIO.selectSummary),
     findPage<FilmSummaryRow>('films', selectFilmSummary),
   ]);
+  const hasMatch = people.hasMatch || studios.hasMatch || films.hasMatch;
+  if (!hasMatch && maxTypoCount < MAX_QUERY_TYPOS) {
+    return searchCatalogue(
+      context,
+      dictionaries,
+      viewer,
+      query,
+      maxTypoCount + 1,
+    );
+  }
   return {
     people: people.items.map(row => PERSON.toSummary(config, viewer, row)),
     studios: studios.items.map(row => STUDIO.toSummary(config, viewer, row)),

@@ -37,6 +37,34 @@ test('omits matches with two typos when there is a closer one', async () => {
   ).toEqual(['Ann Anderson']);
 });
 
+test('omits matches with two typos when another group has a closer one', async () => {
+  await server.importRows({ films: [{ id: 'f', title: 'Anderson' }] });
+  expect(await rankPeople('anderson', ['Ann Andresen'])).toEqual([]);
+});
+
+test('finds an unlikely correction when no likely one matches', async () => {
+  const commonNames = [...'bcdfgjklmn'].flatMap(letter => [
+    `Ben ${letter}olt`,
+    `Eva ${letter}olt`,
+  ]);
+  expect(
+    await rankPeople('ann xolt', [...commonNames, 'Mary Ann Zolt']),
+  ).toEqual(['Mary Ann Zolt']);
+});
+
+test('a page past the end does not fall back to more typos', async () => {
+  await server.importRows({
+    people: createNamedRows(['Ann Anderson', 'Ann Andresen', 'Ben Andresen']),
+  });
+
+  const results = await runSearch(await server.createUser(), 'anderson', {
+    group: 'people',
+    offset: 1,
+  });
+
+  expect(results.people).toEqual([]);
+});
+
 test('matches each query word to a different word of the name', async () => {
   expect(
     await rankPeople('robert r', ['Robert Mitchum', 'Robert Ryan']),

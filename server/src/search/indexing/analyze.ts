@@ -3,7 +3,12 @@ import difference from 'lodash/difference.js';
 import takeWhile from 'lodash/takeWhile.js';
 import uniq from 'lodash/uniq.js';
 import { isArticle, isOptionalWord, toCanonicalWords } from '../text/synonyms';
-import { getNameTerms, toDocument, toYearWord } from '../text/terms';
+import {
+  getNameTerms,
+  getPairTerm,
+  toDocument,
+  toYearWord,
+} from '../text/terms';
 import {
   getEmojiWords,
   isUnspacedWord,
@@ -90,6 +95,14 @@ function limitDocumentSize(words: string[]) {
   });
 }
 
+function getPairTerms(type: TargetType, words: string[]) {
+  return words.flatMap((word, index) =>
+    words
+      .toSpliced(index, 1)
+      .flatMap(other => getPairTerm(type, word, other) ?? []),
+  );
+}
+
 /** Returns the text columns of the search entry that has `names`. */
 export function analyzeEntry(
   type: TargetType,
@@ -109,7 +122,11 @@ export function analyzeEntry(
     document: toDocument(
       year === null ? documentWords : [...documentWords, toYearWord(year)],
     ),
-    terms: uniq([...documentWords, ...nameTerms]),
+    terms: uniq([
+      ...documentWords,
+      ...nameTerms,
+      ...getPairTerms(type, documentWords),
+    ]),
     // No typo is corrected to a fragment: "nolan" would find "No Man's Land" through "noman".
     fragments: difference(fragments, words, spellings),
   };

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
-import { NAME_TERM_PREFIX } from '../text/terms';
+import { NAME_TERM_PREFIX, PAIR_TERM_PREFIX } from '../text/terms';
 
 /** Replaces the entries in staged_search_entries, with their postings and words. */
 export async function applyStagedEntries(transaction: Database) {
@@ -37,7 +37,7 @@ export async function applyStagedEntries(transaction: Database) {
         union all
         select target_type, term, false from replaced_postings
       ) posting
-      where not starts_with(term, ${sql.lit(NAME_TERM_PREFIX)})
+      where left(term, 1) not in (${sql.lit(NAME_TERM_PREFIX)}, ${sql.lit(PAIR_TERM_PREFIX)})
       group by target_type, term
     ),
     counted as (
@@ -51,18 +51,22 @@ export async function applyStagedEntries(transaction: Database) {
         order by popularity desc, target_id limit 1
       ) top on true
     ),
-    removed as (
-      delete from search_words
-      where (target_type, word) in (select target_type, term from counted where entry_count = 0)
+    -- A word with no entries left ranks below every other completion.
+    stored_words as (
+      insert into search_words as stored (target_type, word, entry_count, top_popularity, top_id, is_correction_target)
+      select target_type, term, entry_count, coalesce(popularity, -1), coalesce(target_id, ''), is_correction_target
+      from counted order by term
+      on conflict (target_type, word) do update set
+        entry_count = excluded.entry_count,
+        top_popularity = excluded.top_popularity,
+        top_id = excluded.top_id,
+        is_correction_target = excluded.is_correction_target or (stored.is_correction_target and stored.entry_count > 0),
+        revision = excluded.revision
+      returning target_type, revision
     )
-    insert into search_words as stored (target_type, word, entry_count, top_popularity, top_id, is_correction_target)
-    select target_type, term, entry_count, popularity, target_id, is_correction_target
-    from counted where entry_count > 0 order by term
-    on conflict (target_type, word) do update set
-      entry_count = excluded.entry_count,
-      top_popularity = excluded.top_popularity,
-      top_id = excluded.top_id,
-      is_correction_target = stored.is_correction_target or excluded.is_correction_target;
+    insert into search_revisions
+    select target_type, max(revision) from stored_words group by target_type
+    on conflict (target_type) do update set revision = excluded.revision;
 
     drop table replaced_postings;
     truncate staged_search_entries

@@ -1,51 +1,21 @@
 import type { TargetType } from '@forereel/core';
-import minBy from 'lodash/minBy.js';
-import range from 'lodash/range.js';
+import partition from 'lodash/partition.js';
 import uniqBy from 'lodash/uniqBy.js';
-import {
-  getExtraLetterTerms,
-  getNameTerms,
-  toDocumentPattern,
-  toYearWord,
-} from '../text/terms';
+import type { Dictionary } from '../dictionary/dictionary';
 import { getCorrectedVariants } from './corrections';
-import { MAX_QUERY_TYPOS } from './typos';
 import {
-  getTexts,
-  getVariants,
-  type QueryWord,
-  type Variant,
-} from './variants';
-import { getScanCost, type Vocabulary } from './vocabulary';
+  createExtraLetterScans,
+  createNameScans,
+  createWordScans,
+  type Scan,
+} from './scans';
+import { getTexts, getVariants, type Variant } from './variants';
 
-/** Bounds the work of a query whose every word is a short prefix. */
-const MAX_COMPLETIONS = 1000;
+/** A short word has dozens of corrections. The others match only whole names, unless nothing else does. */
+const LIKELIEST_VARIANT_COUNT = 8;
 
-/** An argument of find_matches: the postings of `term` whose document matches every pattern. */
-interface Scan {
-  term: string;
-  /** When set, `term` is a prefix, and the completions of this many entries are scanned. */
-  completion_limit?: number;
-  patterns: string[];
-}
-
-export interface Tier {
-  scans: Scan[];
-  /** This tier and the later ones run only when no earlier tier has a match. */
-  is_fallback: boolean;
-}
-
-function getYearPatterns({ year }: Variant) {
-  return year ? [toDocumentPattern(toYearWord(year), true)] : [];
-}
-
-/** Each query word needs a word of its own: "robert r" does not match "Robert Mitchum". */
-function getWordPattern({ text, isPrefix }: QueryWord, variant: Variant) {
-  const sharingWords = getTexts(variant).filter(other =>
-    isPrefix ? other.startsWith(text) : other === text,
-  );
-  return toDocumentPattern(text, isPrefix, sharingWords.length);
-}
+/** Scans whose matches rank together, by popularity. */
+type Tier = Scan[];
 
 function toWholeWords(variant: Variant): Variant {
   return {
@@ -54,87 +24,55 @@ function toWholeWords(variant: Variant): Variant {
   };
 }
 
-function createTier(scans: Scan[], isFallback = false): Tier {
-  return {
-    scans: uniqBy(scans, scan =>
-      [scan.term, scan.completion_limit, scan.patterns].join(),
-    ),
-    is_fallback: isFallback,
-  };
+function removeEmptyTiers(tiers: Tier[]) {
+  return tiers.filter(scans => scans.length > 0);
 }
 
-/** Returns the scans that find the first `resultLimit` matches, in tiers from exact to corrected. */
+/**
+ * Returns the tiers of a query, from exact to corrected. Above one typo it leaves out
+ * the uncorrected tiers, since more typos are tried only when those have no match.
+ */
 export function planSearch(
   type: TargetType,
   queryWords: string[],
-  vocabulary: Vocabulary,
-  resultLimit: number,
+  dictionary: Dictionary,
+  maxTypoCount: number,
 ): Tier[] {
-  function createNameScans(variant: Variant): Scan[] {
-    return getNameTerms(type, getTexts(variant)).map(term => ({
-      term,
-      patterns: getYearPatterns(variant),
-    }));
+  if (queryWords.length === 0 || dictionary.isEmpty) return [];
+
+  const createNameTier = (variants: Variant[]) =>
+    variants.flatMap(variant => createNameScans(type, variant));
+  const createWordTier = (variants: Variant[]) =>
+    variants.flatMap(variant => createWordScans(type, variant, dictionary));
+
+  const { typed, canonical, relaxed } = getVariants(type, queryWords);
+  const [corrected, lessCorrected] = partition(
+    typed.flatMap(variant =>
+      getCorrectedVariants(variant, dictionary, maxTypoCount),
+    ),
+    variant => variant.typoCount === maxTypoCount,
+  );
+  if (maxTypoCount > 1) {
+    return removeEmptyTiers([
+      createWordTier(lessCorrected),
+      createNameTier(corrected),
+      createWordTier(corrected),
+    ]);
   }
 
-  /** Scans the rarest word of `variant` and filters by the others. */
-  function createWordScans(variant: Variant): Scan[] {
-    const rarestWord = minBy(variant.words, word =>
-      getScanCost(vocabulary, word),
-    );
-    if (!rarestWord || getScanCost(vocabulary, rarestWord) === 0) return [];
-    const patterns = [
-      ...variant.words
-        .filter(word => word !== rarestWord)
-        .map(word => getWordPattern(word, variant)),
-      ...getYearPatterns(variant),
-    ];
-    const completionLimit = patterns.length > 0 ? MAX_COMPLETIONS : resultLimit;
-    return [
-      {
-        term: rarestWord.text,
-        completion_limit: rarestWord.isPrefix ? completionLimit : undefined,
-        patterns,
-      },
-    ];
-  }
-
-  const variants = getVariants(type, queryWords);
-  const uncorrected = [...variants.typed, ...variants.canonical];
-  const isIndexedName = (scan: Scan) => vocabulary.name.has(scan.term);
-  const uncorrectedTiers = [
-    createTier(variants.typed.flatMap(createNameScans).filter(isIndexedName)),
-    createTier(uncorrected.map(toWholeWords).flatMap(createWordScans)),
-    createTier(uncorrected.flatMap(createWordScans)),
-    createTier(variants.relaxed.flatMap(createWordScans)),
-  ];
-
-  // A scan without patterns always has a match, after which no fallback tier would run.
-  const hasCertainMatch = uncorrectedTiers.some(tier =>
-    tier.scans.some(scan => scan.patterns.length === 0),
+  const uncorrected = uniqBy([...typed, ...canonical], variant =>
+    getTexts(variant).join(),
   );
-  const maxTypoCount = hasCertainMatch ? 1 : MAX_QUERY_TYPOS;
-  const corrected = variants.typed.flatMap(variant =>
-    getCorrectedVariants(variant, vocabulary, maxTypoCount),
-  );
-  const extraLetterScans = getExtraLetterTerms(queryWords).map(term => ({
-    term,
-    patterns: [],
-  }));
-  const correctedTiers = range(1, maxTypoCount + 1).flatMap(typoCount => {
-    const tierVariants = corrected.filter(
-      variant => variant.typoCount === typoCount,
-    );
-    const nameScans = tierVariants.flatMap(createNameScans);
-    if (typoCount === 1) {
-      nameScans.push(...extraLetterScans.filter(isIndexedName));
-    }
-    return [
-      createTier(nameScans, typoCount > 1),
-      createTier(tierVariants.flatMap(createWordScans)),
-    ];
-  });
-  return [...uncorrectedTiers, ...correctedTiers].filter(
-    tier => tier.scans.length > 0,
-  );
+  const prefixTier = createWordTier(uncorrected);
+  // A letter typed for a space leaves a word that no entry has.
+  const extraLetterScans =
+    prefixTier.length === 0 ? createExtraLetterScans(queryWords) : [];
+  return removeEmptyTiers([
+    createNameTier(typed),
+    createWordTier(uncorrected.map(toWholeWords)),
+    prefixTier,
+    createWordTier(relaxed),
+    [...createNameTier(corrected), ...extraLetterScans],
+    createWordTier(corrected.slice(0, LIKELIEST_VARIANT_COUNT)),
+  ]);
 }

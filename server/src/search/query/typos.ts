@@ -1,76 +1,85 @@
+import type { Dictionary } from '../dictionary/dictionary';
+import { findSimilarPrefixes } from '../dictionary/similar';
 import { isUnspacedWord } from '../text/words';
+import type { QueryWord } from './variants';
 
 const MIN_LENGTH_FOR_ONE_TYPO = 3;
 const MIN_LENGTH_FOR_TWO_TYPOS = 8;
-/** The prefix length of get_spelling_keys, below which an unfinished word shares no key. */
 const MIN_UNFINISHED_LENGTH = 7;
 /** With fewer letters, most nonsense is one typo away from some name. */
 const MIN_QUERY_LETTERS = 4;
-export const MAX_QUERY_TYPOS = 3;
+/** The other words of a query this long identify a misspelled "of" or "to". */
+const LONG_QUERY_LETTERS = 10;
+/** Edits work on UTF-16 code units, so one can split a character. */
+const LONE_SURROGATE = /\p{Surrogate}/u;
 
-/** Returns the query words whose spelling may be corrected. */
-export function getCorrectableWords(words: string[]) {
-  if (words.join('').length < MIN_QUERY_LETTERS) return [];
-  return words.filter(word => {
-    const minLength = isUnspacedWord(word) ? MIN_QUERY_LETTERS : 2;
-    return word.length >= minLength && !/^\d/.test(word);
-  });
+interface Correction {
+  word: QueryWord;
+  typoCount: number;
 }
 
-/**
- * True when at most `maxEdits` insertions, deletions, substitutions and transpositions turn
- * `typed` into `word`. A full distance matrix is too slow for hundreds of words per query.
- */
-function isWithinEdits(typed: string, word: string, maxEdits: number): boolean {
-  if (typed === word) return true;
-  if (maxEdits === 0 || Math.abs(typed.length - word.length) > maxEdits) {
-    return false;
-  }
-
-  let index = 0;
-  while (typed[index] === word[index]) index++;
-  const typedRest = typed.slice(index);
-  const wordRest = word.slice(index);
-  const isTransposed =
-    typedRest[0] === wordRest[1] && typedRest[1] === wordRest[0];
+function isCorrectable(typed: string, queryText: string) {
+  const minLength = isUnspacedWord(typed) ? MIN_QUERY_LETTERS : 2;
   return (
-    isWithinEdits(typedRest.slice(1), wordRest.slice(1), maxEdits - 1) ||
-    isWithinEdits(typedRest.slice(1), wordRest, maxEdits - 1) ||
-    isWithinEdits(typedRest, wordRest.slice(1), maxEdits - 1) ||
-    (isTransposed &&
-      isWithinEdits(typedRest.slice(2), wordRest.slice(2), maxEdits - 1))
+    queryText.length >= MIN_QUERY_LETTERS &&
+    typed.length >= minLength &&
+    !/^\d/.test(typed)
   );
 }
 
-function isMisspelledPrefix(typed: string, word: string) {
-  return (
-    typed.length >= MIN_UNFINISHED_LENGTH &&
-    [-1, 0, 1].some(lengthChange =>
-      isWithinEdits(typed, word.slice(0, typed.length + lengthChange), 1),
-    )
-  );
-}
-
-/** Returns the typos that turn `word` into `typed`, or null when their length or `maxTypoCount` allows fewer. */
-export function countTypos(typed: string, word: string, maxTypoCount: number) {
-  const length = Math.max(typed.length, word.length);
-  if (length >= MIN_LENGTH_FOR_ONE_TYPO && isWithinEdits(typed, word, 1)) {
-    return 1;
-  }
-  if (maxTypoCount < 2) return null;
-  if (length >= MIN_LENGTH_FOR_TWO_TYPOS && isWithinEdits(typed, word, 2)) {
-    return 2;
-  }
-  // The missing end of a misspelled word counts as its second typo.
-  return isMisspelledPrefix(typed, word) ? 2 : null;
+function getAllowedTypoCount(wordLength: number, queryText: string) {
+  if (wordLength >= MIN_LENGTH_FOR_TWO_TYPOS) return 2;
+  const isIdentifiable =
+    wordLength >= MIN_LENGTH_FOR_ONE_TYPO ||
+    queryText.length >= LONG_QUERY_LETTERS;
+  return isIdentifiable ? 1 : 0;
 }
 
 /** The shortest query is corrected only by adding or swapping a letter: "dnue", but not "asdf". */
-export function isPlausibleCorrection(queryWords: string[], word: string) {
-  const letters = [...queryWords.join('')];
+function isPlausibleCorrection(queryText: string, word: string) {
+  const letters = [...queryText];
   return (
     letters.length > MIN_QUERY_LETTERS ||
     (word.length >= letters.length &&
       letters.every(letter => word.includes(letter)))
   );
+}
+
+/** Returns the indexed words that `typed`, a word of `queryText`, may be a misspelling of. */
+export function findCorrections(
+  dictionary: Dictionary,
+  typed: string,
+  queryText: string,
+  maxTypoCount: number,
+) {
+  if (maxTypoCount === 0 || !isCorrectable(typed, queryText)) return [];
+  const allowsTwoTypos =
+    maxTypoCount > 1 && typed.length + 2 >= MIN_LENGTH_FOR_TWO_TYPOS;
+  const matches = new Map([
+    // Trusting the first letter keeps the search for two typos under a millisecond.
+    ...(allowsTwoTypos ? findSimilarPrefixes(dictionary, typed, 2, 1) : []),
+    ...findSimilarPrefixes(dictionary, typed, 1),
+  ]);
+
+  const corrections: Correction[] = [];
+  for (const [text, { range, editCount: typoCount }] of matches) {
+    if (text.startsWith(typed) || LONE_SURROGATE.test(text)) continue;
+    const length = Math.max(typed.length, text.length);
+    if (
+      dictionary.isCorrectionTarget(range) &&
+      typoCount <= getAllowedTypoCount(length, queryText) &&
+      isPlausibleCorrection(queryText, text)
+    ) {
+      corrections.push({ word: { text, isPrefix: false }, typoCount });
+    }
+    // The missing end of a misspelled word counts as its second typo.
+    if (
+      allowsTwoTypos &&
+      typoCount === 1 &&
+      typed.length >= MIN_UNFINISHED_LENGTH
+    ) {
+      corrections.push({ word: { text, isPrefix: true }, typoCount: 2 });
+    }
+  }
+  return corrections;
 }

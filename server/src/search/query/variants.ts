@@ -55,7 +55,13 @@ function getJoinedVariants(variant: Variant): Variant[] {
 }
 
 function removeOptionalWords(type: TargetType, variant: Variant): Variant[] {
-  const words = variant.words.filter(word => !isOptionalWord(type, word.text));
+  const middleInitials =
+    type === 'person'
+      ? variant.words.slice(1, -1).filter(({ text }) => /^[a-z]$/.test(text))
+      : [];
+  const words = variant.words.filter(
+    word => !isOptionalWord(type, word.text) && !middleInitials.includes(word),
+  );
   return words.length > 0 && words.length < variant.words.length
     ? [{ ...variant, words }]
     : [];

@@ -1,6 +1,9 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { Viewer } from '../../http/types';
-import { type ProfileType, selectUpcomingCandidates } from '../summaries';
+import {
+  type ProfileType,
+  selectUpcomingCandidates,
+} from '../../profiles/summaries';
 
 // These bound the work for a user with many follows, or one who follows a large studio.
 const MAX_FOLLOWS = 20;

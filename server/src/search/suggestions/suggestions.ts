@@ -10,7 +10,7 @@ import {
   type ProfileKind,
   type ProfileRow,
   STUDIO,
-} from '../summaries';
+} from '../../profiles/summaries';
 import {
   type Candidates,
   filterActive,

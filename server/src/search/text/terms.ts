@@ -4,8 +4,9 @@ import uniq from 'lodash/uniq.js';
 import { isOptionalWord, toCanonicalWords } from './synonyms';
 import { truncateText } from './words';
 
-/** Distinguishes the term of a whole name from a word. */
+// These distinguish other terms from words.
 export const NAME_TERM_PREFIX = '=';
+export const PAIR_TERM_PREFIX = '+';
 const MAX_NAME_TERM_LENGTH = 64;
 const MIN_TWO_WORD_LENGTH = 7;
 
@@ -29,6 +30,17 @@ export function getExtraLetterTerms(words: string[]) {
   return range(2, letters.length - 2).map(index =>
     toNameTerm(letters.toSpliced(index, 1)),
   );
+}
+
+/**
+ * Returns the term of a person's `word` beside another word's initial, if that is a Latin letter.
+ * Thousands share a given name, and the initial selects about a fifteenth of them.
+ */
+export function getPairTerm(type: TargetType, word: string, otherWord: string) {
+  const initial = otherWord.charAt(0);
+  return type === 'person' && initial >= 'a' && initial <= 'z'
+    ? PAIR_TERM_PREFIX + initial + word
+    : undefined;
 }
 
 /** A film's year as a document word that no title word can equal. */

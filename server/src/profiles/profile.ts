@@ -6,7 +6,7 @@ import {
   getUpcomingFilms,
   type ProfileKind,
   type ProfileRow,
-} from '../search/summaries';
+} from './summaries';
 import { getFilmography } from './filmography';
 
 /** Returns the page of a person or studio. Throws not_found without one. */

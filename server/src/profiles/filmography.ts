@@ -10,7 +10,7 @@ import {
 import { toPage } from '../http/pagination';
 import type { Viewer } from '../http/types';
 import { FILM_SORT_DATE } from '../links/queries';
-import type { ProfileType } from '../search/summaries';
+import type { ProfileType } from './summaries';
 
 const PAGE_SIZE = 24;
 

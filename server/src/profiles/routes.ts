@@ -6,8 +6,8 @@ import {
 } from '@forereel/core';
 import type { ServerContext } from '../context';
 import type { Api } from '../http/types';
-import { PERSON, STUDIO } from '../search/summaries';
-import { getProfile } from './profiles';
+import { PERSON, STUDIO } from './summaries';
+import { getProfile } from './profile';
 
 export function registerProfileRoutes(api: Api, context: ServerContext) {
   api.get(
