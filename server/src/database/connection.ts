@@ -12,6 +12,7 @@ export type Database = Kysely<Tables>;
 
 const POOL_SIZE = 12;
 const CONNECTION_TIMEOUT_MS = 10_000;
+const IDLE_TIMEOUT_MS = 240_000;
 const MAX_PREPARED_STATEMENTS = 500;
 
 const SESSION_SETTINGS = [
@@ -64,6 +65,8 @@ export function connectDatabase(connectionString: string, logger: Logger) {
     connectionString,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // A new connection plans every statement again, which takes ten times as long as a request.
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     keepAlive: true,
     options: SESSION_SETTINGS.map(setting => `-c ${setting}`).join(' '),
   });
