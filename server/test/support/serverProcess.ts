@@ -19,10 +19,11 @@ async function isHealthy(url: string) {
 /** Starts the production entry point as a child process on a free loopback port. */
 export async function startServerProcess(
   environment: NodeJS.ProcessEnv & { DATABASE_URL: string },
+  nodeArguments = ['--import', 'tsx', MAIN_PATH],
 ) {
   const port = await getPort();
   const url = `http://127.0.0.1:${port}`;
-  const child = spawn(process.execPath, ['--import', 'tsx', MAIN_PATH], {
+  const child = spawn(process.execPath, nodeArguments, {
     env: {
       PATH: process.env.PATH,
       ...BASE_ENVIRONMENT,
