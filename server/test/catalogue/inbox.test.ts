@@ -1,7 +1,11 @@
-import { chmod, readdir, readFile, rm, utimes } from 'node:fs/promises';
+import { chmod, open, readdir, readFile, rm, utimes } from 'node:fs/promises';
 import path from 'node:path';
-import { afterEach, beforeEach, expect, it, vi } from 'vitest';
-import { processInbox, QUIET_PERIOD_MS } from '../../src/catalogue/inbox';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { BLOCK_BYTES } from '../../src/catalogue/inbox/copyProgress';
+import {
+  processInbox,
+  QUIET_PERIOD_MS,
+} from '../../src/catalogue/inbox/processInbox';
 import type { ServerContext } from '../../src/context';
 import { runWithLock } from '../../src/database/locks';
 import { createDirectory, setUpImporter, writeFiles } from './support';
@@ -86,6 +90,49 @@ it.each(['credits.csv.part', '.credits.csv.Xa81Qz'])(
     expect(await listTitles()).toEqual([]);
   },
 );
+
+it.runIf(process.platform === 'linux').each([
+  ['waits while a file is open for writing', 'a', []],
+  ['imports a file that is open for reading', 'r', ['Harbour']],
+])('%s', async (_description, flags, expectedTitles) => {
+  await writeFilm('monday', 'Harbour');
+  const file = await open(path.join(inbox, 'monday/films.csv'), flags);
+
+  await processAfterQuietPeriod().finally(() => file.close());
+
+  expect(await listTitles()).toEqual(expectedTitles);
+});
+
+describe('a file that ends on a block boundary', () => {
+  const BLOCK = 'id,title,synopsis\nf1,Harbour,'.padEnd(BLOCK_BYTES, 'a');
+
+  async function processFilms(text: string) {
+    await writeFiles(inbox, { 'monday/films.csv': text });
+    await processAfterQuietPeriod();
+  }
+
+  it('is rejected when that is in the middle of a row', async () => {
+    await processFilms(BLOCK);
+
+    expect(await listTitles()).toEqual([]);
+    expect(await readReport()).toContain(
+      'films.csv: the copy seems to have stopped',
+    );
+  });
+
+  it('is imported once the copy finishes', async () => {
+    await processFilms(BLOCK);
+    await processFilms(`${BLOCK}aaa`);
+
+    expect(await listTitles()).toEqual(['Harbour']);
+  });
+
+  it('is imported when it ends with a line break', async () => {
+    await processFilms(`${BLOCK.slice(0, -1)}\n`);
+
+    expect(await listTitles()).toEqual(['Harbour']);
+  });
+});
 
 it('skips a directory whose name starts with a dot', async () => {
   await writeFilm('.upload', 'Harbour');

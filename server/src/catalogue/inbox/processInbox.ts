@@ -2,16 +2,18 @@ import { existsSync } from 'node:fs';
 import { access, constants, mkdir, readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { LRUCache } from 'lru-cache';
-import type { ServerContext } from '../context';
-import { runWithLock } from '../database/locks';
-import { writeFileAtomically } from '../media/storage';
-import { SECOND_MS } from '../time/durations';
-import { importCatalogue } from './importCatalogue';
-import { InvalidCatalogueError } from './problems';
-import { formatReport } from './report';
+import type { ServerContext } from '../../context';
+import { runWithLock } from '../../database/locks';
+import { writeFileAtomically } from '../../media/storage';
+import { SECOND_MS } from '../../time/durations';
+import { importCatalogue } from '../importCatalogue';
+import { InvalidCatalogueError } from '../problems';
+import { formatReport } from '../report';
+import type { CsvFile } from '../types';
+import { findCutOffFiles, isOpenForWriting } from './copyProgress';
 import { takeSnapshot } from './snapshot';
 
-/** A directory counts as completely copied once nothing in it has changed for this long. */
+/** Outlasts a copy's pause between two files, which leaves no other sign. */
 export const QUIET_PERIOD_MS = 10 * SECOND_MS;
 
 // Imported directories stay in the inbox, so a large one is not scanned on every poll.
@@ -44,7 +46,9 @@ async function getPendingFingerprint(directory: string) {
   }
   // File times follow the system clock, not context.clock.
   const isQuiet = Date.now() - lastChangeTime >= QUIET_PERIOD_MS;
-  return isQuiet && !hasPartialFile ? fingerprint : undefined;
+  const isComplete =
+    isQuiet && !hasPartialFile && !(await isOpenForWriting(directory));
+  return isComplete ? fingerprint : undefined;
 }
 
 /** Resolves to the report's text, or to undefined if the directory changed while it was read. */
@@ -53,7 +57,9 @@ async function importDirectory(
   directory: string,
   fingerprint: string,
 ) {
-  async function assertUnchanged() {
+  async function assertCompletelyCopied(files: CsvFile[]) {
+    const errors = await findCutOffFiles(files);
+    if (errors.length > 0) throw new InvalidCatalogueError(errors, []);
     const snapshot = await takeSnapshot(directory);
     if (snapshot?.fingerprint !== fingerprint) {
       throw new DirectoryChangedError();
@@ -61,7 +67,7 @@ async function importDirectory(
   }
   try {
     const report = await importCatalogue(context, directory, {
-      onFilesRead: assertUnchanged,
+      onFilesRead: assertCompletelyCopied,
     });
     context.logger.info(
       { directory, changes: report.changes },
