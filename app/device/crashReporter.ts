@@ -1,17 +1,15 @@
+import { redactEmails } from '@forereel/core';
 import {
   getCrashlytics,
   recordError,
 } from '@react-native-firebase/crashlytics';
 import type { Services } from '@/services/types';
 
-const EMAIL_PATTERN = /[\w.+'-]+@[\w-]+(\.[\w-]+)+/g;
 // Session, sign-in, calendar and push tokens are all at least this long.
 const TOKEN_PATTERN = /[\w-]{40,}/g;
 
 function redactText(text: string) {
-  return text
-    .replace(EMAIL_PATTERN, '[email]')
-    .replace(TOKEN_PATTERN, '[token]');
+  return redactEmails(text).replace(TOKEN_PATTERN, '[token]');
 }
 
 function redactError(thrown: unknown) {

@@ -18,3 +18,4 @@ export * from './rules/reminders';
 export * from './rules/sorting';
 export * from './text/dates';
 export * from './text/labels';
+export * from './text/redaction';

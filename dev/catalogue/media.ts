@@ -7,7 +7,7 @@ import {
   getPortraitPath,
   getPosterPath,
   TRAILER_PATH,
-} from './media-paths';
+} from './mediaPaths';
 import { FILMS, PEOPLE, SERVICES, STUDIOS } from './source';
 
 interface MediaFile {

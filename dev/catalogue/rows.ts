@@ -5,7 +5,7 @@ import {
   getPortraitPath,
   getPosterPath,
   TRAILER_PATH,
-} from './media-paths';
+} from './mediaPaths';
 import {
   buildReleaseDateRows,
   buildReReleaseRows,

@@ -1,3 +1,4 @@
+import { addDays } from '@forereel/core';
 import dayjs from 'dayjs';
 import { RE_RELEASES, type SourceFilm } from './source';
 
@@ -22,10 +23,6 @@ const CINEMA_CHAINS = [
     origin: 'https://albion.example.com',
   },
 ];
-
-function addDays(date: string, dayCount: number): string {
-  return dayjs(date).add(dayCount, 'day').format('YYYY-MM-DD');
-}
 
 /** Resolves a `release` cell to a day, a month or a year. */
 export function resolveReleaseDate(

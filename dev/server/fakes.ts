@@ -20,17 +20,17 @@ export async function createFakeApple(clock: Clock) {
   const { publicKey, privateKey } = await generateKeyPair('RS256');
   return {
     getKey: () => publicKey,
-    async createCredentials(): Promise<AppleSignIn> {
+    async createCredentials(name = 'apple'): Promise<AppleSignIn> {
       const nonce = randomUUID();
       const identity_token = await new SignJWT({
-        email: 'apple@example.com',
+        email: `${name}@example.com`,
         email_verified: true,
         nonce: createHash('sha256').update(nonce).digest('hex'),
       })
         .setProtectedHeader({ alg: 'RS256' })
         .setIssuer(APPLE_ISSUER)
         .setAudience(APPLE_CLIENT_ID)
-        .setSubject('fake-apple-user')
+        .setSubject(`fake-${name}-user`)
         .setExpirationTime(addMilliseconds(clock.now(), HOUR_MS))
         .sign(privateKey);
       return { identity_token, nonce };

@@ -1,6 +1,5 @@
+import { redactEmails } from '@forereel/core';
 import { type DestinationStream, type LevelWithSilent, pino } from 'pino';
-
-const EMAIL_PATTERN = /[\w.+'-]+@[\w-]+(\.[\w-]+)*\.[a-z]{2,}/gi;
 
 /** Keeps only these fields: database and SMTP errors carry row values and recipients. */
 function serializeError(error: Error & { code?: unknown }) {
@@ -8,7 +7,7 @@ function serializeError(error: Error & { code?: unknown }) {
   return {
     type: error.name,
     code: error.code,
-    stack: stack.replace(EMAIL_PATTERN, '[email]'),
+    stack: redactEmails(stack),
   };
 }
 

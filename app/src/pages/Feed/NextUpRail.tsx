@@ -25,7 +25,6 @@ export function NextUpRail() {
         {films.map(film => (
           <Touchable
             key={film.id}
-
             onPress={() => openTarget('film', film.id)}
             style={styles.item}
           >
