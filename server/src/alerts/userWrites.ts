@@ -7,8 +7,6 @@ import { toLocalDay } from '../time/zones';
 import { lockUsers, reconcileReminders } from './reconcile';
 import { IS_UNSENT } from './unsent';
 
-const QUEUED_FILM_IDS = sql`array(select film_id from film_changes)`;
-
 interface UserWriteScope {
   userId: string;
   now: Date;
@@ -29,6 +27,23 @@ function selectAffectedFilmIds({ userId, now, target }: UserWriteScope) {
   )`;
 }
 
+/** Starts from the user's follows, since a large import queues far more films than a user has. */
+function selectQueuedFilmIds(userId: string) {
+  return sql`array(
+    select film_id from (
+      select target.film_id::text from follows follow
+      cross join lateral (
+        select film_id from film_targets
+        where target_type = follow.target_type and target_id = follow.target_id offset 0
+      ) target
+      where user_id = ${userId}
+      union
+      select film_id from reminders where user_id = ${userId} and ${IS_UNSENT}
+    ) own
+    where exists (select from film_changes where film_id = own.film_id offset 0)
+  )`;
+}
+
 /** Applies queued imports to the user first, so that their news cannot be lost in the write. */
 async function applyQueuedChanges(
   transaction: Database,
@@ -42,7 +57,7 @@ async function applyQueuedChanges(
   if (version === null || version <= reconciledVersion) return;
   await reconcileReminders(
     transaction,
-    { userIds: [userId], filmIds: QUEUED_FILM_IDS },
+    { userIds: [userId], filmIds: selectQueuedFilmIds(userId) },
     'catalogue',
     now,
   );

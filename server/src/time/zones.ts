@@ -9,6 +9,8 @@ dayjs.extend(utcPlugin);
 dayjs.extend(timezonePlugin);
 
 const WALL_CLOCK_FORMAT = 'YYYY-MM-DD HH:mm';
+/** Holds midnight and 09:00 of every day of two years in about 70 zones, as a large import needs. */
+const MAX_CACHED_INSTANTS = 100_000;
 
 /** Intl conversions are slow, and most requests repeat the same few. */
 function memoize<
@@ -56,7 +58,7 @@ const parseWallClock = memoize((wallClock: string, timezone: string) => {
   return formatWallClock(candidate, timezone) === wallClock
     ? candidate
     : applyOffsetOfDay(-1);
-}, 20_000);
+}, MAX_CACHED_INSTANTS);
 
 export function toLocalTime(instant: Date, timezone: string): LocalTime {
   const wallClock = formatWallClock(

@@ -13,7 +13,10 @@ import { isSameEvent } from './identity';
 import type { Cohort, PlanContext, PlannedReminder } from './types';
 
 /** Plans the countdown and digital reminders, which fire at the user's reminder time. */
-export function planScheduledReminders(cohort: Cohort, { now }: PlanContext) {
+export function planScheduledReminders(
+  cohort: Cohort,
+  { now, today }: PlanContext,
+) {
   const { theatrical_date, is_us_fallback, digital_date } = cohort.film.dates;
   const reminders: PlannedReminder[] = [];
 
@@ -22,19 +25,21 @@ export function planScheduledReminders(cohort: Cohort, { now }: PlanContext) {
     release: Release,
     daysBefore: number,
   ) {
+    const country = release.is_us_fallback ? FALLBACK_COUNTRY : cohort.country;
+    const event = { kind, event_key: `${country}:${release.date}` };
+    const isAwaitingDelivery = cohort.unsent.some(unsent =>
+      isSameEvent(unsent, event),
+    );
+    // Zone conversions are slow, and most films of a large import are old.
+    if (release.date < today && !isAwaitingDelivery) return;
+
     const day = addDays(release.date, -daysBefore);
     const fireAt = toInstant(
       day,
       cohort.reminder_time,
       cohort.timezone,
     ).getTime();
-    const country = release.is_us_fallback ? FALLBACK_COUNTRY : cohort.country;
-    const event = { kind, event_key: `${country}:${release.date}` };
-    // A time that has passed is skipped, unless its reminder is already waiting for delivery.
-    if (
-      fireAt > now ||
-      cohort.unsent.some(unsent => isSameEvent(unsent, event))
-    ) {
+    if (fireAt > now || isAwaitingDelivery) {
       reminders.push({
         ...event,
         ...getSendWindow(fireAt, day, cohort.timezone),
