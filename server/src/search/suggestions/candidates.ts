@@ -12,20 +12,13 @@ const MAX_FILMS_PER_FOLLOW = 10;
 /** A subquery of (target_id, works_with, score), where a higher score is a better suggestion. */
 export type Candidates = RawBuilder<unknown>;
 
-/** Those credited on the latest films of the viewer's latest follows. */
-export function selectCollaborators(
-  type: ProfileType,
-  viewer: Viewer,
-): Candidates {
+/** Counts the credits of each target on the latest films of the viewer's latest follows. */
+function selectSharedFilmCounts(type: ProfileType, viewer: Viewer) {
   const filmLimit = sql.lit(MAX_FILMS_PER_FOLLOW);
   return sql`(
     select
-      target.target_id,
-      mode() within group (order by followed.name collate "C") as works_with,
-      count(*) * (
-        select sqrt(popularity) from search_entries
-        where target_type = ${sql.lit(type)} and target_id = target.target_id
-      ) as score
+      target.target_id, count(*) as film_count,
+      mode() within group (order by followed.name collate "C") as works_with
     from (
       select target_type, target_id, case target_type
         when 'person' then (select name from people where id = target_id)
@@ -49,6 +42,19 @@ export function selectCollaborators(
       where film_id = latest.film_id and target_type = ${sql.lit(type)}
     ) target
     group by target.target_id
+  )`;
+}
+
+export function selectCollaborators(
+  type: ProfileType,
+  viewer: Viewer,
+): Candidates {
+  return sql`(
+    select target_id, works_with, film_count * (
+      select sqrt(popularity) from search_entries
+      where target_type = ${sql.lit(type)} and target_id = shared.target_id
+    ) as score
+    from ${selectSharedFilmCounts(type, viewer)} shared
   )`;
 }
 

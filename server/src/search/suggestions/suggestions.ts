@@ -21,7 +21,7 @@ import {
 const PERSON_COUNT = 8;
 const STUDIO_COUNT = 4;
 /** Late in a year, most candidates have only films that are already out, so more are read. */
-const CANDIDATE_LIMITS = [24, 200, 2000];
+const CANDIDATES_PER_SUGGESTION = [3, 25, 250];
 
 /** Moves back each row whose upcoming films all belong to earlier rows, so each follow adds to the feed. */
 function preferDistinctFilms<Row extends ProfileRow>(
@@ -62,7 +62,8 @@ async function suggestProfiles<Row extends ProfileRow, Summary>(
 
   async function loadWithUpcomingFilms(candidates: Candidates) {
     let matches: SuggestionRow[] = [];
-    for (const limit of CANDIDATE_LIMITS) {
+    for (const factor of CANDIDATES_PER_SUGGESTION) {
+      const limit = count * factor;
       const rows = await loadUnfollowed(
         filterActive(candidates, type, viewer),
         limit,
