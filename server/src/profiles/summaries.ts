@@ -47,19 +47,15 @@ export function selectUpcomingCandidates(type: ProfileType, today: string) {
 }
 
 function selectActiveFilms(type: ProfileType, id: SqlValue, viewer: Viewer) {
-  return sql`(
-    select coalesce(json_agg(active), '[]')
-    from (
-      select distinct film_id from ${selectUpcomingCandidates(type, viewer.today)} target
-      where target_id = ${id}
-    ) linked
-    cross join lateral (
+  return sql`to_json(array(
+    select active from (
       select film.id, ${FILM_YEAR} as year, dates.*
       from films film cross join lateral ${selectFilmDates(sql`film.id`, viewer.country)} dates
-      where film.id = linked.film_id
-      limit 1
+      where film.id = any(array(
+        select film_id from ${selectUpcomingCandidates(type, viewer.today)} target where target_id = ${id}
+      ))
     ) active
-  )`;
+  ))`;
 }
 
 export function getUpcomingFilms(row: ProfileRow, { today }: Viewer) {

@@ -72,7 +72,7 @@ test('the prefixes within one edit are those that trying every edit finds', () =
       const matches = findSimilarPrefixes(
         new Dictionary().applyChanges(words),
         typed,
-        1,
+        { maxEdits: 1, trustsFirstLetter: false },
       );
 
       expect(new Set(matches.keys())).toEqual(new Set(expected));

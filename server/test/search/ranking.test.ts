@@ -52,6 +52,12 @@ test('finds an unlikely correction when no likely one matches', async () => {
   ).toEqual(['Mary Ann Zolt']);
 });
 
+test('corrects a first letter that makes another indexed word', async () => {
+  expect(await rankPeople('ann bolt', ['Ben Bolt', 'Ann Holt'])).toEqual([
+    'Ann Holt',
+  ]);
+});
+
 test('a page past the end does not fall back to more typos', async () => {
   await server.importRows({
     people: createNamedRows(['Ann Anderson', 'Ann Andresen', 'Ben Andresen']),

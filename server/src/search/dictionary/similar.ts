@@ -8,13 +8,15 @@ function getLastLetterOfScript(text: string) {
 
 /**
  * Returns the word prefixes within `maxEdits` insertions, deletions, substitutions and
- * transpositions of `text`, each with its fewest edits. The first `fixedLength` letters stay.
+ * transpositions of `text`, each with its fewest edits.
  */
 export function findSimilarPrefixes(
   dictionary: Dictionary,
   text: string,
-  maxEdits: number,
-  fixedLength = 0,
+  {
+    maxEdits,
+    trustsFirstLetter,
+  }: { maxEdits: number; trustsFirstLetter: boolean },
 ) {
   // Without this bound, a Latin word would be tried with thousands of Chinese characters.
   const lastLetter = getLastLetterOfScript(text);
@@ -49,6 +51,7 @@ export function findSimilarPrefixes(
     }
   }
 
+  const fixedLength = trustsFirstLetter ? 1 : 0;
   const fixedRange = dictionary.findPrefix(text.slice(0, fixedLength));
   if (fixedRange) visit(fixedRange, text.slice(fixedLength), 0);
   return matches;

@@ -1,3 +1,4 @@
+import uniq from 'lodash/uniq.js';
 import type { Dictionary } from '../dictionary/dictionary';
 import { findCorrections } from './typos';
 import {
@@ -24,37 +25,49 @@ function compareLikelihood(a: CorrectedVariant, b: CorrectedVariant) {
   return a.typoCount - b.typoCount || b.likelihood - a.likelihood;
 }
 
-/** Returns the likeliest corrections of `variant`, fewest typos first, by a beam search over its words. */
-export function getCorrectedVariants(
+/** Returns, for each word of `variant`, its indexed spellings and corrections. */
+function listWordOptions(
   variant: Variant,
   dictionary: Dictionary,
   maxTypoCount: number,
 ) {
   const queryText = getTexts(variant).join('');
   const canonicalWords = toCanonicalVariant(variant).words;
+  const words = variant.words.map((typed, index) => ({
+    text: typed.text,
+    spellings: uniq([typed, canonicalWords[index] ?? typed]).filter(
+      word => countPostings(dictionary, word) > 0,
+    ),
+  }));
+  const unknownWords = words.filter(({ spellings }) => spellings.length === 0);
+
+  return words.map(typed => {
+    // Every other unknown word uses up a typo.
+    const typoBudget =
+      maxTypoCount - unknownWords.filter(other => other !== typed).length;
+    return [
+      ...typed.spellings.map(word => ({ word, typoCount: 0, likelihood: 1 })),
+      ...findCorrections(dictionary, typed.text, queryText, typoBudget).map(
+        ({ word, typoCount }) => ({
+          word,
+          typoCount,
+          likelihood: countPostings(dictionary, word),
+        }),
+      ),
+    ];
+  });
+}
+
+/** Returns the likeliest corrections of `variant`, fewest typos first, by a beam search over its words. */
+export function getCorrectedVariants(
+  variant: Variant,
+  dictionary: Dictionary,
+  maxTypoCount: number,
+) {
   let beam: CorrectedVariant[] = [
     { year: variant.year, words: [], typoCount: 0, likelihood: 1 },
   ];
-  for (const [index, typedWord] of variant.words.entries()) {
-    const [best] = beam;
-    if (!best) break;
-    const spellings = new Set([typedWord, canonicalWords[index] ?? typedWord]);
-    const corrections = findCorrections(
-      dictionary,
-      typedWord.text,
-      queryText,
-      maxTypoCount - best.typoCount,
-    );
-    const options = [
-      ...[...spellings]
-        .filter(word => countPostings(dictionary, word) > 0)
-        .map(word => ({ word, typoCount: 0, likelihood: 1 })),
-      ...corrections.map(({ word, typoCount }) => ({
-        word,
-        typoCount,
-        likelihood: countPostings(dictionary, word),
-      })),
-    ];
+  for (const options of listWordOptions(variant, dictionary, maxTypoCount)) {
     const extended: CorrectedVariant[] = [];
     for (const partial of beam) {
       for (const option of options) {

@@ -11,8 +11,9 @@ import {
 } from './scans';
 import { getTexts, getVariants, type Variant } from './variants';
 
-/** A short word has dozens of corrections. The others match only whole names, unless nothing else does. */
-const LIKELIEST_VARIANT_COUNT = 8;
+// A short word has dozens of corrections, and the unlikely ones wait until nothing else matches.
+const LIKELY_NAME_COUNT = 16;
+const LIKELY_PARTIAL_NAME_COUNT = 6;
 
 /** Scans whose matches rank together, by popularity. */
 type Tier = Scan[];
@@ -72,7 +73,10 @@ export function planSearch(
     createWordTier(uncorrected.map(toWholeWords)),
     prefixTier,
     createWordTier(relaxed),
-    [...createNameTier(corrected), ...extraLetterScans],
-    createWordTier(corrected.slice(0, LIKELIEST_VARIANT_COUNT)),
+    [
+      ...createNameTier(corrected.slice(0, LIKELY_NAME_COUNT)),
+      ...extraLetterScans,
+    ],
+    createWordTier(corrected.slice(0, LIKELY_PARTIAL_NAME_COUNT)),
   ]);
 }

@@ -52,13 +52,25 @@ export function findCorrections(
   queryText: string,
   maxTypoCount: number,
 ) {
-  if (maxTypoCount === 0 || !isCorrectable(typed, queryText)) return [];
+  if (maxTypoCount < 1 || !isCorrectable(typed, queryText)) return [];
   const allowsTwoTypos =
     maxTypoCount > 1 && typed.length + 2 >= MIN_LENGTH_FOR_TWO_TYPOS;
+  // A wrong first letter is the rarest typo and the costliest to look for.
+  const trustsFirstLetter =
+    maxTypoCount === 1 &&
+    typed !== queryText &&
+    dictionary.findPrefix(typed) !== undefined;
   const matches = new Map([
-    // Trusting the first letter keeps the search for two typos under a millisecond.
-    ...(allowsTwoTypos ? findSimilarPrefixes(dictionary, typed, 2, 1) : []),
-    ...findSimilarPrefixes(dictionary, typed, 1),
+    ...(allowsTwoTypos
+      ? findSimilarPrefixes(dictionary, typed, {
+          maxEdits: 2,
+          trustsFirstLetter: true,
+        })
+      : []),
+    ...findSimilarPrefixes(dictionary, typed, {
+      maxEdits: 1,
+      trustsFirstLetter,
+    }),
   ]);
 
   const corrections: Correction[] = [];
