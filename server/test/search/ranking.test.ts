@@ -1,5 +1,5 @@
 import times from 'lodash/times.js';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { setUpServer } from '../support/fixtures';
 import { createNamedRows, getIds, runSearch } from './support';
 
@@ -42,18 +42,27 @@ test('omits matches with two typos when another group has a closer one', async (
   expect(await rankPeople('anderson', ['Ann Andresen'])).toEqual([]);
 });
 
-test('finds an unlikely correction when no likely one matches', async () => {
-  const commonNames = [...'bcdfgjklmn'].flatMap(letter => [
-    `Ben ${letter}olt`,
-    `Eva ${letter}olt`,
+describe('among many corrections', () => {
+  const COMMON_NAMES = [...'bcdfgjklmn'].flatMap(letter => [
+    `Ben ${letter}olter`,
+    `Eva ${letter}olter`,
   ]);
-  expect(
-    await rankPeople('ann xolt', [...commonNames, 'Mary Ann Zolt']),
-  ).toEqual(['Mary Ann Zolt']);
+
+  test('finds an unlikely one when no likely one matches', async () => {
+    expect(
+      await rankPeople('ann xolter', [...COMMON_NAMES, 'Mary Ann Zolter']),
+    ).toEqual(['Mary Ann Zolter']);
+  });
+
+  test('ranks those of a single word by popularity', async () => {
+    const [first] = await rankPeople('xolter', ['Ann Zolter', ...COMMON_NAMES]);
+    expect(first).toBe('Ann Zolter');
+  });
 });
 
-test('corrects a first letter that makes another indexed word', async () => {
-  expect(await rankPeople('ann bolt', ['Ben Bolt', 'Ann Holt'])).toEqual([
+test('corrects a first letter that makes a common word', async () => {
+  const commonNames = times(50, index => `Ben${index} Bolt`);
+  expect(await rankPeople('ann bolt', [...commonNames, 'Ann Holt'])).toEqual([
     'Ann Holt',
   ]);
 });

@@ -77,6 +77,11 @@ export function planSearch(
       ...createNameTier(corrected.slice(0, LIKELY_NAME_COUNT)),
       ...extraLetterScans,
     ],
-    createWordTier(corrected.slice(0, LIKELY_PARTIAL_NAME_COUNT)),
+    // A single word needs no filtering, so popularity can choose among all of its corrections.
+    createWordTier(
+      queryWords.length === 1
+        ? corrected
+        : corrected.slice(0, LIKELY_PARTIAL_NAME_COUNT),
+    ),
   ]);
 }

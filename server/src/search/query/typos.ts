@@ -10,6 +10,7 @@ const MIN_UNFINISHED_LENGTH = 7;
 const MIN_QUERY_LETTERS = 4;
 /** The other words of a query this long identify a misspelled "of" or "to". */
 const LONG_QUERY_LETTERS = 10;
+const COMMON_WORD_ENTRY_COUNT = 50;
 /** Edits work on UTF-16 code units, so one can split a character. */
 const LONE_SURROGATE = /\p{Surrogate}/u;
 
@@ -58,8 +59,7 @@ export function findCorrections(
   // A wrong first letter is the rarest typo and the costliest to look for.
   const trustsFirstLetter =
     maxTypoCount === 1 &&
-    typed !== queryText &&
-    dictionary.findPrefix(typed) !== undefined;
+    dictionary.countPostings(typed).ofWord >= COMMON_WORD_ENTRY_COUNT;
   const matches = new Map([
     ...(allowsTwoTypos
       ? findSimilarPrefixes(dictionary, typed, {
