@@ -65,7 +65,7 @@ export function connectDatabase(connectionString: string, logger: Logger) {
     connectionString,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    // A new connection plans every statement again, which takes ten times as long as a request.
+    // A new connection has to plan every statement again.
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
     keepAlive: true,
     options: SESSION_SETTINGS.map(setting => `-c ${setting}`).join(' '),

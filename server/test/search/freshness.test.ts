@@ -44,6 +44,20 @@ test('finds each import as soon as it ends, while others run', async () => {
   expect(results).toEqual(names.map(name => [name]));
 });
 
+test('a change of popularity reorders results without a new revision', async () => {
+  const listRevisions = async () =>
+    (await sql`table search_revisions`.execute(server.context.db)).rows;
+  await server.importRows({
+    people: createNamedRows(['Ann Holt', 'Ben Holm']),
+  });
+  const previousRevisions = await listRevisions();
+
+  await server.importRows({ people: [{ id: 'Ben Holm', popularity: 9 }] });
+
+  expect(await findPeople('hol')).toEqual(['Ben Holm', 'Ann Holt']);
+  expect(await listRevisions()).toEqual(previousRevisions);
+});
+
 test('reloads its words when the database goes back to a backup', async () => {
   await importPerson('Ann Mary Jane Holt');
   await findPeople('holt');

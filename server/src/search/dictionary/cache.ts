@@ -5,7 +5,7 @@ import type { Database } from '../../database/connection';
 import { Dictionary } from './dictionary';
 import type { DictionaryWord } from './wordList';
 
-/** Small enough that merging a batch does not hold up other requests. */
+/** Other requests run between batches. */
 const BATCH_SIZE = 50_000;
 
 export type Dictionaries = Record<TargetType, Dictionary>;

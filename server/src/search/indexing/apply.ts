@@ -61,12 +61,16 @@ export async function applyStagedEntries(transaction: Database) {
         top_popularity = excluded.top_popularity,
         top_id = excluded.top_id,
         is_correction_target = excluded.is_correction_target or (stored.is_correction_target and stored.entry_count > 0),
-        revision = excluded.revision
+        -- Servers do not copy popularity, so a change of votes gives them nothing to reload.
+        revision = case
+          when excluded.entry_count <> stored.entry_count or excluded.is_correction_target > stored.is_correction_target
+          then excluded.revision else stored.revision
+        end
       returning target_type, revision
     )
     insert into search_revisions
     select target_type, max(revision) from stored_words group by target_type
-    on conflict (target_type) do update set revision = excluded.revision;
+    on conflict (target_type) do update set revision = greatest(excluded.revision, search_revisions.revision);
 
     drop table replaced_postings;
     truncate staged_search_entries
