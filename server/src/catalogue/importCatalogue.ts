@@ -12,7 +12,7 @@ import { createChangedIdTables } from './rows/changedIds';
 import { stageFile } from './rows/stage';
 import { validateRows } from './rows/validate';
 import { runInTransaction } from './transaction';
-import type { CsvFile, ImportRun, StagedFile } from './types';
+import type { ImportRun, StagedFile } from './types';
 
 type ImportContext = Pick<ServerContext, 'db' | 'pool' | 'clock'> & {
   config: Pick<Config, 'MEDIA_DIR'>;
@@ -23,7 +23,7 @@ export interface ImportOptions {
   isDryRun?: boolean;
   onProgress?: (message: string) => void;
   /** Runs once every file has been read. Throwing cancels the import. */
-  onFilesRead?: (files: CsvFile[]) => Promise<void>;
+  onFilesRead?: () => Promise<void>;
 }
 
 /** Stages and checks the whole directory, and throws its errors together. */
@@ -72,7 +72,7 @@ export async function importCatalogue(
         directory,
         config.MEDIA_DIR,
       );
-      await onFilesRead?.(files);
+      await onFilesRead?.();
 
       await createChangedIdTables(transaction);
       const changes: ImportReport['changes'] = {};

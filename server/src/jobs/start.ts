@@ -1,7 +1,7 @@
 import { deliverNextBatch } from '../alerts/delivery/deliver';
 import { processFilmChanges } from '../alerts/filmChanges';
 import { downgradeExpiredEntitlements } from '../billing/entitlements';
-import { processInbox } from '../catalogue/inbox/processInbox';
+import { processInbox } from '../catalogue/inbox';
 import type { ServerContext } from '../context';
 import { startCron } from './cron';
 import { startPolling } from './polling';

@@ -1,14 +1,19 @@
-import { chmod, open, readdir, readFile, rm, utimes } from 'node:fs/promises';
+import { readdir, readFile, utimes } from 'node:fs/promises';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
-import { BLOCK_BYTES } from '../../src/catalogue/inbox/copyProgress';
-import {
-  processInbox,
-  QUIET_PERIOD_MS,
-} from '../../src/catalogue/inbox/processInbox';
+import { MARKER_HINT_DELAY_MS, processInbox } from '../../src/catalogue/inbox';
 import type { ServerContext } from '../../src/context';
 import { runWithLock } from '../../src/database/locks';
-import { createDirectory, setUpImporter, writeFiles } from './support';
+import {
+  BLOCKED_BACKENDS,
+  createDirectory,
+  setUpImporter,
+  writeFiles,
+} from './support';
+
+// The kernel stamps files with a clock that advances every few milliseconds.
+const FILE_TIME_RESOLUTION_MS = 25;
 
 const { server, importFiles, selectRows, waitForBlockedImport } =
   await setUpImporter();
@@ -22,9 +27,34 @@ function writeFilm(directory: string, title: string) {
   });
 }
 
-function processAfterQuietPeriod() {
-  vi.setSystemTime(vi.getRealSystemTime() + 2 * QUIET_PERIOD_MS);
+async function markAsReady(directory: string) {
+  await writeFiles(inbox, { [`${directory}.ready`]: '' });
+  await sleep(FILE_TIME_RESOLUTION_MS);
+}
+
+async function submitFilm(directory: string, title: string) {
+  await writeFilm(directory, title);
+  await markAsReady(directory);
+}
+
+function processAfterHintDelay() {
+  vi.setSystemTime(vi.getRealSystemTime() + 2 * MARKER_HINT_DELAY_MS);
   return processInbox(context);
+}
+
+/** Processes the inbox, and runs `action` after the first import has started. */
+async function processWithInterruption(action: () => Promise<unknown>) {
+  const { processing } = await runWithLock(
+    context.db,
+    'catalogueImport',
+    async () => {
+      const processing = Promise.allSettled([processInbox(context)]);
+      await waitForBlockedImport();
+      await action();
+      return { processing };
+    },
+  );
+  await processing;
 }
 
 function readReport() {
@@ -41,7 +71,6 @@ beforeEach(async () => {
     ...server.context,
     config: { ...server.context.config, CATALOGUE_INBOX: inbox },
   };
-  vi.setSystemTime(Date.now());
 });
 
 afterEach(() => vi.useRealTimers());
@@ -50,121 +79,30 @@ it('does nothing without CATALOGUE_INBOX', async () => {
   await expect(processInbox(server.context)).resolves.toBeUndefined();
 });
 
-it('imports a directory and leaves a report beside it', async () => {
-  await writeFilm('monday', 'Harbour');
+it('imports a marked directory and replaces its marker with a report', async () => {
+  await submitFilm('monday', 'Harbour');
 
-  await processAfterQuietPeriod();
+  await processInbox(context);
 
   expect(await listTitles()).toEqual(['Harbour']);
+  expect(await readdir(inbox)).toEqual(['monday', 'monday.report.txt']);
   expect(await readReport()).toContain('films: 1 added');
 });
 
 it('imports directories in name order', async () => {
-  await writeFilm('2027-01-02', 'Second');
-  await writeFilm('2027-01-01', 'First');
+  await submitFilm('2027-01-02', 'Second');
+  await submitFilm('2027-01-01', 'First');
 
-  await processAfterQuietPeriod();
+  await processInbox(context);
 
   expect(await listTitles()).toEqual(['Second']);
 });
 
-it('waits for a recent copy that preserved modification times', async () => {
-  await writeFilm('monday', 'Harbour');
-  for (const name of ['monday/films.csv', 'monday']) {
-    await utimes(path.join(inbox, name), 0, 0);
-  }
-
-  await processInbox(context);
-
-  expect(await readdir(inbox)).toEqual(['monday']);
-});
-
-it.each(['credits.csv.part', '.credits.csv.Xa81Qz'])(
-  'waits while the partial file %s exists',
-  async name => {
-    await writeFilm('monday', 'Harbour');
-    await writeFiles(inbox, { [`monday/${name}`]: '' });
-
-    await processAfterQuietPeriod();
-
-    expect(await listTitles()).toEqual([]);
-  },
-);
-
-it.runIf(process.platform === 'linux').each([
-  ['waits while a file is open for writing', 'a', []],
-  ['imports a file that is open for reading', 'r', ['Harbour']],
-])('%s', async (_description, flags, expectedTitles) => {
-  await writeFilm('monday', 'Harbour');
-  const file = await open(path.join(inbox, 'monday/films.csv'), flags);
-
-  await processAfterQuietPeriod().finally(() => file.close());
-
-  expect(await listTitles()).toEqual(expectedTitles);
-});
-
-describe('a file that ends on a block boundary', () => {
-  const BLOCK = 'id,title,synopsis\nf1,Harbour,'.padEnd(BLOCK_BYTES, 'a');
-
-  async function processFilms(text: string) {
-    await writeFiles(inbox, { 'monday/films.csv': text });
-    await processAfterQuietPeriod();
-  }
-
-  it('is rejected when that is in the middle of a row', async () => {
-    await processFilms(BLOCK);
-
-    expect(await listTitles()).toEqual([]);
-    expect(await readReport()).toContain(
-      'films.csv: the copy seems to have stopped',
-    );
-  });
-
-  it('is imported once the copy finishes', async () => {
-    await processFilms(BLOCK);
-    await processFilms(`${BLOCK}aaa`);
-
-    expect(await listTitles()).toEqual(['Harbour']);
-  });
-
-  it('is imported when it ends with a line break', async () => {
-    await processFilms(`${BLOCK.slice(0, -1)}\n`);
-
-    expect(await listTitles()).toEqual(['Harbour']);
-  });
-});
-
-it('skips a directory whose name starts with a dot', async () => {
-  await writeFilm('.upload', 'Harbour');
-
-  await processAfterQuietPeriod();
-
-  expect(await listTitles()).toEqual([]);
-});
-
-it('rolls back when a stalled copy resumes during the import', async () => {
-  await writeFilm('monday', 'Har');
-
-  const { processing } = await runWithLock(
-    context.db,
-    'catalogueImport',
-    async () => {
-      const processing = processAfterQuietPeriod();
-      await waitForBlockedImport();
-      await writeFilm('monday', 'Harb');
-      return { processing };
-    },
-  );
-  await processing;
-
-  expect(await listTitles()).toEqual([]);
-});
-
 it('imports once across several servers', async () => {
-  await writeFilm('monday', 'Harbour');
+  await submitFilm('monday', 'Harbour');
 
   await Promise.all([
-    processAfterQuietPeriod(),
+    processInbox(context),
     processInbox(context),
     processInbox(context),
   ]);
@@ -172,43 +110,113 @@ it('imports once across several servers', async () => {
   expect(await readReport()).toContain('films: 1 added');
 });
 
-it('does not repeat an import after a change of permissions', async () => {
-  await writeFilm('monday', 'Harbour');
-  await processAfterQuietPeriod();
-  await importFiles({ 'films.csv': 'id,title\nf1,Newer' });
-  await chmod(path.join(inbox, 'monday/films.csv'), 0o600);
+it('skips a directory whose name starts with a dot', async () => {
+  await submitFilm('.upload', 'Harbour');
 
-  await processAfterQuietPeriod();
+  await processInbox(context);
 
-  expect(await listTitles()).toEqual(['Newer']);
+  expect(await listTitles()).toEqual([]);
 });
 
 it('reports the errors of a directory and continues with the next', async () => {
-  await writeFilm('monday', '');
-  await writeFilm('tuesday', 'Harbour');
+  await submitFilm('monday', '');
+  await submitFilm('tuesday', 'Harbour');
 
-  await processAfterQuietPeriod();
+  await processInbox(context);
 
   expect(await readReport()).toContain('films.csv, line 2, column title');
   expect(await listTitles()).toEqual(['Harbour']);
 });
 
-it('imports a rejected directory once it is corrected', async () => {
-  await writeFilm('monday', '');
-  await processAfterQuietPeriod();
-  await writeFilm('monday', 'Harbour');
+it('imports a rejected directory once it is corrected and marked', async () => {
+  await submitFilm('monday', '');
+  await processInbox(context);
+  await submitFilm('monday', 'Harbour');
 
-  await processAfterQuietPeriod();
+  await processInbox(context);
 
   expect(await readReport()).toContain('films: 1 added');
 });
 
-it('imports a directory again when its report is deleted', async () => {
-  await writeFilm('monday', 'Harbour');
-  await processAfterQuietPeriod();
-  await rm(path.join(inbox, 'monday.report.txt'));
+it('retries an import that lost its database connection', async () => {
+  await submitFilm('monday', 'Harbour');
+  await processWithInterruption(() =>
+    selectRows(
+      `select pg_terminate_backend(pid, 60000) from ${BLOCKED_BACKENDS}`,
+    ),
+  );
+  expect(await listTitles()).toEqual([]);
 
-  await processAfterQuietPeriod();
+  await processInbox(context);
 
-  expect(await readReport()).toContain('Nothing changed.');
+  expect(await listTitles()).toEqual(['Harbour']);
+});
+
+describe('a directory without a marker', () => {
+  beforeEach(() => writeFilm('monday', 'Harbour'));
+
+  it('gets no report while it is being copied', async () => {
+    await processInbox(context);
+
+    expect(await readdir(inbox)).toEqual(['monday']);
+  });
+
+  it('is not imported, and gets a report that names the marker', async () => {
+    await processAfterHintDelay();
+
+    expect(await listTitles()).toEqual([]);
+    expect(await readReport()).toContain(
+      'create an empty file named monday.ready',
+    );
+  });
+
+  it('is imported whole once a stalled copy finishes', async () => {
+    await processAfterHintDelay();
+    await writeFiles(inbox, { 'monday/people.csv': 'id,name\np1,Ada Vale' });
+    await markAsReady('monday');
+
+    await processInbox(context);
+
+    expect(await readReport()).toMatch(/people: 1 added.*\nfilms: 1 added/);
+  });
+
+  it('is left alone once it has been imported', async () => {
+    await markAsReady('monday');
+    await processInbox(context);
+    await importFiles({ 'films.csv': 'id,title\nf1,Newer' });
+
+    await processAfterHintDelay();
+
+    expect(await listTitles()).toEqual(['Newer']);
+    expect(await readReport()).toContain('films: 1 added');
+  });
+});
+
+describe('a directory that changes after its marker', () => {
+  beforeEach(() => submitFilm('monday', 'Harbour'));
+
+  it('is rejected, even if the copy preserves modification times', async () => {
+    await writeFilm('monday', 'Mead');
+    await utimes(path.join(inbox, 'monday/films.csv'), 0, 0);
+
+    await processInbox(context);
+
+    expect(await listTitles()).toEqual([]);
+    expect(await readReport()).toContain('changed after it was marked');
+  });
+
+  it('is rolled back when the import has started', async () => {
+    await processWithInterruption(() => writeFilm('monday', 'Mead'));
+
+    expect(await listTitles()).toEqual([]);
+    expect(await readReport()).toContain('changed after it was marked');
+  });
+
+  it('is imported when it was marked again during the import', async () => {
+    await processWithInterruption(() => submitFilm('monday', 'Meadow'));
+
+    await processInbox(context);
+
+    expect(await listTitles()).toEqual(['Meadow']);
+  });
 });
