@@ -32,13 +32,17 @@ export function createContext(
 export async function startServer(context: ServerContext) {
   await migrateDatabase(context.db);
   const api = await buildServer(context);
-  await api.listen({ host: context.config.HOST, port: context.config.PORT });
   const stopJobs = await startJobs(context);
-  return {
-    api,
-    async stop() {
-      await Promise.all([api.close(), stopJobs()]);
-      await context.db.destroy();
-    },
-  };
+  async function stop() {
+    await Promise.all([api.close(), stopJobs()]);
+    await context.db.destroy();
+  }
+  try {
+    // Listening comes last, so a server that has answered outlives any database failure.
+    await api.listen({ host: context.config.HOST, port: context.config.PORT });
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  return { api, stop };
 }

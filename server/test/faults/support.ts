@@ -1,0 +1,75 @@
+import { beforeEach, expect, onTestFinished, vi } from 'vitest';
+import {
+  BASE_CATALOGUE,
+  createFollower,
+  importDate,
+  listReminders,
+} from '../support/films';
+import { setUpServer } from '../support/fixtures';
+import { startMockGateway } from '../support/gateway';
+import type { TestUser } from '../support/server';
+import { startServerProcess } from '../support/serverProcess';
+
+export const POLL_OPTIONS = { timeout: 60_000 };
+
+/** Gives each test a film, its follower and a push gateway, for server processes to work on. */
+export async function setUpProcesses() {
+  // Prepares and inspects the database that the processes share.
+  const server = await setUpServer({ LOG_LEVEL: 'silent' });
+  let gateway: Awaited<ReturnType<typeof startMockGateway>>;
+  let user: TestUser;
+
+  beforeEach(async () => {
+    server.setTime(Date.now());
+    gateway = await startMockGateway();
+    await server.importRows(BASE_CATALOGUE);
+    user = await createFollower(server);
+    return gateway.close;
+  });
+
+  async function startProcess(databaseUrl = server.database.url) {
+    const child = await startServerProcess({
+      DATABASE_URL: databaseUrl,
+      PUSH_GATEWAY_URL: gateway.url,
+      LOG_LEVEL: 'silent',
+      PGAPPNAME: 'child',
+    });
+    onTestFinished(async () => void (await child.stop('SIGKILL')));
+    return {
+      ...child,
+      sendRequest: (method: string, path: string, body?: object) =>
+        fetch(child.url + path, {
+          method,
+          headers: {
+            authorization: `Bearer ${user.token}`,
+            'content-type': 'application/json',
+          },
+          body: JSON.stringify(body),
+        }),
+    };
+  }
+
+  function announceFilm() {
+    return importDate(server, String(new Date().getFullYear() + 1));
+  }
+
+  return {
+    server,
+    getGateway: () => gateway,
+    getUser: () => user,
+    startProcess,
+    announceFilm,
+    async startProcessInMidBatch() {
+      gateway.mode = 'hanging';
+      const child = await startProcess();
+      await announceFilm();
+      await vi.waitUntil(() => gateway.requests.length > 0, POLL_OPTIONS);
+      return child;
+    },
+    async expectAnnouncementSent() {
+      await expect
+        .poll(() => listReminders(user, 'sent'), POLL_OPTIONS)
+        .toMatchObject([{ kind: 'announced' }]);
+    },
+  };
+}
