@@ -86,11 +86,13 @@ test('sales on one day are ordered by time', async () => {
 });
 
 describe('the iCalendar address', () => {
-  async function fetchEvents() {
+  async function fetchFile() {
     const { calendar_url } = await user.send('POST', '/calendar/subscription');
-    const calendar = new ICAL.Component(
-      ICAL.parse((await server.api.inject(calendar_url)).body),
-    );
+    return (await server.api.inject(calendar_url)).body;
+  }
+
+  async function fetchEvents() {
+    const calendar = new ICAL.Component(ICAL.parse(await fetchFile()));
     return calendar
       .getAllSubcomponents('vevent')
       .map(component => new ICAL.Event(component));
@@ -124,6 +126,22 @@ describe('the iCalendar address', () => {
     expect((await fetchEvents()).map(event => event.summary)).toEqual([
       `${title} (In cinemas)`,
     ]);
+  });
+
+  test('escapes separators and drops line breaks in a title', async () => {
+    await server.importRows({
+      films: [{ id: 'film', title: 'A, B; C\\\rEND:VEVENT\nD' }],
+    });
+    expect((await fetchFile()).split('\r\n')).toContain(
+      String.raw`SUMMARY:A\, B\; C\\ END:VEVENT D (In cinemas)`,
+    );
+  });
+
+  test('folds lines at 75 bytes', async () => {
+    const title = 'Night Ferry '.repeat(15) + '夜のフェリー🎬'.repeat(9);
+    await server.importRows({ films: [{ id: 'film', title }] });
+    const lines = (await fetchFile()).split('\r\n');
+    expect(Math.max(...lines.map(line => Buffer.byteLength(line)))).toBe(75);
   });
 
   test('stops working when revoked', async () => {

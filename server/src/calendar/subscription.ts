@@ -1,10 +1,3 @@
-import {
-  addDays,
-  formatCalendarEntry,
-  isExactDay,
-  parseDay,
-} from '@forereel/core';
-import ical, { ICalEventTransparency } from 'ical-generator';
 import { sql } from 'kysely';
 import { generateToken } from '../auth/tokens';
 import type { Config } from '../config';
@@ -13,8 +6,7 @@ import type { Database } from '../database/connection';
 import { ApiError } from '../http/errors';
 import { selectViewerColumns, toViewer, type ViewerRow } from '../users/viewer';
 import { listCalendarEntries } from './entries';
-
-const REFRESH_INTERVAL_SECONDS = 3600;
+import { formatICalendar } from './icalendar';
 
 export function getCalendarUrl(config: Config, token: string) {
   return `${config.PUBLIC_URL}/calendar/${token}/forereel.ics`;
@@ -62,21 +54,5 @@ export async function renderSubscription(
 
   const viewer = toViewer(rows[0], now);
   const entries = await listCalendarEntries(context, viewer);
-  return ical({
-    name: 'Forereel',
-    prodId: { company: 'Forereel', product: 'Calendar' },
-    ttl: REFRESH_INTERVAL_SECONDS,
-    events: entries
-      .filter(entry => isExactDay(entry.date))
-      .map(entry => ({
-        id: `${encodeURIComponent(entry.id)}@forereel`,
-        stamp: now,
-        allDay: true,
-        start: parseDay(entry.date),
-        end: parseDay(addDays(entry.date, 1)),
-        summary: `${entry.title} (${formatCalendarEntry(entry, viewer.country)})`,
-        url: `${context.config.PUBLIC_URL}/open/film/${encodeURIComponent(entry.film_id)}`,
-        transparency: ICalEventTransparency.TRANSPARENT,
-      })),
-  }).toString();
+  return formatICalendar(context.config, viewer, entries);
 }
