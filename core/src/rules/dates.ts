@@ -4,9 +4,10 @@ import utc from 'dayjs/plugin/utc.js';
 dayjs.extend(utc);
 
 const ISO_DAY_LENGTH = 'YYYY-MM-DD'.length;
+const DAY_MS = 86_400_000;
 
 /** Several times faster than format(), which matters for a long feed. */
-function toIsoDay(day: dayjs.Dayjs) {
+function toIsoDay(day: Date | dayjs.Dayjs) {
   return day.toISOString().slice(0, ISO_DAY_LENGTH);
 }
 
@@ -35,9 +36,9 @@ export function getYear(date: string) {
 }
 
 export function addDays(day: string, dayCount: number) {
-  return toIsoDay(parseDay(day).add(dayCount, 'day'));
+  return toIsoDay(new Date(Date.parse(day) + dayCount * DAY_MS));
 }
 
 export function countDaysBetween(startDay: string, endDay: string) {
-  return parseDay(endDay).diff(parseDay(startDay), 'day');
+  return (Date.parse(endDay) - Date.parse(startDay)) / DAY_MS;
 }

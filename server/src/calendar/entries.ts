@@ -14,6 +14,7 @@ import {
   toScheduledReminder,
 } from '../alerts/reminders';
 import type { ServerContext } from '../context';
+import { loadJsonRows } from '../database/jsonRows';
 import {
   selectCurrentSale,
   selectFilmDates,
@@ -29,7 +30,7 @@ interface FilmRow extends FilmDates {
   film_id: string;
   title: string;
   poster_file: string | null;
-  on_sale_at: Date | null;
+  on_sale_at: string | null;
   chain: string | null;
   re_releases: { start_date: string; label: string | null }[];
   reminders: ScheduledReminderRow[];
@@ -51,7 +52,7 @@ function listFilmEvents(film: FilmRow, timezone: string) {
   if (film.on_sale_at) {
     events.push({
       type: 'tickets',
-      ...toLocalTime(film.on_sale_at, timezone),
+      ...toLocalTime(new Date(film.on_sale_at), timezone),
       label: film.chain,
     });
   }
@@ -69,7 +70,7 @@ export async function listCalendarEntries(
   viewer: Viewer,
 ) {
   const filmId = sql`linked.film_id`;
-  const { rows } = await sql<FilmRow>`
+  const query = sql<FilmRow>`
     select
       linked.film_id, film.title, dates.*, sale.on_sale_at, sale.chain,
       ${selectFileName('film.poster_url')} as poster_file,
@@ -82,7 +83,8 @@ export async function listCalendarEntries(
     cross join lateral (select title, poster_url from films where id = ${filmId} limit 1) film
     cross join lateral ${selectFilmDates(filmId, viewer.country)} dates
     left join lateral ${selectCurrentSale(filmId, viewer.country, viewer.now)} sale on true
-  `.execute(db);
+  `;
+  const rows = await loadJsonRows(db, query);
 
   const entries = rows.flatMap(film =>
     listFilmEvents(film, viewer.timezone)

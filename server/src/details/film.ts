@@ -107,12 +107,11 @@ export async function getFilmDetail(
   const getThumbnailUrl = (fileName: string | null) =>
     getMediaUrl(config, 'thumbnail', fileName);
   const credits = film.credits.map(({ image_file, ...credit }) => ({
-    ...credit,
     photo_url: getThumbnailUrl(image_file),
+    ...credit,
   }));
   const firstRecentDay = addDays(viewer.today, -NEWLY_RELEASED_DAYS);
   return {
-    ...toFilmSummary(config, film),
     country: viewer.country,
     original_title: film.original_title,
     synopsis: film.synopsis,
@@ -145,5 +144,6 @@ export async function getFilmDetail(
     reminders: film.reminders.map(reminder =>
       toScheduledReminder(reminder, viewer.timezone),
     ),
+    ...toFilmSummary(config, film),
   };
 }

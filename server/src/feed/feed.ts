@@ -6,6 +6,7 @@ import {
 } from '@forereel/core';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
+import { loadJsonRows } from '../database/jsonRows';
 import {
   type FilmSummaryRow,
   selectFilmSummary,
@@ -22,9 +23,7 @@ export async function getFeed(
   { db, config }: ServerContext,
   viewer: Viewer,
 ): Promise<Feed> {
-  const { rows } = await sql<
-    FilmSummaryRow & { links: [FilmLink, ...FilmLink[]] }
-  >`
+  const query = sql<FilmSummaryRow & { links: [FilmLink, ...FilmLink[]] }>`
     select summary.*, linked.links
     from (
       select film_id, ${LINKS_AS_JSON} as links
@@ -33,11 +32,12 @@ export async function getFeed(
       group by film_id
     ) linked
     cross join lateral ${selectFilmSummary(sql`linked.film_id`, viewer)} summary
-  `.execute(db);
+  `;
+  const rows = await loadJsonRows(db, query);
   const items = rows.map(row => ({
-    ...toFilmSummary(config, row),
     reason: formatReason(row.links[0]),
     links: row.links,
+    ...toFilmSummary(config, row),
   }));
   return buildFeed(items, viewer.today);
 }

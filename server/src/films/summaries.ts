@@ -76,6 +76,7 @@ export function selectFilmSummary(filmId: SqlValue, { country, now }: Viewer) {
   )`;
 }
 
+/** Spread the result last: V8 is slow to add properties after a leading spread. */
 export function toFilmSummary(
   config: Config,
   row: FilmSummaryRow,

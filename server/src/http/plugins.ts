@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import etag from '@fastify/etag';
@@ -6,16 +7,22 @@ import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import {
   jsonSchemaTransform,
-  serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import type { Config } from '../config';
 import { ApiError, handleError } from './errors';
 import type { Api } from './types';
 
+/** Checks a response and drops undeclared fields. The type provider's serializer cannot use a compiled schema. */
+function createSerializer({ schema }: { schema: z.ZodType }) {
+  const compiledSchema = z.compile(schema);
+  return (response: unknown) => JSON.stringify(compiledSchema.parse(response));
+}
+
 export async function registerPlugins(api: Api, config: Config) {
   api.setValidatorCompiler(validatorCompiler);
-  api.setSerializerCompiler(serializerCompiler);
+  api.setSerializerCompiler(createSerializer);
   api.setErrorHandler(handleError);
   api.setNotFoundHandler(() => {
     throw new ApiError('not_found', 'There is nothing at this address.');
@@ -43,7 +50,10 @@ export async function registerPlugins(api: Api, config: Config) {
     errorResponseBuilder: () =>
       new ApiError('rate_limited', 'Too many requests. Try again in a minute.'),
   });
-  await api.register(etag, { weak: true });
+  await api.register(etag, {
+    weak: true,
+    hashFn: payload => hash('sha1', payload, 'base64'),
+  });
   await api.register(compress, {
     encodings: ['gzip'],
     globalDecompression: false,

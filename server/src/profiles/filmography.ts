@@ -57,8 +57,8 @@ export async function getFilmography(
       order by listed.rank
     `.execute(db);
     return rows.map(row => ({
-      ...toFilmSummary(config, row),
       roles: row.roles,
+      ...toFilmSummary(config, row),
     }));
   }
 

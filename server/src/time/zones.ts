@@ -1,14 +1,7 @@
 import type { LocalTime } from '@forereel/core';
-import dayjs from 'dayjs';
-import timezonePlugin from 'dayjs/plugin/timezone.js';
-import utcPlugin from 'dayjs/plugin/utc.js';
 import { LRUCache } from 'lru-cache';
-import { MINUTE_MS } from './durations';
+import { DAY_MS, MINUTE_MS } from './durations';
 
-dayjs.extend(utcPlugin);
-dayjs.extend(timezonePlugin);
-
-const WALL_CLOCK_FORMAT = 'YYYY-MM-DD HH:mm';
 /** Holds midnight and 09:00 of every day of two years in about 70 zones, as a large import needs. */
 const MAX_CACHED_INSTANTS = 100_000;
 
@@ -26,7 +19,7 @@ function memoize<
   };
 }
 
-// The sv-SE locale writes WALL_CLOCK_FORMAT. dayjs's instance tz() depends on the host zone.
+// The sv-SE locale writes YYYY-MM-DD HH:mm. dayjs's tz() is slower and depends on the host zone.
 const getFormatter = memoize(
   (timeZone: string) =>
     new Intl.DateTimeFormat('sv-SE', {
@@ -43,16 +36,18 @@ const formatWallClock = memoize(
   20_000,
 );
 
+/** Returns the epoch minute at which UTC shows `wallClock`. */
+function toUtcMinute(wallClock: string) {
+  return Date.parse(`${wallClock.replace(' ', 'T')}Z`) / MINUTE_MS;
+}
+
 const parseWallClock = memoize((wallClock: string, timezone: string) => {
-  const wallClockAsUtc = dayjs.utc(wallClock);
+  const utcMinute = toUtcMinute(wallClock);
   const applyOffsetOfDay = (dayOffset: number) => {
-    const reference = wallClockAsUtc
-      .add(dayOffset, 'day')
-      .format(WALL_CLOCK_FORMAT);
-    return (
-      wallClockAsUtc.valueOf() / MINUTE_MS -
-      dayjs.tz(reference, timezone).utcOffset()
-    );
+    const reference = utcMinute + (dayOffset * DAY_MS) / MINUTE_MS;
+    const offsetMinutes =
+      toUtcMinute(formatWallClock(reference, timezone)) - reference;
+    return utcMinute - offsetMinutes;
   };
   const candidate = applyOffsetOfDay(1);
   return formatWallClock(candidate, timezone) === wallClock
@@ -60,11 +55,12 @@ const parseWallClock = memoize((wallClock: string, timezone: string) => {
     : applyOffsetOfDay(-1);
 }, MAX_CACHED_INSTANTS);
 
+function toWallClock(instant: Date, timezone: string) {
+  return formatWallClock(Math.floor(instant.getTime() / MINUTE_MS), timezone);
+}
+
 export function toLocalTime(instant: Date, timezone: string): LocalTime {
-  const wallClock = formatWallClock(
-    Math.floor(instant.getTime() / MINUTE_MS),
-    timezone,
-  );
+  const wallClock = toWallClock(instant, timezone);
   return {
     at: instant.toISOString(),
     date: wallClock.slice(0, 10),
@@ -73,7 +69,7 @@ export function toLocalTime(instant: Date, timezone: string): LocalTime {
 }
 
 export function toLocalDay(instant: Date, timezone: string) {
-  return toLocalTime(instant, timezone).date;
+  return toWallClock(instant, timezone).slice(0, 10);
 }
 
 /**
