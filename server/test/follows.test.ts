@@ -119,6 +119,18 @@ describe('following', () => {
     expect((await user.get('/library')).hidden).toEqual([]);
   });
 
+  test('counts no film in which the person has another role', async () => {
+    const result = await user.follow('person', 'actor', {
+      roles: ['director'],
+    });
+    expect(result.added_film_count).toBe(0);
+  });
+
+  test('counts a hidden film that the follow brings back', async () => {
+    await user.send('PUT', '/film-state/film', { hidden: true });
+    expect((await user.follow('film', 'film')).added_film_count).toBe(1);
+  });
+
   test('other roles only removes the film from feed, calendar and reminders', async () => {
     await user.follow('person', 'actor');
     await user.follow('person', 'actor', { roles: ['director'] });

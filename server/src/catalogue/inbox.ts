@@ -79,8 +79,9 @@ async function processMarkedDirectory(
     await importDirectory(context, directory, markerTime),
   );
   // A marker that was renewed meanwhile asks for another import.
-  if ((await getLastChangeTime(markerPath)) === markerTime)
+  if ((await getLastChangeTime(markerPath)) === markerTime) {
     await rm(markerPath);
+  }
 }
 
 async function reportMissingMarker(
@@ -89,8 +90,9 @@ async function reportMissingMarker(
 ) {
   // File times follow the system clock, not context.clock.
   const idleMs = Date.now() - (await getLastChangeTime(directory));
-  if (idleMs < MARKER_HINT_DELAY_MS || existsSync(getReportPath(directory)))
+  if (idleMs < MARKER_HINT_DELAY_MS || existsSync(getReportPath(directory))) {
     return;
+  }
   logger.warn({ directory }, 'Catalogue is not marked as ready');
   await writeReport(
     directory,

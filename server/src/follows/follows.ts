@@ -12,7 +12,7 @@ import { sql } from 'kysely';
 import { runUserWrite } from '../alerts/userWrites';
 import type { Database } from '../database/connection';
 import { selectFilmDates } from '../films/summaries';
-import { getTargetName } from '../films/targets';
+import { createNotFoundError, selectTargetName } from '../films/targets';
 import { ApiError } from '../http/errors';
 import type { Viewer } from '../http/types';
 import { FILM_YEAR, selectActiveTargets, selectLinks } from '../links/queries';
@@ -20,6 +20,7 @@ import { writeFilmFlag } from './filmStates';
 import { getWriteTime, registerWrite } from './writes';
 
 interface FollowState {
+  target_name: string | null;
   follows: number;
   studios: number;
   followed_at: Date | null;
@@ -36,22 +37,17 @@ async function prepareWrite(
   viewer: Viewer,
   write: UnfollowWrite,
 ) {
-  const state: FollowState = await transaction
-    .selectFrom('follows')
-    .select([
-      sql<number>`count(*)::int`.as('follows'),
-      sql<number>`count(*) filter (where target_type = 'studio')::int`.as(
-        'studios',
-      ),
-      sql<Date | null>`max(updated_at) filter (where ${matchTarget(write)})`.as(
-        'followed_at',
-      ),
-      sql<Date | null>`(
-        select updated_at from follow_tombstones where user_id = ${viewer.userId} and ${matchTarget(write)}
-      )`.as('unfollowed_at'),
-    ])
-    .where('user_id', '=', viewer.userId)
-    .executeTakeFirstOrThrow();
+  const { rows } = await sql<FollowState>`
+    select
+      ${selectTargetName(write)} as target_name,
+      count(*)::int as follows,
+      count(*) filter (where target_type = 'studio')::int as studios,
+      max(updated_at) filter (where ${matchTarget(write)}) as followed_at,
+      (select updated_at from follow_tombstones where user_id = ${viewer.userId} and ${matchTarget(write)}) as unfollowed_at
+    from follows where user_id = ${viewer.userId}
+  `.execute(transaction);
+  // An aggregate always has one row.
+  const [state] = rows as [FollowState];
   const updatedAt = getWriteTime(write, viewer.now);
   const storedAt = state.followed_at ?? state.unfollowed_at;
   // A stored time can be ahead of this server's clock, and a current write must still win.
@@ -60,25 +56,38 @@ async function prepareWrite(
   const isNew = await registerWrite(transaction, viewer, write);
   return {
     counts: state,
+    isKnownTarget: state.target_name !== null,
     isFollowing: state.followed_at !== null,
     shouldApply: isNew && isLatest,
     updatedAt,
   };
 }
 
-/** Counts the upcoming films that only the follow of `target` links. */
-async function countAddedFilms(
+/** Stores the follow, and counts the upcoming films that it links and no earlier follow did. */
+async function storeFollow(
   transaction: Database,
   viewer: Viewer,
-  target: TargetKey,
+  { target_type, target_id, roles }: FollowWrite,
+  updatedAt: Date,
 ) {
-  const links = selectLinks(selectActiveTargets(viewer.today));
+  const targets = selectActiveTargets(viewer.today);
+  // A write without roles keeps the stored ones.
+  const updatedRoles =
+    roles === undefined ? sql`follows.roles` : sql`excluded.roles`;
+  // The rest of the statement sees the table as it was before the insert.
   const { rows } = await sql<FilmDates & { year: number | null }>`
+    with stored as (
+      insert into follows (user_id, target_type, target_id, roles, created_at, updated_at)
+      values (${viewer.userId}, ${target_type}, ${target_id}, ${roles ?? null}, ${viewer.now}, ${updatedAt})
+      on conflict (user_id, target_id, target_type) do update
+      set roles = ${updatedRoles}, updated_at = excluded.updated_at
+      returning *
+    )
     select ${FILM_YEAR} as year, dates.*
     from (
-      select film_id from ${links} link
-      where user_id = ${viewer.userId}
-      group by film_id having bool_and(${matchTarget(target)})
+      select film_id from ${selectLinks(targets, sql`stored`)} link
+      except
+      select film_id from ${selectLinks(targets)} link where user_id = ${viewer.userId}
     ) added
     cross join lateral (select id, year from films where id = added.film_id limit 1) film
     cross join lateral ${selectFilmDates(sql`film.id`, viewer.country)} dates
@@ -88,14 +97,14 @@ async function countAddedFilms(
 
 export function followTarget(db: Database, viewer: Viewer, write: FollowWrite) {
   const { userId, now } = viewer;
-  const { target_type, target_id, roles } = write;
+  const { target_type, target_id } = write;
   return runUserWrite(
     db,
     { userId, now, target: write },
     async (transaction): Promise<FollowResult> => {
-      await getTargetName(transaction, write);
-      const { counts, isFollowing, shouldApply, updatedAt } =
+      const { counts, isKnownTarget, isFollowing, shouldApply, updatedAt } =
         await prepareWrite(transaction, viewer, write);
+      if (!isKnownTarget) throw createNotFoundError(target_type);
       if (!shouldApply) return { following: isFollowing, added_film_count: 0 };
 
       const limit =
@@ -106,22 +115,6 @@ export function followTarget(db: Database, viewer: Viewer, write: FollowWrite) {
         throw new ApiError('limit_reached', LIMIT_MESSAGES[limit], { limit });
       }
 
-      await transaction
-        .insertInto('follows')
-        .values({
-          user_id: userId,
-          target_type,
-          target_id,
-          roles,
-          created_at: now,
-          updated_at: updatedAt,
-        })
-        .onConflict(conflict =>
-          conflict
-            .columns(['user_id', 'target_id', 'target_type'])
-            .doUpdateSet({ roles, updated_at: updatedAt }),
-        )
-        .execute();
       if (target_type === 'film') {
         await writeFilmFlag(transaction, viewer, {
           filmId: target_id,
@@ -130,12 +123,13 @@ export function followTarget(db: Database, viewer: Viewer, write: FollowWrite) {
           updatedAt,
         });
       }
-      return {
-        following: true,
-        added_film_count: isFollowing
-          ? 0
-          : await countAddedFilms(transaction, viewer, write),
-      };
+      const filmCount = await storeFollow(
+        transaction,
+        viewer,
+        write,
+        updatedAt,
+      );
+      return { following: true, added_film_count: isFollowing ? 0 : filmCount };
     },
   );
 }

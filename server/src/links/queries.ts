@@ -37,10 +37,13 @@ export function selectActiveTargets(today: string) {
  * The definition of feed membership, shared by feed, calendar and alerts: a row of
  * (user_id, film_id, target_type, target_id, role) per follow that links a film.
  */
-export function selectLinks(targets: RawBuilder<unknown>) {
+export function selectLinks(
+  targets: RawBuilder<unknown>,
+  follows = sql`follows`,
+) {
   return sql`(
     select follow.user_id, target.film_id, target.target_type, target.target_id, target.role
-    from follows follow
+    from ${follows} follow
     join ${targets} target using (target_type, target_id)
     where (follow.roles is null or target.role = any(follow.roles))
       and not exists (
