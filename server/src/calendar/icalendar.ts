@@ -19,16 +19,17 @@ function createProperty(name: string, type: string, value: string) {
   return [name, {}, type, value];
 }
 
-function createEvent(config: Config, viewer: Viewer, entry: CalendarEntry) {
+function createEvent(
+  config: Config,
+  viewer: Viewer,
+  entry: CalendarEntry,
+  timestamp: string,
+) {
   const summary = `${entry.title} (${formatCalendarEntry(entry, viewer.country)})`;
   const url = `${config.PUBLIC_URL}/open/film/${encodeURIComponent(entry.film_id)}`;
   const properties = [
     createProperty('uid', 'text', `${encodeURIComponent(entry.id)}@forereel`),
-    createProperty(
-      'dtstamp',
-      'date-time',
-      viewer.now.toISOString().replace(/\.\d+/, ''),
-    ),
+    createProperty('dtstamp', 'date-time', timestamp),
     createProperty('dtstart', 'date', entry.date),
     createProperty('dtend', 'date', addDays(entry.date, 1)),
     // RFC 5545 forbids control characters, and ical.js would let a carriage return through.
@@ -54,8 +55,10 @@ export function formatICalendar(
     createProperty('refresh-interval', 'duration', REFRESH_INTERVAL),
     createProperty('x-published-ttl', 'unknown', REFRESH_INTERVAL),
   ];
+  // jCal times have no fraction of a second.
+  const timestamp = viewer.now.toISOString().replace(/\.\d+/, '');
   const events = entries
     .filter(entry => isExactDay(entry.date))
-    .map(entry => createEvent(config, viewer, entry));
+    .map(entry => createEvent(config, viewer, entry, timestamp));
   return ICAL.stringify(['vcalendar', properties, events]);
 }

@@ -13,8 +13,6 @@ import { formatReport } from './report';
 /** A new directory that is unchanged for this long gets a report that asks for its marker. */
 export const MARKER_HINT_DELAY_MS = 10 * SECOND_MS;
 
-class DirectoryChangedError extends Error {}
-
 /** Only the sender knows that a copy is complete: one that stops between two files looks like a smaller catalogue. */
 function getMarkerPath(directory: string) {
   return `${directory}.ready`;
@@ -40,8 +38,10 @@ async function importDirectory(
 ) {
   async function assertUnchangedSinceMarker() {
     if ((await getLastChangeTime(directory)) > markerTime) {
-      throw new DirectoryChangedError(
-        `Nothing was imported.\nError: the directory changed after it was marked as ready. ${formatMarkerHint(directory)}`,
+      const cause = `the directory changed after it was marked as ready. ${formatMarkerHint(directory)}`;
+      throw new InvalidCatalogueError(
+        [{ file: path.basename(directory), cause }],
+        [],
       );
     }
   }
@@ -56,11 +56,8 @@ async function importDirectory(
     );
     return formatReport(report);
   } catch (error) {
-    const isRejection =
-      error instanceof InvalidCatalogueError ||
-      error instanceof DirectoryChangedError;
     // Any other failure leaves the marker, so the next poll retries.
-    if (!isRejection) throw error;
+    if (!(error instanceof InvalidCatalogueError)) throw error;
     context.logger.warn({ directory }, 'Catalogue rejected');
     return error.message;
   }
