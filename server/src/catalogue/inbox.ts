@@ -87,7 +87,12 @@ async function reportMissingMarker(
 ) {
   // File times follow the system clock, not context.clock.
   const idleMs = Date.now() - (await getLastChangeTime(directory));
-  if (idleMs < MARKER_HINT_DELAY_MS || existsSync(getReportPath(directory))) {
+  if (idleMs < MARKER_HINT_DELAY_MS) return;
+  // Either may have appeared since the inbox was listed.
+  if (
+    existsSync(getMarkerPath(directory)) ||
+    existsSync(getReportPath(directory))
+  ) {
     return;
   }
   logger.warn({ directory }, 'Catalogue is not marked as ready');

@@ -180,6 +180,20 @@ describe('a directory without a marker', () => {
     expect(await readReport()).toMatch(/people: 1 added.*\nfilms: 1 added/);
   });
 
+  it('is not asked for a marker that arrives during an earlier import', async () => {
+    await submitFilm('friday', 'Meadow');
+    vi.setSystemTime(vi.getRealSystemTime() + 2 * MARKER_HINT_DELAY_MS);
+
+    await processWithInterruption(() => markAsReady('monday'));
+
+    expect(await readdir(inbox)).toEqual([
+      'friday',
+      'friday.report.txt',
+      'monday',
+      'monday.ready',
+    ]);
+  });
+
   it('is left alone once it has been imported', async () => {
     await markAsReady('monday');
     await processInbox(context);
