@@ -10,6 +10,14 @@ const directorySchema = z
 const listSchema = z
   .string()
   .transform(list => list.split(',').map(item => item.trim()));
+const portSchema = z.coerce.number().int().min(0).max(65_535);
+const fingerprintSchema = z
+  .string()
+  .toUpperCase()
+  .regex(
+    /^[\dA-F]{2}(:[\dA-F]{2}){31}$/,
+    'must be a SHA-256 fingerprint: 32 hexadecimal pairs joined by colons',
+  );
 
 const environmentSchema = z.object({
   DATABASE_URL: z
@@ -21,12 +29,26 @@ const environmentSchema = z.object({
     .string('is required')
     .includes('@', 'must contain an email address'),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PORT: portSchema.default(3000),
+  METRICS_PORT: portSchema.optional(),
   MEDIA_DIR: directorySchema.prefault('media'),
   CATALOGUE_INBOX: directorySchema.optional(),
   PUSH_GATEWAY_URL: httpUrlSchema.optional(),
   IOS_BUNDLE_ID: z.string().default('app.forereel'),
   APPLE_CLIENT_ID: z.string().optional(),
+  APPLE_TEAM_ID: z.string().optional(),
+  APPLE_KEY_ID: z.string().optional(),
+  APPLE_PRIVATE_KEY_FILE: z.string().optional(),
+  ANDROID_PACKAGE: z.string().default('app.forereel'),
+  ANDROID_CERT_FINGERPRINTS: listSchema
+    .pipe(z.array(fingerprintSchema))
+    .optional(),
+  APP_STORE_URL: httpUrlSchema.optional(),
+  PLAY_STORE_URL: httpUrlSchema.optional(),
+  OPERATOR_NAME: z.string().optional(),
+  OPERATOR_CONTACT: z.email('must be an email address').optional(),
+  TERMS_URL: httpUrlSchema.optional(),
+  CATALOGUE_CREDIT: z.string().optional(),
   APP_URL: z.url().endsWith('/').default('forereel://'),
   CORS_ORIGINS: listSchema.optional(),
   TRUST_PROXY: listSchema.optional(),
