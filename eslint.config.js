@@ -14,10 +14,13 @@ const APP_LAYERS = [
 ];
 const SERVER_LAYERS = [
   'jobs',
+  'watchlist',
   'catalogue',
   'account',
   'billing',
+  'pages',
   'details',
+  'filmPage',
   'search',
   'profiles',
   'calendar',
@@ -28,6 +31,7 @@ const SERVER_LAYERS = [
   'films',
   'media',
   'links',
+  'membership',
   'users',
   'http',
   'database',
@@ -50,7 +54,13 @@ const pageZones = readdirSync(new URL('app/src/pages', import.meta.url)).map(
 );
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', '**/.data', '**/test-results']),
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    '**/.data',
+    '**/test-results',
+    'server/src/database/tables.ts',
+  ]),
   expoConfig,
   { files: ['**/*.{ts,tsx}'], extends: [typescriptConfigs.strict] },
   {

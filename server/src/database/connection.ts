@@ -6,9 +6,9 @@ import {
 } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import type { Tables } from './tables';
+import type { DB } from './tables';
 
-export type Database = Kysely<Tables>;
+export type Database = Kysely<DB>;
 
 const POOL_SIZE = 12;
 const CONNECTION_TIMEOUT_MS = 10_000;
