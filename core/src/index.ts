@@ -9,6 +9,7 @@ export * from './api/film';
 export * from './api/library';
 export * from './api/primitives';
 export * from './api/search';
+export * from './api/settings';
 export * from './rules/countries';
 export * from './rules/dates';
 export * from './rules/feed';

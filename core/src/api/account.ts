@@ -1,32 +1,6 @@
 import { z } from 'zod';
-import {
-  countrySchema,
-  createTextSchema,
-  timeOfDaySchema,
-  timestampSchema,
-  timezoneSchema,
-} from './primitives';
-
-const alertTogglesSchema = z.object({
-  release: z.boolean(),
-  tickets: z.boolean(),
-  rerelease: z.boolean(),
-  digital: z.boolean(),
-});
-
-export const settingsSchema = z.object({
-  user_id: z.uuid(),
-  country: countrySchema,
-  country_source: z.enum(['device', 'manual']),
-  reminder_time: timeOfDaySchema,
-  timezone: z.string(),
-  alerts: alertTogglesSchema,
-});
-
-export const settingsUpdateSchema = settingsSchema
-  .omit({ user_id: true })
-  .extend({ timezone: timezoneSchema, alerts: alertTogglesSchema.partial() })
-  .partial();
+import { countrySchema, createTextSchema, timestampSchema } from './primitives';
+import { settingsSchema } from './settings';
 
 export const entitlementSchema = z.object({
   tier: z.enum(['free', 'pro']),
@@ -56,8 +30,6 @@ export const accountSchema = z.object({
   ticket_countries: z.array(countrySchema),
 });
 
-export type Settings = z.infer<typeof settingsSchema>;
-export type SettingsUpdate = z.infer<typeof settingsUpdateSchema>;
 export type Entitlement = z.infer<typeof entitlementSchema>;
 export type Device = z.infer<typeof deviceSchema>;
 export type Account = z.infer<typeof accountSchema>;
