@@ -29,6 +29,7 @@ export function createFollow(
     name,
     image_url: imageUrl,
     roles: null,
+    alerts: true,
     film: null,
   };
 }
@@ -40,6 +41,7 @@ export function createFilmFollow(film: FilmSummary): Follow {
     name: film.title,
     image_url: film.poster_thumbnail_url,
     roles: null,
+    alerts: true,
     film,
   };
 }
@@ -82,10 +84,10 @@ export function toRequest({ id, updatedAt, write }: QueuedWrite) {
       body: { ...metadata, [write.type]: write.value },
     };
   }
-  const { target_type, target_id, roles } = write.follow;
+  const { target_type, target_id, roles, alerts } = write.follow;
   return {
     method: write.type === 'follow' ? 'POST' : 'DELETE',
     url: '/follows',
-    body: { ...metadata, target_type, target_id, roles },
+    body: { ...metadata, target_type, target_id, roles, alerts },
   };
 }

@@ -27,6 +27,10 @@ export const followWriteSchema = unfollowWriteSchema
       .max(roleSchema.options.length)
       .nullish()
       .describe('null follows every role; omitted keeps the stored roles'),
+    alerts: z
+      .boolean()
+      .optional()
+      .describe('false is "Feed only"; omitted keeps the stored value'),
   })
   .refine(write => !write.roles || write.target_type === 'person', {
     path: ['roles'],
@@ -46,6 +50,7 @@ const followSchema = z.object({
   target_type: targetTypeSchema,
   target_id: z.string(),
   roles: z.array(roleSchema).nullable(),
+  alerts: z.boolean(),
   name: z.string(),
   image_url: z.string().nullable(),
   film: filmSummarySchema.nullable(),

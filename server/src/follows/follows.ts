@@ -67,7 +67,7 @@ async function prepareWrite(
 async function storeFollow(
   transaction: Database,
   viewer: Viewer,
-  { target_type, target_id, roles }: FollowWrite,
+  { target_type, target_id, roles, alerts }: FollowWrite,
   updatedAt: Date,
 ) {
   const targets = selectActiveTargets(viewer.today);
@@ -77,10 +77,10 @@ async function storeFollow(
   // The rest of the statement sees the table as it was before the insert.
   const { rows } = await sql<FilmDates & { year: number | null }>`
     with stored as (
-      insert into follows (user_id, target_type, target_id, roles, created_at, updated_at)
-      values (${viewer.userId}, ${target_type}, ${target_id}, ${roles ?? null}, ${viewer.now}, ${updatedAt})
+      insert into follows (user_id, target_type, target_id, roles, alerts, created_at, updated_at)
+      values (${viewer.userId}, ${target_type}, ${target_id}, ${roles ?? null}, ${alerts ?? true}, ${viewer.now}, ${updatedAt})
       on conflict (user_id, target_id, target_type) do update
-      set roles = ${updatedRoles}, updated_at = excluded.updated_at
+      set roles = ${updatedRoles}, alerts = coalesce(${alerts ?? null}, follows.alerts), updated_at = excluded.updated_at
       returning *
     )
     select ${FILM_YEAR} as year, dates.*

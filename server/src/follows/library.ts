@@ -18,7 +18,7 @@ interface FollowRow extends Omit<Follow, 'image_url' | 'film'> {
 function selectFollows(viewer: Viewer) {
   return sql<FollowRow[]>`to_json(array(
     select json_build_object(
-      'target_type', target_type, 'target_id', target_id, 'roles', roles, 'name', target.name,
+      'target_type', target_type, 'target_id', target_id, 'roles', roles, 'alerts', alerts, 'name', target.name,
       'image_file', ${selectFileName('target.image_path')},
       'film', case when target_type = 'film' then (
         select to_json(summary) from ${selectFilmSummary(sql`target_id`, viewer)} summary
