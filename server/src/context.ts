@@ -27,9 +27,23 @@ export interface PushMessage {
   /** The film that a tap opens; null opens the inbox. */
   filmId: string | null;
   isSilent: boolean;
+  /** A device that is offline until this time does not get the push. */
+  expiresAt: Date;
 }
 
-export type PushResult = 'delivered' | 'invalid_token' | 'retryable_failure';
+/** `invalid_token` removes the device. Every other failure is retried. */
+export type PushFailure =
+  | 'invalid_token'
+  | 'wrong_environment'
+  | 'bad_credentials'
+  | 'platform_disabled'
+  | 'throttled'
+  | 'provider_error'
+  | 'request_refused'
+  | 'gateway_timeout'
+  | 'gateway_error';
+
+export type PushResult = 'delivered' | PushFailure;
 
 export interface PushSender {
   /** Resolves to one result per message, in order. */

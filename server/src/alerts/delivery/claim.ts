@@ -12,6 +12,7 @@ export interface ClaimedReminder extends AlertSource {
   row_id: string;
   id: string;
   film_id: string;
+  expires_at: Date;
   is_expired: boolean;
   country: string;
   timezone: string;
@@ -56,7 +57,7 @@ export async function loadClaimedReminders(
   const { rows } = await sql<ClaimedReminder>`
     select
       reminder.ctid as row_id, reminder.id, reminder.film_id, ${ALERT_SOURCE_COLUMNS},
-      reminder.expires_at <= ${now} as is_expired, settings.country, settings.timezone,
+      reminder.expires_at, reminder.expires_at <= ${now} as is_expired, settings.country, settings.timezone,
       (
         select coalesce(json_agg(json_build_object('push_token', push_token, 'platform', platform)), '[]')
         from devices

@@ -24,7 +24,7 @@ async function sendPushes(
     return await pushSender.send(pushes.map(push => push.message));
   } catch (error) {
     logger.error({ err: error }, 'The push sender failed');
-    return pushes.map(() => 'retryable_failure');
+    return pushes.map(() => 'gateway_error');
   }
 }
 
@@ -39,7 +39,7 @@ function listFailures(pushes: Push[], results: PushResult[]) {
         continue;
       }
       const retryTokens = retryTokensByReminder.get(reminder) ?? [];
-      if (results[index] === 'retryable_failure') {
+      if (results[index] === 'gateway_error') {
         retryTokens.push(message.device.push_token);
       }
       retryTokensByReminder.set(reminder, retryTokens);

@@ -88,7 +88,7 @@ export function createGorushSender({
       if (!failure) return 'delivered';
       return INVALID_TOKEN_ERROR.test(failure.error)
         ? 'invalid_token'
-        : 'retryable_failure';
+        : 'gateway_error';
     });
   }
 
@@ -97,7 +97,7 @@ export function createGorushSender({
       return await postMessages(messages);
     } catch (error) {
       logger.error({ err: error }, 'The push gateway request failed');
-      return messages.map((): PushResult => 'retryable_failure');
+      return messages.map((): PushResult => 'gateway_error');
     }
   }
 

@@ -20,6 +20,7 @@ function createPush(
       id: reminder.id,
       device,
       filmId: reminder.film_id,
+      expiresAt: reminder.expires_at,
       ...formatNotification(reminder, reminder, now),
     },
     reminders: [reminder],
