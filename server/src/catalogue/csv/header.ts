@@ -14,13 +14,13 @@ import {
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_ROW = 50;
 
-export interface Header {
+export interface Header<Column = string> {
   dialect: Dialect;
   line: number;
   /** The header's cells as written. */
   cells: string[];
   /** The column at each index; undefined for an unknown one. */
-  columns: (string | undefined)[];
+  columns: (Column | undefined)[];
 }
 
 /** Makes "Film ID", "filmId" and "film_id" equal. */
@@ -28,15 +28,15 @@ export function normalizeName(name: string) {
   return name.toLowerCase().replace(/[\s_-]/g, '');
 }
 
-function matchColumns(cells: string[], table: TableSchema) {
+function getColumnsByName(table: TableSchema) {
   const names = [...Object.keys({ ...table.keys, ...table.values }), 'remove'];
-  const namesByNormalized = new Map(
-    names.map(name => [normalizeName(name), name]),
-  );
-  return cells.map(cell => namesByNormalized.get(normalizeName(cell)));
+  return new Map(names.map(name => [normalizeName(name), name]));
 }
 
-function* listCandidates(text: string, table: TableSchema): Generator<Header> {
+function* listCandidates<Column>(
+  text: string,
+  columnsByName: Map<string, Column>,
+): Generator<Header<Column>> {
   for (const delimiter of DELIMITERS) {
     const { data, meta } = Papa.parse<string[]>(text, {
       delimiter,
@@ -51,7 +51,7 @@ function* listCandidates(text: string, table: TableSchema): Generator<Header> {
         dialect: { delimiter, newline },
         line,
         cells,
-        columns: matchColumns(cells, table),
+        columns: cells.map(cell => columnsByName.get(normalizeName(cell))),
       };
       line += countLines(rawCells, newline);
     }
@@ -92,10 +92,20 @@ function checkColumns(file: CsvFile, header: Header, problems: ProblemLog) {
 }
 
 /** Finds the row and delimiter that give the most known columns, which skips any title. */
-export async function readHeader(file: CsvFile, problems: ProblemLog) {
-  const header = maxBy(
-    [...listCandidates(await readFirstChunk(file.path), file.table)],
+export function findHeader<Column>(
+  text: string,
+  columnsByName: Map<string, Column>,
+) {
+  return maxBy(
+    [...listCandidates(text, columnsByName)],
     candidate => candidate.columns.filter(Boolean).length,
+  );
+}
+
+export async function readHeader(file: CsvFile, problems: ProblemLog) {
+  const header = findHeader(
+    await readFirstChunk(file.path),
+    getColumnsByName(file.table),
   );
   if (!header) {
     throw new CsvFileError('the file is empty; expected a header row');

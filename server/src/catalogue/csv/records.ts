@@ -3,12 +3,14 @@ import { Readable } from 'node:stream';
 import Papa from 'papaparse';
 import { checkFileSize, MAX_ROW_BYTES, MEGABYTE } from '../limits';
 
-const CHUNK_BYTES = 64 * 1024;
+export const CHUNK_BYTES = 64 * 1024;
 
 export interface Dialect {
   delimiter: string;
   newline: '\n' | '\r';
 }
+
+type TextChunks = AsyncIterable<string> | Iterable<string>;
 
 export interface CsvRecord {
   /** The line of the file on which the record starts. */
@@ -48,10 +50,10 @@ export async function* readTextChunks(filePath: string) {
 
 /** Papa Parse's own stream emits rows one by one and omits their errors. */
 function parseChunks(
-  filePath: string,
+  chunks: TextChunks,
   dialect: Dialect,
 ): AsyncIterable<Papa.ParseResult<string[]>> {
-  const text = Readable.from(readTextChunks(filePath), { highWaterMark: 1 });
+  const text = Readable.from(chunks, { highWaterMark: 1 });
   const results = new Readable({
     objectMode: true,
     highWaterMark: 1,
@@ -82,11 +84,14 @@ export function countLines(cells: string[], newline: string) {
   return lineCount;
 }
 
-/** Yields the file's non-empty records in batches, with their cells trimmed. */
-export async function* readRecordBatches(filePath: string, dialect: Dialect) {
+/** Yields the non-empty records of `chunks` in batches, with their cells trimmed. */
+export async function* parseRecordBatches(
+  chunks: TextChunks,
+  dialect: Dialect,
+) {
   let line = 1;
   let pendingBytes = 0;
-  for await (const { data, errors } of parseChunks(filePath, dialect)) {
+  for await (const { data, errors } of parseChunks(chunks, dialect)) {
     pendingBytes = data.length > 0 ? 0 : pendingBytes + CHUNK_BYTES;
     if (pendingBytes > MAX_ROW_BYTES) {
       throw new CsvFileError(
@@ -110,4 +115,8 @@ export async function* readRecordBatches(filePath: string, dialect: Dialect) {
       );
     }
   }
+}
+
+export function readRecordBatches(filePath: string, dialect: Dialect) {
+  return parseRecordBatches(readTextChunks(filePath), dialect);
 }
