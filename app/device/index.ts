@@ -2,6 +2,7 @@ import { Share } from 'react-native';
 import type { Services } from '@/services/types';
 import { appleSignIn } from './appleSignIn';
 import { createCrashReporter } from './crashReporter';
+import { files } from './files';
 import { portableServices } from './portable';
 import { createPushService } from './push';
 import { tokenStore } from './tokenStore';
@@ -13,6 +14,7 @@ export function createDeviceServices(apiUrl: string): Services {
     apiUrl,
     tokenStore,
     appleSignIn,
+    files,
     push: createPushService(),
     crashReporter: createCrashReporter(),
     async shareLink(title, url) {

@@ -1,6 +1,7 @@
 import { portableServices } from '@forereel/app/device/portable';
 import type { Services, TrailerPlayerProps } from '@/services/types';
 import { showBanner } from './banner';
+import { browserFiles } from './browserFiles';
 import { CONSOLE_URL, type DevConsole } from './devConsole';
 import { createFakePush } from './fakePush';
 import { acquireTabLock } from './tabLock';
@@ -46,6 +47,7 @@ export function createBrowserServices(devConsole: DevConsole): Services {
     crashReporter: {
       recordError: error => console.warn('Crash report:', error),
     },
+    files: browserFiles,
     async shareLink(title, url) {
       showBanner(`Share ${title} (click to copy)`, url, () =>
         navigator.clipboard.writeText(url),

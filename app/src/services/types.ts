@@ -57,6 +57,12 @@ export interface TokenStore {
   clear(): Promise<void>;
 }
 
+export interface FileService {
+  /** Resolves to null when the user cancels. A file over `maxBytes` is not read. */
+  pickFile(maxBytes: number): Promise<ArrayBuffer | 'too_large' | null>;
+  shareCsv(fileName: string, text: string): Promise<void>;
+}
+
 type SqlParameters = (string | number)[];
 
 /** The part of expo-sqlite's SQLiteDatabase that the app uses. */
@@ -85,6 +91,7 @@ export interface Services {
   billing?: BillingService;
   appleSignIn: AppleSignInService;
   crashReporter: { recordError(error: Error): void };
+  files: FileService;
   shareLink(title: string, url: string): Promise<void>;
   TrailerPlayer: ComponentType<TrailerPlayerProps>;
 }

@@ -60,6 +60,7 @@ export async function createTestServices(
         throw error;
       },
     },
+    files: { pickFile: async () => null, shareCsv: async () => {} },
     shareLink: async () => {},
     TrailerPlayer: () => null,
     ...overrides,
