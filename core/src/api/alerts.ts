@@ -13,6 +13,7 @@ export const reminderKindSchema = z.enum([
   'announced',
   'date_changed',
   'streaming',
+  'tickets_soon',
 ]);
 
 const reminderStatusSchema = z.enum(['pending', 'sent', 'cancelled', 'failed']);
@@ -48,6 +49,11 @@ const alertSchema = z.object({
     "The day of fire_at in the user's time zone",
   ),
   is_read: z.boolean(),
+  state: z
+    .enum(['current', 'replaced', 'outdated'])
+    .describe(
+      'replaced: a later alert corrects it; outdated: the film page disagrees with it, and no alert says so',
+    ),
   label: z.string(),
   headline: z.string(),
   detail: z.string(),

@@ -4,6 +4,8 @@ export const DEFAULT_REMINDER_TIME = '09:00';
 
 export const COUNTDOWN_DAYS = { d30: 30, d7: 7, d1: 1, d0: 0 } as const;
 
+export const REMINDER_DAYS: number[] = Object.values(COUNTDOWN_DAYS);
+
 export type CountdownKind = keyof typeof COUNTDOWN_DAYS;
 
 export const COUNTDOWN_KINDS = Object.keys(COUNTDOWN_DAYS) as CountdownKind[];

@@ -15,6 +15,9 @@ export function getSettings(db: Database, { userId, now }: Viewer) {
       'country_source',
       'timezone',
       'alerts',
+      'reminder_days',
+      'us_reminders',
+      'services',
       selectReminderTime(now).as('reminder_time'),
     ])
     .where('user_id', '=', userId)

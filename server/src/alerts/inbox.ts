@@ -61,6 +61,7 @@ export async function listAlerts(
       fire_at: row.fire_at.toISOString(),
       date,
       is_read: row.is_read,
+      state: 'current' as const,
       ...formatAlert(row, { country: viewer.country, today: date }),
       ticket_url: row.details.ticket_url ?? null,
       film_title: row.film_title,

@@ -1,5 +1,6 @@
-import { isCountdownKind, joinLabels } from '@forereel/core';
+import { isCountdownKind, joinLabels, type ReminderKind } from '@forereel/core';
 import { sql } from 'kysely';
+import type { Database } from '../database/connection';
 import {
   LINKS_AS_JSON,
   selectLinks,
@@ -40,4 +41,28 @@ export function formatNotification(
     body: joinLabels(label, detail),
     isSilent: isNews && (time >= QUIET_HOURS.start || time < QUIET_HOURS.end),
   };
+}
+
+export interface ReminderKey {
+  user_id: string;
+  film_id: string;
+  kind: ReminderKind;
+  event_key: string;
+}
+
+/** Returns the notifications of the reminders with these `keys`, by reminder id. */
+export async function loadNotifications(
+  db: Database,
+  keys: ReminderKey[],
+  now: Date,
+) {
+  const { rows } = await sql<
+    AlertSource & { id: string; country: string; timezone: string }
+  >`
+    select reminder.id, settings.country, settings.timezone, ${ALERT_SOURCE_COLUMNS}
+    from json_to_recordset(${JSON.stringify(keys)}::json) as key (user_id uuid, film_id text, kind reminder_kind, event_key text)
+    join reminders reminder using (user_id, film_id, kind, event_key)
+    join settings using (user_id)
+  `.execute(db);
+  return new Map(rows.map(row => [row.id, formatNotification(row, row, now)]));
 }

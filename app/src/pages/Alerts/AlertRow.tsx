@@ -8,7 +8,7 @@ import { Poster } from '@/components/Poster';
 import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { ALERT_STYLES } from '@/constants/events';
+import { ALERT_STYLES } from '@/constants/alerts';
 import { layout, palette, radius, space } from '@/constants/theme';
 import { useOpenTarget } from '@/hooks/useOpenTarget';
 import { useOpenUrl } from '@/hooks/useOpenUrl';

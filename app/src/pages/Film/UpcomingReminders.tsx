@@ -2,7 +2,7 @@ import type { FilmDetail, ReminderKind } from '@forereel/core';
 import { Card } from '@/components/Card';
 import { DetailRow } from '@/components/DetailRow';
 import { SectionTitle } from '@/components/SectionTitle';
-import { ALERT_STYLES } from '@/constants/events';
+import { ALERT_STYLES } from '@/constants/alerts';
 import { useDateLocale, useStoreSelector } from '@/hooks/useStore';
 import { selectExcludedFilmIds } from '@/store/selectors';
 import { formatLocalTime } from '@/text/films';

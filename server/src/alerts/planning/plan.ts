@@ -15,6 +15,7 @@ const TOGGLE_BY_KIND: Record<ReminderKind, keyof Settings['alerts']> = {
   d1: 'release',
   d0: 'release',
   tickets: 'tickets',
+  tickets_soon: 'tickets',
   rerelease: 'rerelease',
   digital: 'digital',
   streaming: 'digital',
