@@ -1,11 +1,10 @@
 import type { Follow } from '@forereel/core';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
 import tw from 'twrnc';
-import { layout, palette, radius, space } from '@/constants/theme';
+import { layout, palette, radius } from '@/constants/theme';
 import { useFollow } from '@/hooks/useFollow';
-import { BarBackground } from './BarBackground';
+import { BottomBar } from './BottomBar';
 import { Button } from './Button';
 
 /** The bar at the foot of a detail page: Follow, then any `children`. */
@@ -16,12 +15,10 @@ export function ActionBar({
   target: Follow;
   children?: ReactNode;
 }) {
-  const insets = useSafeAreaInsets();
   const { isFollowing, toggleFollow } = useFollow(target);
   const followLabel = target.target_type === 'film' ? 'Follow film' : 'Follow';
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom + space.md }]}>
-      <BarBackground />
+    <BottomBar>
       <Button
         label={isFollowing ? 'Following' : followLabel}
         icon={isFollowing ? 'checkmark' : 'add'}
@@ -30,21 +27,11 @@ export function ActionBar({
         style={tw`flex-1`}
       />
       {children}
-    </View>
+    </BottomBar>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    position: 'absolute',
-    right: 0,
-    bottom: 0,
-    left: 0,
-    flexDirection: 'row',
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingTop: space.md,
-  },
   iconButton: {
     width: layout.controlHeight,
     borderRadius: radius.card,

@@ -6,6 +6,7 @@ import { useServices } from '@/services/context';
 import { api } from '@/store/api';
 import { selectAccount } from '@/store/selectors';
 import { Button } from './Button';
+import { ErrorText } from './ErrorText';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
@@ -46,11 +47,11 @@ export function CalendarSubscriptionSheet({
           A private address keeps these dates in Apple or Google Calendar and
           moves them when a film moves. Anyone who has it can see your dates.
         </Text>
-        {error && (
-          <Text role="alert" color="accentText">
-            {error.message}
-          </Text>
-        )}
+        <Text variant="caption" color="muted">
+          Google Calendar adds it only on a computer, and can take a day or more
+          to refresh. Films without an exact day are left out.
+        </Text>
+        <ErrorText>{error?.message}</ErrorText>
         {calendarUrl ? (
           <>
             <Text selectable variant="caption" color="muted">

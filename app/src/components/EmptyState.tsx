@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { palette, radius, space } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -8,12 +9,15 @@ interface Props {
   icon: IconName;
   title: string;
   message?: string;
+  /** Has screen readers announce the title and message. */
+  isError?: boolean;
   action?: { label: string; onPress(): void };
 }
 
-export function EmptyState({ icon, title, message, action }: Props) {
+export function EmptyState({ icon, title, message, isError, action }: Props) {
+  useAnnouncement(isError ? [title, message].filter(Boolean).join('. ') : null);
   return (
-    <View style={styles.container}>
+    <View aria-live={isError ? 'polite' : 'off'} style={styles.container}>
       <View style={styles.badge}>
         <Icon name={icon} size={34} color="accentText" />
       </View>

@@ -14,7 +14,13 @@ const AVATAR_SIZE = 48;
 // Below this width, measured at the user's text size, the name needs the icon's room.
 const MIN_WIDTH_FOR_ICON = 360;
 
-function FollowPill({ target }: { target: Follow }) {
+interface FollowPillProps {
+  target: Follow;
+  /** Leaves the red to the page's main action. */
+  isQuiet?: boolean;
+}
+
+export function FollowPill({ target, isQuiet }: FollowPillProps) {
   const { isFollowing, toggleFollow } = useFollow(target);
   const label = isFollowing ? 'Following' : 'Follow';
   const icon = isFollowing ? 'checkmark' : 'add';
@@ -26,7 +32,8 @@ function FollowPill({ target }: { target: Follow }) {
       aria-label={`${label} ${target.name}`}
       accessibilityHint={isFollowing ? 'Unfollows' : undefined}
       icon={hasIcon ? icon : undefined}
-      isAccented={!isFollowing}
+      isAccented={!isFollowing && !isQuiet}
+      isOutlined={!isFollowing && isQuiet}
       onPress={toggleFollow}
       style={hasIcon ? styles.pillWithIcon : styles.pill}
     />
@@ -37,10 +44,8 @@ function FollowPill({ target }: { target: Follow }) {
 export function FollowRow({
   target,
   caption,
-}: {
-  target: Follow;
-  caption: string;
-}) {
+  isQuiet,
+}: FollowPillProps & { caption: string }) {
   const openTarget = useOpenTarget();
   return (
     <View style={styles.row}>
@@ -65,7 +70,7 @@ export function FollowRow({
           )}
         </View>
       </Touchable>
-      <FollowPill target={target} />
+      <FollowPill target={target} isQuiet={isQuiet} />
     </View>
   );
 }

@@ -12,11 +12,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, palette, space } from '@/constants/theme';
 import { useStoreDispatch } from '@/hooks/useStore';
 import { syncWithServer } from '@/store/sync';
+import { NextPageFooter, type Pagination } from './NextPageFooter';
 
 interface Props {
   /** Each element is one row. Arrays are flattened; fragments are not. */
   children: ReactNode;
   onEndReached?(): void;
+  /** Loads further pages on scrolling. A page that fails waits for Retry. */
+  pagination?: Pagination;
   /** Rows of this component stay at the top while their section scrolls. */
   stickyComponent?: ElementType;
 }
@@ -32,8 +35,19 @@ function getItemType({ type }: ReactElement) {
 const getKey = (row: ReactElement) => String(row.key);
 const renderRow = ({ item }: ListRenderItemInfo<ReactElement>) => item;
 
+function loadNextPage({ query }: Pagination) {
+  if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
+    query.fetchNextPage();
+  }
+}
+
 /** A page's virtualized content, with pull to refresh and room for the bottom bar. */
-export function List({ children, onEndReached, stickyComponent }: Props) {
+export function List({
+  children,
+  onEndReached,
+  pagination,
+  stickyComponent,
+}: Props) {
   const dispatch = useStoreDispatch();
   const insets = useSafeAreaInsets();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -57,7 +71,8 @@ export function List({ children, onEndReached, stickyComponent }: Props) {
           row.type === stickyComponent ? index : [],
         )
       }
-      onEndReached={onEndReached}
+      ListFooterComponent={pagination && <NextPageFooter {...pagination} />}
+      onEndReached={pagination ? () => loadNextPage(pagination) : onEndReached}
       onEndReachedThreshold={1}
       // Sorting or filtering must not scroll after the row that was on top.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { layout, radius, space, typography } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { useStoreDispatch, useStoreSelector } from '@/hooks/useStore';
 import { noticeDismissed, rolesFollowChanged } from '@/store/slices/overlays';
@@ -13,6 +14,7 @@ export function NoticeSnackbar() {
   const dispatch = useStoreDispatch();
   const notice = useStoreSelector(state => state.overlays.notice);
   const keyboardHeight = useKeyboardHeight();
+  useAnnouncement(notice?.message);
   if (!notice) return null;
 
   const { id, message, undoWrite, rolesFollow } = notice;

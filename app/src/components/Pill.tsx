@@ -9,12 +9,26 @@ interface Props extends TouchableProps {
   label: string;
   icon?: IconName;
   isAccented?: boolean;
+  isOutlined?: boolean;
 }
 
-export function Pill({ label, icon, isAccented, style, ...props }: Props) {
+export function Pill({
+  label,
+  icon,
+  isAccented,
+  isOutlined,
+  style,
+  ...props
+}: Props) {
   return (
     <Touchable style={[tw`justify-center`, style]} {...props}>
-      <View style={[styles.pill, isAccented && styles.accented]}>
+      <View
+        style={[
+          styles.pill,
+          isAccented && styles.accented,
+          isOutlined && styles.outlined,
+        ]}
+      >
         {icon && <Icon name={icon} size={16} />}
         <Text
           variant="label"
@@ -41,4 +55,10 @@ const styles = StyleSheet.create({
     backgroundColor: palette.fill,
   },
   accented: { backgroundColor: palette.accent },
+  outlined: {
+    borderWidth: 1,
+    borderColor: palette.track,
+    paddingHorizontal: 13,
+    backgroundColor: 'transparent',
+  },
 });
