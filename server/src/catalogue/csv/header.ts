@@ -65,8 +65,12 @@ async function readFirstChunk(filePath: string) {
 
 function checkColumns(file: CsvFile, header: Header, problems: ProblemLog) {
   const { line, cells, columns } = header;
-  const keys = Object.keys(file.table.keys);
-  const missingKeys = keys.filter(key => !columns.includes(key));
+  const missingKeys = Object.entries(file.table.keys)
+    .filter(
+      ([key, { emptyValue }]) =>
+        emptyValue === undefined && !columns.includes(key),
+    )
+    .map(([key]) => key);
   if (missingKeys.length > 0) {
     throw new CsvFileError(
       `the header has no column named ${missingKeys.join(' or ')}`,
