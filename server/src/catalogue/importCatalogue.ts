@@ -9,6 +9,7 @@ import { propagateChanges } from './propagate';
 import type { ImportReport } from './report';
 import { applyFile } from './rows/apply';
 import { createChangedIdTables } from './rows/changedIds';
+import { numberReleaseDates } from './rows/releaseDates';
 import { stageFile } from './rows/stage';
 import { validateRows } from './rows/validate';
 import { runInTransaction } from './transaction';
@@ -42,7 +43,7 @@ async function readDirectory(
       ? await importMedia(run, mediaFiles, directory, mediaDirectory)
       : undefined;
   run.problems.throwIfInvalid();
-  return { files, mediaCounts };
+  return { files: await numberReleaseDates(run, files), mediaCounts };
 }
 
 /** Imports all of `directory` or nothing. Invalid content throws an InvalidCatalogueError. */

@@ -34,14 +34,42 @@ export class InvalidCatalogueError extends Error {
   }
 }
 
+/** Keyed by top-level name, so that all of media/ shares one limit. */
+type ProblemsByFile = Map<string, Problem[]>;
+
+function addProblem(
+  problemsByFile: ProblemsByFile,
+  problem: Problem,
+  severity: 'error' | 'warning',
+) {
+  const [file = ''] = problem.file.split('/');
+  const problems = problemsByFile.get(file) ?? [];
+  problemsByFile.set(file, problems);
+  if (problems.length < MAX_PROBLEMS_PER_FILE) {
+    problems.push(problem);
+  } else if (problems.length === MAX_PROBLEMS_PER_FILE) {
+    const cause = `only the first ${MAX_PROBLEMS_PER_FILE} ${severity}s are listed`;
+    problems.push({ file, cause });
+  }
+}
+
+function listProblems(problemsByFile: ProblemsByFile) {
+  return [...problemsByFile.values()].flatMap(problems =>
+    sortBy(problems, 'line'),
+  );
+}
+
 /** Collects the errors and warnings of one import, so that they are reported together. */
 export class ProblemLog {
-  readonly warnings: Problem[] = [];
-  // Keyed by top-level name, so that all of media/ shares one limit.
-  private readonly errorsByFile = new Map<string, Problem[]>();
+  private readonly errorsByFile: ProblemsByFile = new Map();
+  private readonly warningsByFile: ProblemsByFile = new Map();
 
   get hasErrors() {
     return this.errorsByFile.size > 0;
+  }
+
+  get warnings() {
+    return listProblems(this.warningsByFile);
   }
 
   isFull(file: string) {
@@ -49,25 +77,18 @@ export class ProblemLog {
   }
 
   addError(error: Problem) {
-    const [file = ''] = error.file.split('/');
-    if (this.isFull(file)) return;
-    const errors = this.errorsByFile.get(file) ?? [];
-    this.errorsByFile.set(file, errors);
-    const cause = `only the first ${MAX_PROBLEMS_PER_FILE} errors are listed`;
-    errors.push(
-      errors.length < MAX_PROBLEMS_PER_FILE ? error : { file, cause },
-    );
+    addProblem(this.errorsByFile, error, 'error');
   }
 
   addWarning(warning: Problem) {
-    this.warnings.push(warning);
+    addProblem(this.warningsByFile, warning, 'warning');
   }
 
   throwIfInvalid() {
     if (!this.hasErrors) return;
-    const errors = [...this.errorsByFile.values()].flatMap(fileErrors =>
-      sortBy(fileErrors, 'line'),
+    throw new InvalidCatalogueError(
+      listProblems(this.errorsByFile),
+      this.warnings,
     );
-    throw new InvalidCatalogueError(errors, this.warnings);
   }
 }

@@ -12,10 +12,16 @@ import {
   createTextParser,
   parseCountry,
   parseHttpUrl,
+  parseImdbId,
   parseList,
   parseName,
 } from './cells/text';
-import { MAX_NUMBER, MAX_SYNOPSIS_LENGTH, MAX_YEAR, MIN_YEAR } from './limits';
+import {
+  MAX_DESCRIPTION_LENGTH,
+  MAX_NUMBER,
+  MAX_YEAR,
+  MIN_YEAR,
+} from './limits';
 import type { ColumnSchema, TableSchema } from './types';
 
 const id: ColumnSchema = { parse: createTextParser(MAX_ID_LENGTH) };
@@ -23,6 +29,16 @@ const filmId: ColumnSchema = { ...id, idOf: 'films' };
 const country: ColumnSchema = { parse: parseCountry };
 const name: ColumnSchema = { parse: parseName };
 const requiredName: ColumnSchema = { ...name, isRequired: true };
+const optionalKey: ColumnSchema = { ...name, emptyValue: '' };
+const list: ColumnSchema = { parse: parseList };
+const listItem: ColumnSchema = {
+  parse: text => [parseName(text)],
+  emptyValue: [],
+  aggregate: 'union',
+};
+const description: ColumnSchema = {
+  parse: createTextParser(MAX_DESCRIPTION_LENGTH),
+};
 const count: ColumnSchema = { parse: createIntegerParser(0, MAX_NUMBER) };
 const popularity: ColumnSchema = { parse: createDecimalParser(0, MAX_NUMBER) };
 const picture: ColumnSchema = {
@@ -38,14 +54,21 @@ export const TABLE_SCHEMAS: TableSchema[] = [
     values: {
       name: requiredName,
       photo_url: picture,
-      professions: { parse: parseList },
+      professions: list,
       popularity,
+      aliases: list,
+      biography: description,
     },
   },
   {
     name: 'studios',
     keys: { id: { ...id, idOf: 'studios' } },
-    values: { name: requiredName, logo_url: picture, popularity },
+    values: {
+      name: requiredName,
+      logo_url: picture,
+      popularity,
+      aliases: list,
+    },
   },
   {
     name: 'films',
@@ -54,15 +77,18 @@ export const TABLE_SCHEMAS: TableSchema[] = [
       title: requiredName,
       original_title: name,
       year: { parse: createIntegerParser(MIN_YEAR, MAX_YEAR) },
-      synopsis: { parse: createTextParser(MAX_SYNOPSIS_LENGTH) },
+      synopsis: description,
       runtime_min: count,
-      genres: { parse: parseList },
+      genres: list,
       rating_avg: { parse: createDecimalParser(0, 10) },
       rating_votes: count,
       poster_url: picture,
       trailer_url: { parse: createMediaPathParser('video'), isMediaPath: true },
-      studio_ids: { parse: parseList, idsOf: 'studios' },
+      studio_ids: { ...list, idsOf: 'studios' },
       popularity,
+      imdb_id: { parse: parseImdbId },
+      aliases: list,
+      status: { parse: createEnumParser(['cancelled']) },
     },
   },
   {
@@ -72,7 +98,11 @@ export const TABLE_SCHEMAS: TableSchema[] = [
       person_id: { ...id, idOf: 'people' },
       role: { parse: createEnumParser(roleSchema.options) },
     },
-    values: { character: name, order: count },
+    values: {
+      job: { ...listItem, storedName: 'jobs' },
+      character: { ...listItem, storedName: 'characters' },
+      order: { ...count, aggregate: 'min' },
+    },
   },
   {
     name: 'release_dates',
@@ -88,15 +118,16 @@ export const TABLE_SCHEMAS: TableSchema[] = [
         removesRowIfEmpty: true,
       },
       source: name,
+      label: name,
+      certification: name,
     },
   },
   {
     name: 'ticket_sales',
-    keys: { film_id: filmId, country },
+    keys: { film_id: filmId, country, chain: optionalKey, format: optionalKey },
     values: {
       on_sale_at: { parse: parseTimestamp, isRequired: true },
       ticket_url: { parse: parseHttpUrl, isRequired: true },
-      chain: name,
     },
   },
   {
@@ -112,6 +143,9 @@ export const TABLE_SCHEMAS: TableSchema[] = [
       service_name: name,
       kind: { parse: createEnumParser(offerKindSchema.options) },
     },
-    values: { logo_url: picture },
+    values: {
+      logo_url: { ...picture, aggregate: 'first' },
+      url: { parse: parseHttpUrl, aggregate: 'first' },
+    },
   },
 ];

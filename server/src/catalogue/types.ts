@@ -1,6 +1,6 @@
 import type pg from 'pg';
 import type { Database } from '../database/connection';
-import type { CellParser } from './cells/types';
+import type { CellParser, CellValue } from './cells/types';
 import type { ProblemLog } from './problems';
 
 /** The tables of what a user can follow. */
@@ -16,8 +16,14 @@ export type TableName =
 
 export interface ColumnSchema {
   parse: CellParser;
-  /** A stored row always has a value. Implied for key columns. */
+  /** The database column, where its name differs from the file's. */
+  storedName?: string;
+  /** A stored row always has a value. Implied for key columns without emptyValue. */
   isRequired?: boolean;
+  /** Stored for an empty cell in place of null. */
+  emptyValue?: CellValue;
+  /** Combines the values of rows with one key. Without it, they must be equal. */
+  aggregate?: 'union' | 'min' | 'first';
   removesRowIfEmpty?: boolean;
   isMediaPath?: boolean;
   /** The value is an id in this table. */
@@ -40,7 +46,7 @@ export interface CsvFile {
 
 /** A file whose rows are in its temporary staging table. */
 export interface StagedFile extends CsvFile {
-  /** The non-key columns that the file has. */
+  /** The stored names of the non-key columns that the file has. */
   valueColumns: string[];
   /** False when an error stopped the reading before the end of the file. */
   isComplete: boolean;

@@ -6,17 +6,24 @@ import {
   type MediaKind,
 } from '../../media/kinds';
 import { MAX_LIST_ITEMS, MAX_NAME_LENGTH, MAX_URL_LENGTH } from '../limits';
-import { CellError } from './types';
+import { CellError, SkippedRowError } from './types';
+
+/** Withdrawn ISO 3166 codes, and film databases' own for Czechoslovakia (XC) and East Germany (XG). */
+const DEFUNCT_COUNTRIES = new Set(
+  'AN BU CS DD DY HV RH SU TP VD XC XG YD YU ZR'.split(' '),
+);
 
 export function createTextParser(maxLength: number) {
   return (text: string) => {
-    if (text.length > maxLength) {
+    // Normalization can lengthen the text.
+    const value = text.normalize().replaceAll('\r\n', '\n');
+    if (value.length > maxLength) {
       throw new CellError(
         `is longer than the limit of ${maxLength} characters`,
       );
     }
     if (text.includes('\0')) throw new CellError('contains a NUL character');
-    return text.normalize().replaceAll('\r\n', '\n');
+    return value;
   };
 }
 
@@ -44,10 +51,23 @@ export function createEnumParser(values: readonly string[]) {
 
 export function parseCountry(text: string) {
   const code = text.toUpperCase();
+  if (code === 'UK') return 'GB';
+  if (DEFUNCT_COUNTRIES.has(code)) {
+    throw new SkippedRowError(
+      'is a country that no longer exists; row skipped',
+    );
+  }
   if (!isCountryCode(code)) {
     throw new CellError('is not a two-letter country code such as US or GB');
   }
   return code;
+}
+
+export function parseImdbId(text: string) {
+  if (!/^tt\d{1,12}$/i.test(text)) {
+    throw new CellError('is not an IMDb title id such as tt0012345');
+  }
+  return text.toLowerCase();
 }
 
 export function parseBoolean(text: string) {

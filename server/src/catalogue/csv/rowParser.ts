@@ -1,5 +1,5 @@
 import { parseBoolean } from '../cells/text';
-import { CellError, type CellValue } from '../cells/types';
+import { CellError, type CellValue, SkippedRowError } from '../cells/types';
 import { type ProblemLog, quoteValue } from '../problems';
 import type { ColumnSchema, CsvFile } from '../types';
 import type { Header } from './header';
@@ -7,17 +7,20 @@ import type { CsvRecord } from './records';
 
 interface Column extends ColumnSchema {
   name: string;
+  /** -1 when the file lacks the column. */
   index: number;
 }
 
 function locateColumns(schemas: Record<string, ColumnSchema>, header: Header) {
-  return Object.entries(schemas)
-    .map(([name, schema]): Column => ({
-      ...schema,
-      name,
-      index: header.columns.indexOf(name),
-    }))
-    .filter(column => column.index >= 0);
+  return Object.entries(schemas).map(([name, schema]): Column => ({
+    ...schema,
+    name,
+    index: header.columns.indexOf(name),
+  }));
+}
+
+function isInFile(column: Column) {
+  return column.index >= 0;
 }
 
 /** Converts the records of `file` into rows of its staging table, and logs invalid cells. */
@@ -28,13 +31,13 @@ export function createRowParser(
 ) {
   const keys = locateColumns(file.table.keys, header).map(column => ({
     ...column,
-    isRequired: true,
+    isRequired: column.emptyValue === undefined,
   }));
-  const values = locateColumns(file.table.values, header);
+  const values = locateColumns(file.table.values, header).filter(isInFile);
   const [removeColumn] = locateColumns(
     { remove: { parse: parseBoolean } },
     header,
-  );
+  ).filter(isInFile);
 
   function addError({ line }: CsvRecord, column: string, cause: string) {
     problems.addError({ file: file.name, line, column, cause });
@@ -46,13 +49,20 @@ export function createRowParser(
       if (column.isRequired) {
         addError(record, column.name, 'a value is required');
       }
-      return null;
+      return column.emptyValue ?? null;
     }
     try {
       return column.parse(text, header.dialect.delimiter);
     } catch (error) {
       if (!(error instanceof CellError)) throw error;
-      addError(record, column.name, `${quoteValue(text)} ${error.message}`);
+      const problem = {
+        file: file.name,
+        line: record.line,
+        column: column.name,
+        cause: `${quoteValue(text)} ${error.message}`,
+      };
+      if (error instanceof SkippedRowError) problems.addWarning(problem);
+      else problems.addError(problem);
       return null;
     }
   }
@@ -99,7 +109,7 @@ export function createRowParser(
       : [record.line, remove, ...key, ...cells];
   }
 
-  const valueColumns = values.map(column => column.name);
+  const valueColumns = values.map(column => column.storedName ?? column.name);
   return {
     columns: [
       'line',

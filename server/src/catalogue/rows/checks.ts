@@ -2,40 +2,7 @@
 import { sql } from 'kysely';
 import type { StagedFile, TargetTable } from '../types';
 import { TARGET_TYPES } from './changedIds';
-import {
-  getStagingTable,
-  listColumns,
-  matchKey,
-  matchNewKey,
-} from './fragments';
-
-/** Deletes every row but the first of each key, and selects those that differed from it. */
-export function deleteDuplicates({ table, valueColumns }: StagedFile) {
-  const stagingTable = getStagingTable(table.name);
-  const keys = Object.keys(table.keys);
-  const differences = ['remove', ...valueColumns].map(
-    column => sql`
-      when ${sql.id('duplicate', column)} is distinct from ${sql.id('original', column)} then ${column}`,
-  );
-  return sql`
-    with duplicate as (
-      delete from ${stagingTable} staged
-      using (
-        select ${listColumns(keys)}, min(line) as first_line
-        from ${stagingTable} group by ${listColumns(keys)} having count(*) > 1
-      ) repeated
-      where ${matchKey(table, 'repeated')} and line > first_line
-      returning staged.*, first_line
-    )
-    select duplicate.line, difference.column, format(
-      'conflicts with line %s, a different row with the same key (%s)',
-      first_line, concat_ws(', ', ${listColumns(keys, 'duplicate')})
-    ) as cause
-    from duplicate
-    join ${stagingTable} original on original.line = first_line
-    cross join lateral (select case ${sql.join(differences, sql``)} end as column) difference
-    where difference.column is not null`;
-}
+import { getStagingTable, matchNewKey } from './fragments';
 
 export function selectIncompleteRows({ table }: StagedFile, column: string) {
   return sql`

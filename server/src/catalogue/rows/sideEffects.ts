@@ -32,13 +32,14 @@ const UNLIST_REMOVED_STUDIOS = sql`
   )
   where id in (select film_id from film_studios where studio_id in ${selectRemovedIds('studios')})`;
 
-function insertDateChanges(file: StagedFile, now: Date) {
+/** The history follows the earliest date of each film, country and type. */
+function insertDateChanges(now: Date) {
   return sql`
     insert into release_date_changes (film_id, country, type, previous_date, date, changed_at)
     select film_id, country, type, stored.date, staged.date, ${now}
     from staged_release_dates staged
-    left join release_dates stored using (film_id, country, type)
-    where (remove or ${file.valueColumns.includes('date')}) and staged.date is distinct from stored.date
+    left join release_dates stored using (film_id, country, type, ordinal)
+    where ordinal = 1 and staged.date is distinct from stored.date
     order by line`;
 }
 
@@ -57,7 +58,7 @@ function listStatements(file: StagedFile, now: Date) {
         insertUnlinkedIds('films', 'film_studios', 'studios'),
       ];
     case 'release_dates':
-      return [insertDateChanges(file, now)];
+      return [insertDateChanges(now)];
     default:
       return [];
   }

@@ -11,8 +11,7 @@ const LINES_PER_PROGRESS_MESSAGE = 250_000;
 async function createStagingTable(run: ImportRun, table: TableSchema) {
   await sql`
     create temporary table ${getStagingTable(table.name)} on commit drop as
-    select 0 as line, false as remove, ${listColumns(Object.keys({ ...table.keys, ...table.values }))}
-    from ${sql.table(table.name)} with no data
+    select 0 as line, false as remove, * from ${sql.table(table.name)} with no data
   `.execute(run.transaction);
 }
 

@@ -3,12 +3,12 @@ import { MAX_PROBLEMS_PER_FILE } from '../limits';
 import type { Problem } from '../problems';
 import type { ImportRun, StagedFile } from '../types';
 import {
-  deleteDuplicates,
   selectIncompleteRows,
   selectInvalidIds,
   selectMissingMedia,
   selectUnmatchedRemovals,
 } from './checks';
+import { combineRepeatedKeys } from './repeatedKeys';
 
 async function runCheck(
   run: ImportRun,
@@ -22,7 +22,8 @@ async function runCheck(
 }
 
 function* listChecks(file: StagedFile, files: StagedFile[]) {
-  yield deleteDuplicates(file);
+  // Several dates may share a key.
+  if (!file.valueColumns.includes('date')) yield combineRepeatedKeys(file);
   const { keys, values } = file.table;
   for (const [column, schema] of Object.entries({ ...keys, ...values })) {
     const isInFile = column in keys || file.valueColumns.includes(column);
@@ -37,7 +38,7 @@ function* listChecks(file: StagedFile, files: StagedFile[]) {
   }
 }
 
-/** Logs the problems that involve more than one row, and leaves one staged row per key. */
+/** Logs the problems that involve more than one row, and combines the rows of one key. */
 export async function validateRows(run: ImportRun, files: StagedFile[]) {
   for (const file of files) {
     run.reportProgress(`Checking ${file.name}`);
