@@ -1,4 +1,4 @@
-import type { CalendarEntryType, ReminderKind } from '@forereel/core';
+import type { CalendarEntryType } from '@forereel/core';
 
 export const EVENT_STYLES = {
   theatrical: { icon: 'film', color: 'accentText' },
@@ -6,18 +6,3 @@ export const EVENT_STYLES = {
   rerelease: { icon: 'refresh', color: 'rerelease' },
   digital: { icon: 'tv', color: 'digital' },
 } as const satisfies Record<CalendarEntryType, object>;
-
-const COUNTDOWN_STYLE = { icon: 'alarm', color: 'accentText' } as const;
-
-export const ALERT_STYLES = {
-  d30: COUNTDOWN_STYLE,
-  d7: COUNTDOWN_STYLE,
-  d1: COUNTDOWN_STYLE,
-  d0: COUNTDOWN_STYLE,
-  announced: { icon: 'sparkles', color: 'accentText' },
-  date_changed: { icon: 'swap-horizontal', color: 'accentText' },
-  tickets: EVENT_STYLES.tickets,
-  rerelease: EVENT_STYLES.rerelease,
-  digital: EVENT_STYLES.digital,
-  streaming: { icon: 'play-circle', color: 'digital' },
-} as const satisfies Record<ReminderKind, object>;
