@@ -38,7 +38,7 @@ export function Button({
   );
   return (
     <PaperButton
-      mode="contained"
+      mode={variant === 'text' ? 'text' : 'contained'}
       buttonColor={background}
       textColor={palette[color]}
       icon={leading ? () => leading : undefined}

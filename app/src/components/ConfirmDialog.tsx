@@ -28,7 +28,12 @@ export function ConfirmDialog({
 }: Props) {
   return (
     <Portal>
-      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
+      <Dialog
+        visible
+        dismissable={!isBusy}
+        onDismiss={onCancel}
+        style={styles.dialog}
+      >
         <ScrollView>
           <View role="alertdialog" aria-label={title} style={styles.content}>
             <Icon name={icon} size={30} color="accentText" />
@@ -43,7 +48,12 @@ export function ConfirmDialog({
               isLoading={isBusy}
               onPress={onConfirm}
             />
-            <Button label={cancelLabel} variant="text" onPress={onCancel} />
+            <Button
+              label={cancelLabel}
+              variant="text"
+              isDisabled={isBusy}
+              onPress={onCancel}
+            />
           </View>
         </ScrollView>
       </Dialog>
