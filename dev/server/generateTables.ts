@@ -14,11 +14,15 @@ const OUTPUT_FILE = fileURLToPath(
 const COLUMN_TYPES = {
   'devices.platform': 'CoreDevice["platform"]',
   'entitlements.tier': 'CoreEntitlement["tier"]',
+  'known_facts.facts': 'AlertKnownFacts',
+  'reminders.details': 'AlertDetails',
   'settings.alerts': 'Generated<CoreSettings["alerts"]>',
   'settings.country_source': 'Generated<CoreSettings["country_source"]>',
 };
 
 const TYPE_IMPORTS = {
+  AlertDetails: '../alerts/types#AlertDetails',
+  AlertKnownFacts: '../alerts/types#KnownFacts',
   CoreDevice: '@forereel/core#Device',
   CoreEntitlement: '@forereel/core#Entitlement',
   CoreSettings: '@forereel/core#Settings',
