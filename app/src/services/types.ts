@@ -6,6 +6,8 @@ type Unsubscribe = () => void;
 export type NotificationPermission = 'undetermined' | 'granted' | 'denied';
 
 export interface ReceivedNotification {
+  /** The alert's id. */
+  id: string | null;
   /** Null for a digest of several alerts. */
   filmId: string | null;
   wasTapped: boolean;
@@ -17,10 +19,13 @@ export interface PushService {
   openSystemSettings(): Promise<void>;
   /** Resolves to null when the device cannot get a push token. */
   getToken(): Promise<Device | null>;
+  onTokenChange(handler: (device: Device) => void): Unsubscribe;
   revokeToken(): Promise<void>;
   /** Also reports the tapped notification that launched the app. */
   onReceive(handler: (notification: ReceivedNotification) => void): Unsubscribe;
   scheduleLocal(reminder: Reminder): Promise<void>;
+  listLocalIds(): Promise<string[]>;
+  cancelLocal(id: string): Promise<void>;
   cancelAllLocal(): Promise<void>;
 }
 

@@ -28,9 +28,12 @@ export function createTestPush(
     requestPermission: async () => 'granted',
     openSystemSettings: async () => {},
     getToken: async () => null,
+    onTokenChange: () => () => {},
     revokeToken: async () => {},
     onReceive: () => () => {},
     scheduleLocal: async () => {},
+    listLocalIds: async () => [],
+    cancelLocal: async () => {},
     cancelAllLocal: async () => {},
     ...overrides,
   };
