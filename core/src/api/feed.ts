@@ -1,11 +1,24 @@
 import { z } from 'zod';
-import { filmSummarySchema, roleSchema, targetTypeSchema } from './catalogue';
+import {
+  contributionSchema,
+  filmSummarySchema,
+  roleSchema,
+  targetTypeSchema,
+} from './catalogue';
+import { timestampSchema } from './primitives';
 
 const filmLinkSchema = z.object({
   target_type: targetTypeSchema,
   target_id: z.string(),
   name: z.string().nullable(),
   role: roleSchema.nullable(),
+  jobs: contributionSchema.shape.jobs,
+  minor_kind: contributionSchema.shape.minor_kind,
+});
+
+const feedNewsSchema = z.object({
+  kind: z.enum(['added', 'announced', 'moved', 'on_sale']),
+  at: timestampSchema,
 });
 
 const feedItemSchema = filmSummarySchema.extend({
@@ -13,6 +26,9 @@ const feedItemSchema = filmSummarySchema.extend({
   links: z
     .array(filmLinkSchema)
     .describe('Every follow that links the film; the first gives the reason'),
+  news: feedNewsSchema
+    .nullable()
+    .describe('The latest event since the follow, if under 14 days old'),
 });
 
 export const feedSchema = z.object({
@@ -21,5 +37,6 @@ export const feedSchema = z.object({
 });
 
 export type FilmLink = z.infer<typeof filmLinkSchema>;
+export type FeedNews = z.infer<typeof feedNewsSchema>;
 export type FeedItem = z.infer<typeof feedItemSchema>;
 export type Feed = z.infer<typeof feedSchema>;

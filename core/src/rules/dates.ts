@@ -31,6 +31,30 @@ export function getLastDay(date: string) {
   return toIsoDay(parseDay(date).endOf(getDatePrecision(date)));
 }
 
+/** A month sorts after each of its days, and a year after each of its months. */
+export function getDateSortKey(date: string) {
+  return date.padEnd(ISO_DAY_LENGTH, '~');
+}
+
+/** Compares by code unit, which unlike localeCompare is the same everywhere. */
+export function compareText(a: string, b: string) {
+  return Number(a > b) - Number(a < b);
+}
+
+export function compareDates(a: { date: string }, b: { date: string }) {
+  return compareText(getDateSortKey(a.date), getDateSortKey(b.date));
+}
+
+/** Whether all of `date` is more than `yearCount` years after all of `startDate`. */
+export function isOverYearsAfter(
+  date: string,
+  startDate: string,
+  yearCount: number,
+) {
+  const anniversary = `${getYear(startDate) + yearCount}${startDate.slice(4)}`;
+  return date > getDateSortKey(anniversary);
+}
+
 export function getYear(date: string) {
   return Number(date.slice(0, 4));
 }

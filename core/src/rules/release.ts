@@ -1,9 +1,19 @@
-import type { FilmDates, ReleaseType } from '../api/catalogue';
-import { getLastDay, getYear } from './dates';
+import {
+  type FilmDates,
+  type FilmSummary,
+  type ListedRelease,
+  listedReleaseSchema,
+  type ReleaseType,
+} from '../api/catalogue';
+import { getDateSortKey, getYear } from './dates';
+
+export * from './credits';
+export * from './schedule';
+export * from './ticketSales';
 
 export interface Release {
   date: string;
-  type: ReleaseType;
+  type: 'theatrical' | 'digital';
   is_us_fallback: boolean;
 }
 
@@ -21,16 +31,44 @@ export function getListedRelease({
     : null;
 }
 
-export function isReleaseAhead(release: Release | null, today: string) {
-  return release !== null && getLastDay(release.date) >= today;
+export function isListedType(type: ReleaseType): type is ListedRelease['type'] {
+  return type in listedReleaseSchema.shape.type.enum;
 }
 
-/** An undated film is upcoming unless it is from a past year. */
-export function isUpcoming(
-  film: FilmDates & { year: number | null },
+export function isCinemaRelease({
+  type,
+}: Pick<ListedRelease, 'type'>): boolean {
+  switch (type) {
+    case 'theatrical':
+    case 'limited':
+      return true;
+    case 'digital':
+      return false;
+  }
+}
+
+/** A month or year is ahead until its last day has passed. */
+export function isReleaseAhead(
+  release: { date: string } | null,
   today: string,
 ) {
-  const release = getListedRelease(film);
+  return release !== null && getDateSortKey(release.date) >= today;
+}
+
+/** An undated film is upcoming unless it is cancelled or from a past year. */
+export function isUpcoming(
+  { release, year, status }: Pick<FilmSummary, 'release' | 'year' | 'status'>,
+  today: string,
+) {
   if (release) return isReleaseAhead(release, today);
-  return film.year === null || film.year >= getYear(today);
+  return status !== 'cancelled' && (year === null || year >= getYear(today));
+}
+
+/** Returns the film's own year, or else that of its first date anywhere. */
+export function getFilmYear(film: {
+  year: number | null;
+  release_dates: readonly { date: string }[];
+}) {
+  if (film.year !== null || film.release_dates.length === 0) return film.year;
+  return Math.min(...film.release_dates.map(({ date }) => getYear(date)));
 }

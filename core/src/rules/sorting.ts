@@ -1,20 +1,22 @@
 import type { FilmSummary } from '../api/catalogue';
-import { getDatePrecision, getLastDay } from './dates';
-import { getListedRelease } from './release';
+import { getDateSortKey } from './dates';
 
 export type FilmSort = 'theatrical' | 'digital' | 'title';
 
-const collator = new Intl.Collator('en', { numeric: true });
+let collator: Intl.Collator | undefined;
+
+function compareTitles(a: FilmSummary, b: FilmSummary) {
+  // Created on first use, since it would delay the app's launch.
+  collator ??= new Intl.Collator('en', { numeric: true });
+  return collator.compare(a.title, b.title);
+}
 
 function getSortDate(film: FilmSummary, sort: FilmSort) {
   if (sort === 'title') return null;
-  if (sort === 'digital') return film.digital_date;
-  return getListedRelease(film)?.date ?? null;
-}
-
-/** A month sorts after each of its days, and a year after each of its months. */
-export function getDateSortKey(date: string) {
-  return `${getLastDay(date)} ${getDatePrecision(date)}`;
+  if (sort === 'digital' && film.release?.type !== 'digital') {
+    return film.digital_date;
+  }
+  return film.release?.date ?? null;
 }
 
 /** Films without the sort's date come last in either direction; ties go by title. */
@@ -30,7 +32,7 @@ export function sortFilms<Film extends FilmSummary>(
       return { film, key: date && getDateSortKey(date) };
     })
     .sort((a, b) => {
-      if (a.key === b.key) return collator.compare(a.film.title, b.film.title);
+      if (a.key === b.key) return compareTitles(a.film, b.film);
       if (a.key === null) return 1;
       if (b.key === null) return -1;
       return a.key < b.key ? -sign : sign;

@@ -1,27 +1,25 @@
 import type { CalendarEntry, CalendarEntryType } from '../api/calendar';
-import type { Role } from '../api/catalogue';
-import type { FilmLink } from '../api/feed';
+import type { ListedRelease, ReleaseType } from '../api/catalogue';
+import { FALLBACK_COUNTRY, getCountryName } from '../rules/countries';
 import { FREE_LIMITS, type FreeLimit } from '../rules/limits';
 import { formatTime } from './dates';
 
-export const ROLE_LABELS: Record<Role, string> = {
-  director: 'Director',
-  actor: 'Actor',
-  writer: 'Writer',
-  producer: 'Producer',
-  other: 'Crew',
-};
+export * from './credits';
 
 export const LIMIT_MESSAGES: Record<FreeLimit, string> = {
   follows: `You have used all ${FREE_LIMITS.follows} free follows.`,
   studios: `You have used your ${FREE_LIMITS.studios} free studio follows.`,
 };
 
-export const EVENT_LABELS: Record<CalendarEntryType, string> = {
+export const EVENT_LABELS: Record<CalendarEntryType | ReleaseType, string> = {
+  premiere: 'Premiere',
+  limited: 'Limited release',
   theatrical: 'In cinemas',
   tickets: 'Tickets on sale',
   rerelease: 'Back in cinemas',
   digital: 'Digital',
+  physical: 'On disc',
+  tv: 'On TV',
 };
 
 /** Joins the non-empty `parts` with a middle dot. */
@@ -35,15 +33,20 @@ export function formatCount(count: number, noun: string) {
   return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
 }
 
-export function formatReason(link: FilmLink) {
-  if (link.target_type === 'film') return 'Followed film';
-  return `Because you follow ${link.name} (${link.role ? ROLE_LABELS[link.role] : 'Studio'})`;
+/** Returns "US" or "South Korea" for a date that is not from `userCountry`, else null. */
+export function formatForeignCountry(
+  { country }: Pick<ListedRelease, 'country'>,
+  userCountry: string,
+) {
+  if (country === userCountry) return null;
+  return country === FALLBACK_COUNTRY ? country : getCountryName(country);
 }
 
 export function formatCalendarEntry(entry: CalendarEntry, country: string) {
   return joinLabels(
     EVENT_LABELS[entry.type],
-    entry.is_us_fallback && 'US date',
+    entry.is_us_fallback ? 'US date' : formatForeignCountry(entry, country),
+    entry.format,
     entry.time ? formatTime(entry.time, country) : entry.label,
   );
 }

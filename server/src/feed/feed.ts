@@ -1,43 +1,93 @@
 import {
+  ABROAD_DAYS,
+  addDays,
   buildFeed,
   type Feed,
-  type FilmLink,
   formatReason,
+  getFeedSection,
+  resolveSchedule,
+  sortLinks,
 } from '@forereel/core';
-import { sql } from 'kysely';
+import { jsonArrayFrom, jsonBuildObject } from 'kysely/helpers/postgres';
 import type { ServerContext } from '../context';
-import { loadJsonRows } from '../database/jsonRows';
-import {
-  type FilmSummaryRow,
-  selectFilmSummary,
-  toFilmSummary,
-} from '../films/summaries';
+import { compileQuery, type Placeholders } from '../database/compiledQuery';
+import { selectFilmSummaries, toFilmSummary } from '../films/summary';
 import type { Viewer } from '../http/types';
-import {
-  LINKS_AS_JSON,
-  selectActiveTargets,
-  selectLinks,
-} from '../links/queries';
+import { selectActiveMemberships, TARGET_NAME } from '../membership/queries';
+import { findLatestNews, getNewsStartTime } from './news';
+
+interface FeedParameters {
+  userId: string;
+  country: string;
+  firstDay: string;
+  newsStartTime: Date;
+}
+
+function selectLinkedFilms({ userId, firstDay }: Placeholders<FeedParameters>) {
+  return selectActiveMemberships(firstDay)
+    .where('follow.user_id', '=', userId)
+    .groupBy('target.film_id')
+    .clearSelect()
+    .select(({ fn, ref }) => [
+      'target.film_id',
+      fn
+        .jsonAgg(
+          jsonBuildObject({
+            target_type: ref('follow.target_type'),
+            target_id: ref('follow.target_id'),
+            name: TARGET_NAME,
+            role: ref('target.role'),
+            jobs: ref('target.jobs'),
+            minor_kind: ref('target.minor_kind'),
+            followed_at: ref('follow.created_at'),
+            added_at: ref('target.added_at'),
+          }),
+        )
+        .as('links'),
+    ]);
+}
+
+const loadFeedRows = compileQuery((parameters: Placeholders<FeedParameters>) =>
+  selectFilmSummaries(parameters.country)
+    .innerJoin(
+      selectLinkedFilms(parameters).as('linked'),
+      'linked.film_id',
+      'films.id',
+    )
+    .select(({ selectFrom }) => [
+      'linked.links',
+      jsonArrayFrom(
+        selectFrom('release_date_changes as change')
+          .select(['country', 'type', 'previous_date', 'date', 'changed_at'])
+          .whereRef('change.film_id', '=', 'films.id')
+          .where('changed_at', '>', parameters.newsStartTime)
+          .orderBy('change.id'),
+      ).as('date_changes'),
+    ]),
+);
 
 export async function getFeed(
   { db, config }: ServerContext,
   viewer: Viewer,
 ): Promise<Feed> {
-  const query = sql<FilmSummaryRow & { links: [FilmLink, ...FilmLink[]] }>`
-    select summary.*, linked.links
-    from (
-      select film_id, ${LINKS_AS_JSON} as links
-      from ${selectLinks(selectActiveTargets(viewer.today))} link
-      where user_id = ${viewer.userId}
-      group by film_id
-    ) linked
-    cross join lateral ${selectFilmSummary(sql`linked.film_id`, viewer)} summary
-  `;
-  const rows = await loadJsonRows(db, query);
-  const items = rows.map(row => ({
-    reason: formatReason(row.links[0]),
-    links: row.links,
-    ...toFilmSummary(config, row),
-  }));
-  return buildFeed(items, viewer.today);
+  const { userId, country, today } = viewer;
+  const rows = await loadFeedRows(db, {
+    userId,
+    country,
+    firstDay: addDays(today, -ABROAD_DAYS),
+    newsStartTime: getNewsStartTime(viewer.now),
+  });
+  const items = rows.flatMap(row => {
+    const schedule = resolveSchedule(row, country);
+    const summary = toFilmSummary(config, viewer, row, schedule);
+    const links = sortLinks(row.links);
+    if (!links[0] || !getFeedSection(summary, today)) return [];
+    return {
+      reason: formatReason(links[0]),
+      links,
+      news: findLatestNews(row, schedule, viewer),
+      ...summary,
+    };
+  });
+  return buildFeed(items, today);
 }

@@ -1,18 +1,14 @@
-import { type FilmSummary, NEWLY_RELEASED_DAYS } from '@forereel/core';
+import { NEWLY_RELEASED_DAYS } from '@forereel/core';
 import { type Expression, sql } from 'kysely';
 import type { Config } from '../config';
 import type { Viewer } from '../http/types';
-import { FILM_YEAR } from '../links/queries';
-import { getMediaUrl } from '../media/urls';
+import * as summary from './summary';
 
 export type SqlValue = Expression<unknown> | string;
 
-export interface FilmSummaryRow extends Omit<
-  FilmSummary,
-  'poster_url' | 'poster_thumbnail_url'
-> {
-  poster_file: string | null;
-}
+export type FilmSummaryRow = summary.FilmSummaryRow & {
+  viewer: { country: string; today: string; now: string };
+};
 
 /** A one-row lateral subquery with the FilmDates of a film in `country`. */
 export function selectFilmDates(filmId: SqlValue, country: SqlValue) {
@@ -60,38 +56,16 @@ export function selectReReleases(filmId: SqlValue, country: SqlValue) {
   ))`;
 }
 
-/** A lateral subquery with the FilmSummaryRow of `filmId`. */
-export function selectFilmSummary(filmId: SqlValue, { country, now }: Viewer) {
-  return sql`(
-    select
-      film.id, film.title, ${FILM_YEAR} as year, film.rating_avg,
-      poster.file_name as poster_file, poster.dominant_color as poster_color,
-      dates.*, coalesce(sale.on_sale_at <= ${now}, false) as tickets_on_sale
-    from films film
-    left join media_files poster on poster.path = film.poster_url
-    cross join lateral ${selectFilmDates(sql`film.id`, country)} dates
-    left join lateral ${selectCurrentSale(sql`film.id`, country, now)} sale on true
-    where film.id = ${filmId}::text
-    limit 1
-  )`;
+/** @deprecated Use selectFilmSummaries of ./summary. */
+export function selectFilmSummary(filmId: SqlValue, viewer: Viewer) {
+  return sql`${summary
+    .selectFilmSummaries(viewer.country)
+    .select(sql`${JSON.stringify(viewer)}::json`.as('viewer'))
+    .where('films.id', '=', sql<string>`${filmId}::text`)}`;
 }
 
-/** Spread the result last: V8 is slow to add properties after a leading spread. */
-export function toFilmSummary(
-  config: Config,
-  row: FilmSummaryRow,
-): FilmSummary {
-  return {
-    id: row.id,
-    title: row.title,
-    year: row.year,
-    rating_avg: row.rating_avg,
-    poster_url: getMediaUrl(config, 'large', row.poster_file),
-    poster_thumbnail_url: getMediaUrl(config, 'thumbnail', row.poster_file),
-    poster_color: row.poster_color,
-    theatrical_date: row.theatrical_date,
-    is_us_fallback: row.is_us_fallback,
-    digital_date: row.digital_date,
-    tickets_on_sale: row.tickets_on_sale,
-  };
+/** @deprecated Use toFilmSummary of ./summary. */
+export function toFilmSummary(config: Config, row: FilmSummaryRow) {
+  const viewer = { ...row.viewer, now: new Date(row.viewer.now) };
+  return summary.toFilmSummary(config, viewer, row);
 }

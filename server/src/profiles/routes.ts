@@ -2,12 +2,13 @@ import {
   filmographyQuerySchema,
   idParamsSchema,
   personDetailSchema,
+  personQuerySchema,
   studioDetailSchema,
 } from '@forereel/core';
 import type { ServerContext } from '../context';
 import type { Api } from '../http/types';
-import { PERSON, STUDIO } from './summaries';
-import { getProfile } from './profile';
+import { getPersonPage } from './person';
+import { getStudioPage } from './studio';
 
 export function registerProfileRoutes(api: Api, context: ServerContext) {
   api.get(
@@ -16,12 +17,12 @@ export function registerProfileRoutes(api: Api, context: ServerContext) {
       schema: {
         summary: 'A person with their upcoming films and a page of past ones',
         params: idParamsSchema,
-        querystring: filmographyQuerySchema,
+        querystring: personQuerySchema,
         response: { 200: personDetailSchema },
       },
     },
     ({ viewer, params, query }) =>
-      getProfile(context, viewer, PERSON, { ...params, ...query }),
+      getPersonPage(context, viewer, { ...params, ...query }),
   );
 
   api.get(
@@ -35,6 +36,6 @@ export function registerProfileRoutes(api: Api, context: ServerContext) {
       },
     },
     ({ viewer, params, query }) =>
-      getProfile(context, viewer, STUDIO, { ...params, ...query }),
+      getStudioPage(context, viewer, { ...params, ...query }),
   );
 }
