@@ -59,6 +59,8 @@ export const LINKS_AS_JSON = sql<FilmLink[]>`json_agg(
     'target_type', link.target_type,
     'target_id', link.target_id,
     'role', link.role,
+    'jobs', '[]'::json,
+    'minor_kind', null,
     'name', case link.target_type
       when 'person' then (select name from people where id = link.target_id)
       when 'studio' then (select name from studios where id = link.target_id)
