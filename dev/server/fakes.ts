@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import type { AppleSignIn } from '@forereel/core';
-import { APPLE_ISSUER } from '@forereel/server/auth/appleSignIn';
+import { APPLE_ISSUER } from '@forereel/server/auth/appleJwt';
 import type { Clock, ReceiptVerifier } from '@forereel/server/context';
 import { addMilliseconds, HOUR_MS } from '@forereel/server/time/durations';
 import { generateKeyPair, SignJWT } from 'jose';

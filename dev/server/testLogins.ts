@@ -1,5 +1,5 @@
 import { FREE_LIMITS, type TargetType } from '@forereel/core';
-import { sendSignInMail } from '@forereel/server/auth/emailSignIn';
+import { sendCodeMail } from '@forereel/server/auth/codeMail';
 import { createSignedInClient } from '@forereel/server/test/support/client';
 import { addMilliseconds, DAY_MS } from '@forereel/server/time/durations';
 import type { FakeReceipt } from '../protocol';
@@ -74,7 +74,7 @@ export async function createSignInUrl(
   { context, smtp, appUrl }: DevBackend,
   email: string,
 ) {
-  await sendSignInMail(context, email);
+  await sendCodeMail(context, email, 'sign_in');
   return `${appUrl}/sign-in?token=${smtp.getLatestMail(email).token}`;
 }
 

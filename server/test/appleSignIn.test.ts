@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import fastify from 'fastify';
 import { exportJWK, generateKeyPair, SignJWT } from 'jose';
 import { afterAll, expect, test } from 'vitest';
-import { APPLE_ISSUER, createAppleKeySet } from '../src/auth/appleSignIn';
+import { APPLE_ISSUER, createAppleKeySet } from '../src/auth/appleJwt';
 import { hashToken } from '../src/auth/tokens';
 import { setUpServer } from './support/fixtures';
 import { START_TIME } from './support/server';

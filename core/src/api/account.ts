@@ -30,6 +30,17 @@ export const accountSchema = z.object({
   ticket_countries: z.array(countrySchema),
 });
 
+export const accountStatusSchema = z.object({ is_deleted: z.boolean() });
+
+export const aboutSchema = z.object({
+  operator_name: z.string().nullable(),
+  operator_contact: z.string().nullable().describe('An email address'),
+  terms_url: z.url().nullable(),
+  catalogue_credit: z.string().nullable(),
+});
+
+export type AccountStatus = z.infer<typeof accountStatusSchema>;
+export type About = z.infer<typeof aboutSchema>;
 export type Entitlement = z.infer<typeof entitlementSchema>;
 export type Device = z.infer<typeof deviceSchema>;
 export type Account = z.infer<typeof accountSchema>;

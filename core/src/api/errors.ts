@@ -24,6 +24,10 @@ export const errorBodySchema = z.object({
     .enum(['follows', 'studios'])
     .optional()
     .describe('With limit_reached: the free limit that was met'),
+  has_unused_mail: z
+    .boolean()
+    .optional()
+    .describe('With rate_limited: the latest mail to the address still works'),
 });
 
 export type ErrorBody = z.infer<typeof errorBodySchema>;

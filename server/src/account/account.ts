@@ -1,8 +1,6 @@
 import type { Account } from '@forereel/core';
-import { lockUsers } from '../alerts/reconcile';
 import { getCalendarUrl } from '../calendar/subscription';
 import type { ServerContext } from '../context';
-import type { Database } from '../database/connection';
 import type { Viewer } from '../http/types';
 import { getSettings } from './settings';
 
@@ -55,31 +53,4 @@ export async function getAccount(
     can_push: pushSender !== undefined,
     ticket_countries: ticketCountries.map(row => row.country),
   };
-}
-
-export async function deleteAccount(db: Database, userId: string) {
-  await db.transaction().execute(async transaction => {
-    await lockUsers(transaction, [userId]);
-    // These three tables have no foreign key to users; the rest cascade.
-    await transaction
-      .deleteFrom('reminders')
-      .where('user_id', '=', userId)
-      .execute();
-    await transaction
-      .deleteFrom('known_dates')
-      .where('user_id', '=', userId)
-      .execute();
-    await transaction
-      .deleteFrom('sign_in_codes')
-      .where(
-        'email',
-        'in',
-        transaction
-          .selectFrom('users')
-          .select('email')
-          .where('id', '=', userId),
-      )
-      .execute();
-    await transaction.deleteFrom('users').where('id', '=', userId).execute();
-  });
 }

@@ -5,7 +5,8 @@ import {
 } from '@forereel/core';
 import type { ServerContext } from '../context';
 import { type Api, EMPTY_RESPONSE } from '../http/types';
-import { deleteAccount, getAccount } from './account';
+import { getAccount } from './account';
+import { deleteAccount } from './deletion';
 import { getSettings, updateSettings } from './settings';
 
 export function registerAccountRoutes(api: Api, context: ServerContext) {
@@ -29,7 +30,11 @@ export function registerAccountRoutes(api: Api, context: ServerContext) {
       },
     },
     async ({ viewer }) => {
-      await deleteAccount(context.db, viewer.userId);
+      await context.db
+        .transaction()
+        .execute(transaction =>
+          deleteAccount(transaction, viewer.userId, viewer.now),
+        );
       return {};
     },
   );

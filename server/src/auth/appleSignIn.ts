@@ -1,21 +1,16 @@
 import { type AppleSignIn, emailSchema } from '@forereel/core';
-import { createRemoteJWKSet, errors, jwtVerify } from 'jose';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { ApiError } from '../http/errors';
 import { SECOND_MS } from '../time/durations';
 import { findOrCreateUser } from '../users/identities';
-import { createSession } from './sessions';
+import { verifyAppleJwt } from './appleJwt';
+import { queueAppleRequest } from './appleRequests';
+import { completeSignIn } from './signIn';
 import { hashToken } from './tokens';
 
-export const APPLE_ISSUER = 'https://appleid.apple.com';
-
-const KEY_SERVER_ERROR_CODES = [
-  'ERR_JOSE_GENERIC',
-  'ERR_JWKS_TIMEOUT',
-  'ERR_JWKS_INVALID',
-];
+export { createAppleKeySet } from './appleJwt';
 
 const claimsSchema = z.object({
   sub: z.string().min(1),
@@ -26,42 +21,11 @@ const claimsSchema = z.object({
   email_verified: z.union([z.boolean(), z.stringbool()]).default(false),
 });
 
-export function createAppleKeySet(url = `${APPLE_ISSUER}/auth/keys`) {
-  return createRemoteJWKSet(new URL(url));
-}
-
 function createRejectionError() {
   return new ApiError(
     'unauthorized',
     'Apple could not confirm your sign-in. Try again.',
   );
-}
-
-async function verifyIdentityToken(
-  { config, clock, logger, getAppleKey }: ServerContext,
-  token: string,
-) {
-  try {
-    const { payload } = await jwtVerify(token, getAppleKey, {
-      algorithms: ['RS256'],
-      issuer: APPLE_ISSUER,
-      audience: config.APPLE_CLIENT_ID,
-      currentDate: clock.now(),
-    });
-    return claimsSchema.safeParse(payload).data;
-  } catch (error) {
-    if (
-      error instanceof errors.JOSEError &&
-      !KEY_SERVER_ERROR_CODES.includes(error.code)
-    ) {
-      return undefined;
-    }
-    logger.error({ err: error }, "Fetching Apple's signing keys failed");
-    throw new ApiError(
-      'unavailable',
-      'We could not reach Apple. Try again in a moment.',
-    );
-  }
 }
 
 async function resolveUserId(
@@ -82,14 +46,7 @@ async function resolveUserId(
       { email: claims.email },
       now,
     );
-    if (!user.apple_subject) {
-      await transaction
-        .updateTable('users')
-        .set({ apple_subject: claims.sub })
-        .where('id', '=', user.id)
-        .execute();
-      return user.id;
-    }
+    if (!user.apple_subject) return user.id;
   }
   const user = await findOrCreateUser(
     transaction,
@@ -101,20 +58,14 @@ async function resolveUserId(
 
 export async function signInWithApple(
   context: ServerContext,
-  { identity_token, nonce }: AppleSignIn,
+  request: AppleSignIn,
 ) {
-  if (!context.config.APPLE_CLIENT_ID) {
-    throw new ApiError(
-      'not_configured',
-      'Sign in with Apple is not available. Use your email instead.',
-    );
-  }
-  const claims = await verifyIdentityToken(context, identity_token);
+  const { identity_token, nonce, authorization_code } = request;
+  const claims = await verifyAppleJwt(context, identity_token, claimsSchema);
   const nonceHash = hashToken(nonce);
   if (claims?.nonce !== nonceHash.toString('hex')) throw createRejectionError();
 
-  const now = context.clock.now();
-  return context.db.transaction().execute(async transaction => {
+  return completeSignIn(context, request, async (transaction, now) => {
     await transaction
       .insertInto('used_apple_nonces')
       .values({
@@ -124,10 +75,24 @@ export async function signInWithApple(
       .onConflict(conflict => conflict.doNothing())
       .returning('nonce_hash')
       .executeTakeFirstOrThrow(() => createRejectionError());
-    return createSession(
-      transaction,
-      await resolveUserId(transaction, claims, now),
-      now,
-    );
+
+    const userId = await resolveUserId(transaction, claims, now);
+    await transaction
+      .updateTable('users')
+      .set({ apple_subject: claims.sub, apple_signed_in_at: now })
+      .where('id', '=', userId)
+      .execute();
+    if (authorization_code && context.appleTokenClient) {
+      await queueAppleRequest(
+        transaction,
+        {
+          apple_subject: claims.sub,
+          type: 'exchange_code',
+          credential: authorization_code,
+        },
+        now,
+      );
+    }
+    return userId;
   });
 }

@@ -28,17 +28,20 @@ export async function createSession(
   return { token, user_id: userId };
 }
 
-export async function authenticateRequest(
-  { db, clock }: ServerContext,
-  authorization = '',
-) {
+export function parseBearerToken(authorization = '') {
   const token = /^Bearer (\S+)$/i.exec(authorization)?.[1];
   if (!token) throw createUnauthorizedError();
+  return token;
+}
 
+export async function authenticateRequest(
+  { db, clock }: ServerContext,
+  authorization?: string,
+) {
   const now = clock.now();
-  const sessionHash = hashToken(token);
+  const sessionHash = hashToken(parseBearerToken(authorization));
   const { rows } = await sql<ViewerRow & { expires_at: Date }>`
-    select sessions.expires_at, ${selectViewerColumns(now)}
+    select sessions.expires_at, ${selectViewerColumns()}
     from sessions join settings using (user_id)
     where token_hash = ${sessionHash}
   `.execute(db);
@@ -58,9 +61,11 @@ export async function authenticateRequest(
   return { viewer: toViewer(session, now), sessionHash };
 }
 
-export async function deleteSession(db: Database, sessionHash: Buffer) {
-  await db
+/** Deletes the session with its devices, even if it has expired. Resolves to the deleted row. */
+export function deleteSession(db: Database, token: string) {
+  return db
     .deleteFrom('sessions')
-    .where('token_hash', '=', sessionHash)
-    .execute();
+    .where('token_hash', '=', hashToken(token))
+    .returning('expires_at')
+    .executeTakeFirst();
 }

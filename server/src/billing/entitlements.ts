@@ -1,4 +1,4 @@
-import { DEFAULT_REMINDER_TIME, type Entitlement } from '@forereel/core';
+import type { Entitlement } from '@forereel/core';
 import { sql } from 'kysely';
 import pg from 'pg';
 import { runUserWrite } from '../alerts/userWrites';
@@ -6,32 +6,21 @@ import type { ServerContext, VerifiedPurchase } from '../context';
 import type { Database } from '../database/connection';
 import { ApiError } from '../http/errors';
 import type { Viewer } from '../http/types';
-
-async function verifyReceipt(
-  { receiptVerifier, logger }: ServerContext,
-  receipt: string,
-) {
-  if (!receiptVerifier) {
-    throw new ApiError('not_configured', 'Forereel Pro is not on sale yet.');
-  }
-  try {
-    return await receiptVerifier.verify(receipt);
-  } catch (error) {
-    logger.error({ err: error }, 'The receipt verifier failed');
-    throw new ApiError('unavailable', 'We could not check your purchase.');
-  }
-}
+import { verifyReceipt } from './verifyReceipt';
 
 /** Stores `purchase` unless the user already has one that lasts longer. */
 async function storePurchase(
   transaction: Database,
   userId: string,
   purchase: VerifiedPurchase,
+  receipt: string,
 ): Promise<Entitlement> {
   const row = {
     tier: 'pro' as const,
     expires_at: purchase.expiresAt,
     source_ref: purchase.sourceRef,
+    receipt,
+    next_verification_at: purchase.expiresAt,
   };
   await transaction
     .insertInto('entitlements')
@@ -41,7 +30,7 @@ async function storePurchase(
         .column('user_id')
         .doUpdateSet(row)
         .where(
-          sql<boolean>`coalesce(excluded.expires_at, 'infinity') > entitlements.expires_at`,
+          sql<boolean>`coalesce(excluded.expires_at, 'infinity') >= entitlements.expires_at`,
         ),
     )
     .execute();
@@ -70,7 +59,7 @@ export async function claimPurchase(
   }
   try {
     return await runUserWrite(context.db, viewer, transaction =>
-      storePurchase(transaction, viewer.userId, purchase),
+      storePurchase(transaction, viewer.userId, purchase, receipt),
     );
   } catch (error) {
     if (
@@ -86,26 +75,4 @@ export async function claimPurchase(
   }
 }
 
-export async function downgradeExpiredEntitlements({
-  db,
-  clock,
-}: Pick<ServerContext, 'db' | 'clock'>) {
-  const now = clock.now();
-  const isExpired = sql<boolean>`tier = 'pro' and expires_at <= ${now}`;
-  const expired = await db
-    .selectFrom('entitlements')
-    .select('user_id')
-    .where(isExpired)
-    .execute();
-  for (const { user_id: userId } of expired) {
-    await runUserWrite(db, { userId, now }, transaction =>
-      sql`
-        with downgraded as (
-          update entitlements set tier = 'free' where user_id = ${userId} and ${isExpired} returning user_id
-        )
-        update settings set reminder_time = ${DEFAULT_REMINDER_TIME}
-        where user_id = (select user_id from downgraded)
-      `.execute(transaction),
-    );
-  }
-}
+export { verifyExpiredSubscriptions as downgradeExpiredEntitlements } from './renewals';

@@ -4,7 +4,7 @@ interface CardContent {
   heading: string;
   text: string;
   action: { label: string; url: string };
-  code?: string;
+  code?: { label: string; digits: string };
   footnote?: string;
 }
 
@@ -17,8 +17,8 @@ export function renderCard({
   footnote,
 }: CardContent) {
   const codeHtml = code
-    ? `<p style="margin:28px 0 8px;color:#a3a3a3;font-size:14px">Or enter this code in the app</p>
-       <p style="margin:0;color:#fff;font-size:34px;font-weight:800;letter-spacing:8px">${escapeHtml(code)}</p>`
+    ? `<p style="margin:28px 0 8px;color:#a3a3a3;font-size:14px">${escapeHtml(code.label)}</p>
+       <p style="margin:0;color:#fff;font-size:34px;font-weight:800;letter-spacing:8px">${escapeHtml(code.digits)}</p>`
     : '';
   const footnoteHtml = footnote
     ? `<p style="margin:28px 0 0;color:#a3a3a3;font-size:13px;line-height:1.5">${escapeHtml(footnote)}</p>`

@@ -11,8 +11,8 @@ export interface ViewerRow {
 }
 
 /** The ViewerRow columns of the `settings` row. */
-export function selectViewerColumns(now: Date) {
-  return sql`settings.user_id, settings.country, settings.timezone, ${selectIsPro(now)} as is_pro`;
+export function selectViewerColumns(_now?: Date) {
+  return sql`settings.user_id, settings.country, settings.timezone, ${selectIsPro()} as is_pro`;
 }
 
 export function toViewer(
