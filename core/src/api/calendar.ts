@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { scheduledReminderSchema } from './alerts';
+import { filmLinkSchema } from './feed';
 import { partialDateSchema } from './primitives';
 
 const calendarEntrySchema = z.object({
@@ -23,10 +24,16 @@ const calendarEntrySchema = z.object({
   film_id: z.string(),
   title: z.string(),
   poster_thumbnail_url: z.string().nullable(),
+  links: z
+    .array(filmLinkSchema.omit({ name: true, jobs: true }))
+    .describe('Every follow that links the film'),
   next_reminder: scheduledReminderSchema.nullable(),
 });
 
-export const calendarSchema = z.object({ items: z.array(calendarEntrySchema) });
+export const calendarSchema = z.object({
+  items: z.array(calendarEntrySchema),
+  hidden: z.array(calendarEntrySchema).optional(),
+});
 
 export const calendarSubscriptionSchema = z.object({ calendar_url: z.url() });
 

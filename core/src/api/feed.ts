@@ -7,7 +7,7 @@ import {
 } from './catalogue';
 import { timestampSchema } from './primitives';
 
-const filmLinkSchema = z.object({
+export const filmLinkSchema = z.object({
   target_type: targetTypeSchema,
   target_id: z.string(),
   name: z.string().nullable(),
@@ -31,9 +31,19 @@ const feedItemSchema = filmSummarySchema.extend({
     .describe('The latest event since the follow, if under 14 days old'),
 });
 
+export const hiddenQuerySchema = z.object({
+  hidden: z
+    .stringbool()
+    .default(false)
+    .describe(
+      "true adds the list `hidden`: what the user's hidden films would contribute",
+    ),
+});
+
 export const feedSchema = z.object({
   coming_soon: z.array(feedItemSchema),
   newly_released: z.array(feedItemSchema),
+  hidden: z.array(feedItemSchema).optional(),
 });
 
 export type FilmLink = z.infer<typeof filmLinkSchema>;

@@ -1,11 +1,12 @@
+import type { CalendarEntry } from '../api/calendar';
 import type { FilmSummary } from '../api/catalogue';
-import { getDateSortKey } from './dates';
+import { compareDates, compareText, getDateSortKey } from './dates';
 
 export type FilmSort = 'theatrical' | 'digital' | 'title';
 
 let collator: Intl.Collator | undefined;
 
-function compareTitles(a: FilmSummary, b: FilmSummary) {
+function compareTitles(a: { title: string }, b: { title: string }) {
   // Created on first use, since it would delay the app's launch.
   collator ??= new Intl.Collator('en', { numeric: true });
   return collator.compare(a.title, b.title);
@@ -38,4 +39,15 @@ export function sortFilms<Film extends FilmSummary>(
       return a.key < b.key ? -sign : sign;
     })
     .map(({ film }) => film);
+}
+
+/** Within a day, sales come first by their time, and then the rest by title. */
+export function sortCalendarEntries(entries: readonly CalendarEntry[]) {
+  return [...entries].sort(
+    (a, b) =>
+      compareDates(a, b) ||
+      compareText(a.time ?? '24:00', b.time ?? '24:00') ||
+      compareTitles(a, b) ||
+      compareText(a.id, b.id),
+  );
 }

@@ -19,6 +19,23 @@ function createProperty(name: string, type: string, value: string) {
   return [name, {}, type, value];
 }
 
+/** RFC 5545 requires at least one component, and no calendar app displays this one. */
+const UTC_COMPONENT = [
+  'vtimezone',
+  [createProperty('tzid', 'text', 'UTC')],
+  [
+    [
+      'standard',
+      [
+        createProperty('dtstart', 'date-time', '1970-01-01T00:00:00'),
+        createProperty('tzoffsetfrom', 'utc-offset', '+00:00'),
+        createProperty('tzoffsetto', 'utc-offset', '+00:00'),
+      ],
+      [],
+    ],
+  ],
+];
+
 function createEvent(
   config: Config,
   viewer: Viewer,
@@ -60,5 +77,6 @@ export function formatICalendar(
   const events = entries
     .filter(entry => isExactDay(entry.date))
     .map(entry => createEvent(config, viewer, entry, timestamp));
-  return ICAL.stringify(['vcalendar', properties, events]);
+  const components = events.length > 0 ? events : [UTC_COMPONENT];
+  return ICAL.stringify(['vcalendar', properties, components]);
 }

@@ -2,11 +2,12 @@ import {
   calendarSchema,
   calendarSubscriptionSchema,
   createTextSchema,
+  hiddenQuerySchema,
 } from '@forereel/core';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
 import { type Api, EMPTY_RESPONSE } from '../http/types';
-import { listCalendarEntries } from './entries';
+import { getCalendar } from './entries';
 import {
   createSubscription,
   renderSubscription,
@@ -19,12 +20,11 @@ export function registerCalendarRoutes(api: Api, context: ServerContext) {
     {
       schema: {
         summary: 'Upcoming dates, in order',
+        querystring: hiddenQuerySchema,
         response: { 200: calendarSchema },
       },
     },
-    async ({ viewer }) => ({
-      items: await listCalendarEntries(context, viewer),
-    }),
+    ({ viewer, query }) => getCalendar(context, viewer, query),
   );
 
   api.post(

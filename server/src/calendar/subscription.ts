@@ -1,3 +1,4 @@
+import { addDays } from '@forereel/core';
 import { sql } from 'kysely';
 import { generateToken } from '../auth/tokens';
 import type { Config } from '../config';
@@ -5,8 +6,11 @@ import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { ApiError } from '../http/errors';
 import { selectViewerColumns, toViewer, type ViewerRow } from '../users/viewer';
-import { listCalendarEntries } from './entries';
+import { getCalendar } from './entries';
 import { formatICalendar } from './icalendar';
+
+/** Calendar apps delete an event once the file lacks it. */
+const HISTORY_DAYS = 90;
 
 export function getCalendarUrl(config: Config, token: string) {
   return `${config.PUBLIC_URL}/calendar/${token}/forereel.ics`;
@@ -53,6 +57,8 @@ export async function renderSubscription(
   }
 
   const viewer = toViewer(rows[0], now);
-  const entries = await listCalendarEntries(context, viewer);
-  return formatICalendar(context.config, viewer, entries);
+  const { items } = await getCalendar(context, viewer, {
+    firstDay: addDays(viewer.today, -HISTORY_DAYS),
+  });
+  return formatICalendar(context.config, viewer, items);
 }

@@ -6,14 +6,20 @@ import {
   formatReason,
   getFeedSection,
   resolveSchedule,
+  sortFilms,
   sortLinks,
 } from '@forereel/core';
 import { jsonArrayFrom, jsonBuildObject } from 'kysely/helpers/postgres';
+import partition from 'lodash/partition.js';
 import type { ServerContext } from '../context';
 import { compileQuery, type Placeholders } from '../database/compiledQuery';
 import { selectFilmSummaries, toFilmSummary } from '../films/summary';
 import type { Viewer } from '../http/types';
-import { selectActiveMemberships, TARGET_NAME } from '../membership/queries';
+import {
+  joinActiveTargets,
+  selectIsHidden,
+  TARGET_NAME,
+} from '../membership/queries';
 import { findLatestNews, getNewsStartTime } from './news';
 
 interface FeedParameters {
@@ -24,10 +30,9 @@ interface FeedParameters {
 }
 
 function selectLinkedFilms({ userId, firstDay }: Placeholders<FeedParameters>) {
-  return selectActiveMemberships(firstDay)
+  return joinActiveTargets(firstDay)
     .where('follow.user_id', '=', userId)
     .groupBy('target.film_id')
-    .clearSelect()
     .select(({ fn, ref }) => [
       'target.film_id',
       fn
@@ -56,6 +61,7 @@ const loadFeedRows = compileQuery((parameters: Placeholders<FeedParameters>) =>
     )
     .select(({ selectFrom }) => [
       'linked.links',
+      selectIsHidden(parameters.userId).as('is_hidden'),
       jsonArrayFrom(
         selectFrom('release_date_changes as change')
           .select(['country', 'type', 'previous_date', 'date', 'changed_at'])
@@ -69,6 +75,7 @@ const loadFeedRows = compileQuery((parameters: Placeholders<FeedParameters>) =>
 export async function getFeed(
   { db, config }: ServerContext,
   viewer: Viewer,
+  query: { hidden: boolean },
 ): Promise<Feed> {
   const { userId, country, today } = viewer;
   const rows = await loadFeedRows(db, {
@@ -77,7 +84,7 @@ export async function getFeed(
     firstDay: addDays(today, -ABROAD_DAYS),
     newsStartTime: getNewsStartTime(viewer.now),
   });
-  const items = rows.flatMap(row => {
+  const toItems = (row: (typeof rows)[number]) => {
     const schedule = resolveSchedule(row, country);
     const summary = toFilmSummary(config, viewer, row, schedule);
     const links = sortLinks(row.links);
@@ -88,6 +95,12 @@ export async function getFeed(
       news: findLatestNews(row, schedule, viewer),
       ...summary,
     };
-  });
-  return buildFeed(items, today);
+  };
+  const [hidden, visible] = partition(rows, row => row.is_hidden);
+  return {
+    hidden: query.hidden
+      ? sortFilms(hidden.flatMap(toItems), 'title')
+      : undefined,
+    ...buildFeed(visible.flatMap(toItems), today),
+  };
 }

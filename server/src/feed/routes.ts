@@ -1,4 +1,4 @@
-import { feedSchema } from '@forereel/core';
+import { feedSchema, hiddenQuerySchema } from '@forereel/core';
 import type { ServerContext } from '../context';
 import type { Api } from '../http/types';
 import { getFeed } from './feed';
@@ -9,9 +9,10 @@ export function registerFeedRoutes(api: Api, context: ServerContext) {
     {
       schema: {
         summary: 'Coming Soon and Newly Released, whole',
+        querystring: hiddenQuerySchema,
         response: { 200: feedSchema },
       },
     },
-    ({ viewer }) => getFeed(context, viewer),
+    ({ viewer, query }) => getFeed(context, viewer, query),
   );
 }

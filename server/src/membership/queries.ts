@@ -7,7 +7,7 @@ const eb = expressionBuilder<
   'follow' | 'target'
 >();
 
-/** The one definition of feed membership, shared by feed, calendar and alerts. */
+/** With IS_HIDDEN, the one definition of feed membership, shared by feed, calendar and alerts. */
 const FOLLOW_LINKS_FILM = eb.and([
   eb('follow.target_id', '=', eb.ref('target.target_id')),
   eb('follow.target_type', '=', eb.ref('target.target_type')),
@@ -15,16 +15,15 @@ const FOLLOW_LINKS_FILM = eb.and([
     eb('follow.roles', 'is', null),
     eb('target.role', '=', eb.fn.any('follow.roles')),
   ]),
-  eb.not(
-    eb.exists(
-      eb
-        .selectFrom('film_states as state')
-        .whereRef('state.user_id', '=', 'follow.user_id')
-        .whereRef('state.film_id', '=', 'target.film_id')
-        .where(({ ref }) => ref('state.hidden')),
-    ),
-  ),
 ]);
+
+const IS_HIDDEN = eb.exists(
+  eb
+    .selectFrom('film_states as state')
+    .whereRef('state.user_id', '=', 'follow.user_id')
+    .whereRef('state.film_id', '=', 'target.film_id')
+    .where(({ ref }) => ref('state.hidden')),
+);
 
 const MEMBERSHIP_COLUMNS = [
   'follow.user_id',
@@ -67,8 +66,17 @@ export function selectMemberships() {
   return queryBuilder
     .selectFrom(['follows as follow', 'film_targets as target'])
     .where(FOLLOW_LINKS_FILM)
+    .where(eb.not(IS_HIDDEN))
     .select(MEMBERSHIP_COLUMNS)
     .$narrowType<{ film_id: NotNull }>();
+}
+
+/** As selectActiveMemberships, but with hidden films and no selected columns. */
+export function joinActiveTargets(firstDay: SqlValue<string>) {
+  return queryBuilder
+    .selectFrom(['follows as follow', 'active_film_targets as target'])
+    .where(FOLLOW_LINKS_FILM)
+    .where('target.last_event_day', '>=', firstDay);
 }
 
 /**
@@ -76,9 +84,17 @@ export function selectMemberships() {
  * most a year ago. It reads no whole careers, so it is the one to narrow by `follow.user_id`.
  */
 export function selectActiveMemberships(firstDay: SqlValue<string>) {
-  return queryBuilder
-    .selectFrom(['follows as follow', 'active_film_targets as target'])
-    .where(FOLLOW_LINKS_FILM)
-    .where('target.last_event_day', '>=', firstDay)
+  return joinActiveTargets(firstDay)
+    .where(eb.not(IS_HIDDEN))
     .select(MEMBERSHIP_COLUMNS);
+}
+
+/** Whether the user has hidden the row of `films`. */
+export function selectIsHidden(userId: SqlValue<string>) {
+  const hiddenIds = queryBuilder
+    .selectFrom('film_states')
+    .select('film_id')
+    .where('user_id', '=', userId)
+    .where(({ ref }) => ref('hidden'));
+  return expressionBuilder<DB, 'films'>()('films.id', 'in', hiddenIds);
 }
