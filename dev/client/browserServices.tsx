@@ -2,7 +2,8 @@ import { portableServices } from '@forereel/app/device/portable';
 import type { Services, TrailerPlayerProps } from '@/services/types';
 import { showBanner } from './banner';
 import { browserFiles } from './browserFiles';
-import { CONSOLE_URL, type DevConsole } from './devConsole';
+import type { DevConsole } from './devConsole';
+import { fakeAppleSignIn } from './fakeAppleSignIn';
 import { createFakePush } from './fakePush';
 import { acquireTabLock } from './tabLock';
 
@@ -37,13 +38,7 @@ export function createBrowserServices(devConsole: DevConsole): Services {
       clear: async () => localStorage.removeItem(TOKEN_KEY),
     },
     push: createFakePush(devConsole),
-    appleSignIn: {
-      isAvailable: async () => true,
-      signIn: async () =>
-        (
-          await fetch(`${CONSOLE_URL}/apple-credentials`, { method: 'POST' })
-        ).json(),
-    },
+    appleSignIn: fakeAppleSignIn,
     crashReporter: {
       recordError: error => console.warn('Crash report:', error),
     },

@@ -1,9 +1,10 @@
 import fastify, { type FastifyBaseLogger } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
+import { registerPublicAccountRoutes } from './account/publicRoutes';
 import { registerAccountRoutes } from './account/routes';
 import { registerAlertRoutes } from './alerts/routes';
-import { registerSessionRoutes, registerSignInRoutes } from './auth/routes';
+import { registerSignInRoutes } from './auth/routes';
 import { authenticateRequest } from './auth/sessions';
 import { registerBillingRoutes } from './billing/routes';
 import {
@@ -11,13 +12,16 @@ import {
   registerCalendarRoutes,
 } from './calendar/routes';
 import type { ServerContext } from './context';
-import { registerFilmRoutes, registerShareRoute } from './details/routes';
+import { registerShareRoute } from './details/routes';
 import { registerFeedRoutes } from './feed/routes';
+import { registerFilmRoutes } from './filmPage/routes';
 import { registerFollowRoutes } from './follows/routes';
 import { handleError } from './http/errors';
 import { registerPlugins } from './http/plugins';
 import { type Api, EMPTY_RESPONSE } from './http/types';
 import { registerMediaRoutes } from './media/routes';
+import { registerDeleteAccountPage } from './pages/deleteAccount';
+import { registerPrivacyPage } from './pages/privacy';
 import { registerProfileRoutes } from './profiles/routes';
 import { registerSearchRoutes } from './search/routes';
 
@@ -42,6 +46,9 @@ function registerPublicRoutes(api: Api, context: ServerContext) {
   );
   api.get('/openapi.json', { schema: { hide: true } }, () => api.swagger());
   registerSignInRoutes(api, context);
+  registerPublicAccountRoutes(api, context);
+  registerPrivacyPage(api, context);
+  registerDeleteAccountPage(api, context);
   registerCalendarFileRoute(api, context);
   registerShareRoute(api, context);
 }
@@ -60,7 +67,6 @@ function registerAuthenticatedRoutes(api: Api, context: ServerContext) {
     );
     reply.header('cache-control', 'private, no-cache');
   });
-  registerSessionRoutes(api, context);
   registerAccountRoutes(api, context);
   registerBillingRoutes(api, context);
   registerFollowRoutes(api, context);

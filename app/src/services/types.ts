@@ -1,5 +1,6 @@
 import type { AppleSignIn, Device, Reminder } from '@forereel/core';
 import type { ComponentType } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 type Unsubscribe = () => void;
 
@@ -54,6 +55,8 @@ export interface AppleSignInService {
   isAvailable(): Promise<boolean>;
   /** Resolves to null when the user cancels. */
   signIn(): Promise<AppleSignIn | null>;
+  /** Apple's own button, which its review requires. */
+  Button: ComponentType<{ style: StyleProp<ViewStyle>; onPress(): void }>;
 }
 
 export interface TokenStore {

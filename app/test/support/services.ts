@@ -57,7 +57,11 @@ export async function createTestServices(
       clear: async () => void (storedToken = null),
     },
     push: createTestPush(),
-    appleSignIn: { isAvailable: async () => false, signIn: async () => null },
+    appleSignIn: {
+      isAvailable: async () => false,
+      signIn: async () => null,
+      Button: () => null,
+    },
     crashReporter: {
       recordError(error) {
         throw error;

@@ -34,14 +34,19 @@ describe('authentication', () => {
         .map(route => route.path)
         .sort(),
     ).toEqual([
+      '/about',
+      '/account/status',
       '/auth/apple',
+      '/auth/apple/notifications',
       '/auth/email',
       '/auth/link',
       '/auth/verify',
       '/calendar/{token}/forereel.ics',
+      '/delete-account',
       '/health',
       '/media/{variant}/{fileName}',
       '/open/{target_type}/{target_id}',
+      '/privacy',
     ]);
   });
 
