@@ -98,6 +98,7 @@ describe('free limits', () => {
     await user.buyPro('2027-01-09T00:00:00Z');
     await followPeople(16);
     server.setTime('2027-01-09T00:00:00Z');
+    await server.runJobs();
     expect((await requestFollow('film', 'film')).statusCode).toBe(403);
     expect(await countFollows()).toBe(16);
   });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { filmSummarySchema, roleSchema, targetTypeSchema } from './catalogue';
 import { catalogueIdSchema, timestampSchema } from './primitives';
 
-const writeSchema = z.object({
+export const writeSchema = z.object({
   updated_at: timestampSchema
     .optional()
     .describe(
@@ -13,6 +13,13 @@ const writeSchema = z.object({
     .optional()
     .describe('Idempotency key: a repeat is not applied'),
 });
+
+const restoreSchema = z
+  .boolean()
+  .optional()
+  .describe(
+    'Undoes a removal: the entry returns to its position in the library, and nothing is unhidden',
+  );
 
 export const unfollowWriteSchema = writeSchema.extend({
   target_type: targetTypeSchema,
@@ -31,6 +38,7 @@ export const followWriteSchema = unfollowWriteSchema
       .boolean()
       .optional()
       .describe('false is "Feed only"; omitted keeps the stored value'),
+    restore: restoreSchema,
   })
   .refine(write => !write.roles || write.target_type === 'person', {
     path: ['roles'],
@@ -38,7 +46,11 @@ export const followWriteSchema = unfollowWriteSchema
   });
 
 export const filmStateWriteSchema = writeSchema
-  .extend({ saved: z.boolean().optional(), hidden: z.boolean().optional() })
+  .extend({
+    saved: z.boolean().optional(),
+    hidden: z.boolean().optional(),
+    restore: restoreSchema,
+  })
   .refine(
     write => write.saved !== undefined || write.hidden !== undefined,
     'Send saved, hidden or both',
@@ -56,10 +68,14 @@ const followSchema = z.object({
   film: filmSummarySchema.nullable(),
 });
 
+/** Each list starts with its latest addition. */
 export const librarySchema = z.object({
   follows: z.array(followSchema),
   saved: z.array(filmSummarySchema),
   hidden: z.array(filmSummarySchema),
+  saved_offers: z
+    .array(z.object({ film_id: z.string(), service_name: z.string() }))
+    .describe("The services that stream saved films in the user's country"),
   updated_at: timestampSchema.nullable().describe('Time of the latest write'),
 });
 

@@ -1,135 +1,112 @@
 import {
-  type FilmDates,
   findExceededLimit,
   type FollowResult,
   type FollowWrite,
   isUpcoming,
   LIMIT_MESSAGES,
-  type TargetKey,
+  type TargetType,
   type UnfollowWrite,
 } from '@forereel/core';
-import { sql } from 'kysely';
 import { runUserWrite } from '../alerts/userWrites';
 import type { Database } from '../database/connection';
-import { selectFilmDates } from '../films/summaries';
-import { createNotFoundError, selectTargetName } from '../films/targets';
+import { toFilmListing } from '../films/listing';
+import { createNotFoundError } from '../films/targets';
 import { ApiError } from '../http/errors';
 import type { Viewer } from '../http/types';
-import { FILM_YEAR, selectActiveTargets, selectLinks } from '../links/queries';
+import { checkAccountLimit } from './accountLimits';
 import { writeFilmFlag } from './filmStates';
+import { type FollowKey, listExclusiveFilms, loadFollowState } from './queries';
 import { getWriteTime, registerWrite } from './writes';
 
-interface FollowState {
-  target_name: string | null;
-  follows: number;
-  studios: number;
-  followed_at: Date | null;
-  unfollowed_at: Date | null;
-}
-
-function matchTarget({ target_type, target_id }: TargetKey) {
-  return sql<boolean>`(target_type = ${target_type} and target_id = ${target_id})`;
-}
-
-/** Loads the follow's state and decides whether `write` is new and the latest. */
 async function prepareWrite(
   transaction: Database,
-  viewer: Viewer,
+  { userId, now }: Viewer,
   write: UnfollowWrite,
 ) {
-  const { rows } = await sql<FollowState>`
-    select
-      ${selectTargetName(write)} as target_name,
-      count(*)::int as follows,
-      count(*) filter (where target_type = 'studio')::int as studios,
-      max(updated_at) filter (where ${matchTarget(write)}) as followed_at,
-      (select updated_at from follow_tombstones where user_id = ${viewer.userId} and ${matchTarget(write)}) as unfollowed_at
-    from follows where user_id = ${viewer.userId}
-  `.execute(transaction);
-  // An aggregate always has one row.
-  const [state] = rows as [FollowState];
-  const updatedAt = getWriteTime(write, viewer.now);
+  const { target_type, target_id } = write;
+  const requestedKey = { user_id: userId, target_type, target_id };
+  const [state] = await loadFollowState(transaction, requestedKey);
+  if (!state) throw new Error('loadFollowState returned no row');
+  const updatedAt = getWriteTime(write, now);
   const storedAt = state.followed_at ?? state.unfollowed_at;
-  // A stored time can be ahead of this server's clock, and a current write must still win.
-  const isLatest =
-    storedAt === null || storedAt <= updatedAt || viewer.now <= updatedAt;
-  const isNew = await registerWrite(transaction, viewer, write);
   return {
-    counts: state,
-    isKnownTarget: state.target_name !== null,
-    isFollowing: state.followed_at !== null,
-    shouldApply: isNew && isLatest,
+    key: { ...requestedKey, target_id: state.target_id },
+    state,
     updatedAt,
+    isFollowing: state.followed_at !== null,
+    // A stored time can be ahead of this server's clock, and a current write must still win.
+    isLatest: storedAt === null || storedAt <= updatedAt || now <= updatedAt,
   };
 }
 
-/** Stores the follow, and counts the upcoming films that it links and no earlier follow did. */
-async function storeFollow(
-  transaction: Database,
-  viewer: Viewer,
-  { target_type, target_id, roles, alerts }: FollowWrite,
-  updatedAt: Date,
+function checkFollowLimits(
+  { isPro }: Viewer,
+  counts: { follows: number; studios: number },
+  targetType: TargetType,
 ) {
-  const targets = selectActiveTargets(viewer.today);
-  // A write without roles keeps the stored ones.
-  const updatedRoles =
-    roles === undefined ? sql`follows.roles` : sql`excluded.roles`;
-  // The rest of the statement sees the table as it was before the insert.
-  const { rows } = await sql<FilmDates & { year: number | null }>`
-    with stored as (
-      insert into follows (user_id, target_type, target_id, roles, alerts, created_at, updated_at)
-      values (${viewer.userId}, ${target_type}, ${target_id}, ${roles ?? null}, ${alerts ?? true}, ${viewer.now}, ${updatedAt})
-      on conflict (user_id, target_id, target_type) do update
-      set roles = ${updatedRoles}, alerts = coalesce(${alerts ?? null}, follows.alerts), updated_at = excluded.updated_at
-      returning *
-    )
-    select ${FILM_YEAR} as year, dates.*
-    from (
-      select film_id from ${selectLinks(targets, sql`stored`)} link
-      except
-      select film_id from ${selectLinks(targets)} link where user_id = ${viewer.userId}
-    ) added
-    cross join lateral (select id, year from films where id = added.film_id limit 1) film
-    cross join lateral ${selectFilmDates(sql`film.id`, viewer.country)} dates
-  `.execute(transaction);
-  return rows.filter(film => isUpcoming(film, viewer.today)).length;
+  const limit = isPro ? null : findExceededLimit(counts, targetType);
+  if (limit) {
+    throw new ApiError('limit_reached', LIMIT_MESSAGES[limit], { limit });
+  }
+  checkAccountLimit('follows', counts.follows + 1);
+}
+
+async function countAddedFilms(
+  transaction: Database,
+  { country, today }: Viewer,
+  key: FollowKey,
+) {
+  const films = await listExclusiveFilms(transaction, { ...key, today });
+  return films.filter(film => isUpcoming(toFilmListing(film, country), today))
+    .length;
 }
 
 export function followTarget(db: Database, viewer: Viewer, write: FollowWrite) {
   const { userId, now } = viewer;
-  const { target_type, target_id } = write;
   return runUserWrite(
     db,
     { userId, now, target: write },
     async (transaction): Promise<FollowResult> => {
-      const { counts, isKnownTarget, isFollowing, shouldApply, updatedAt } =
+      const { key, state, updatedAt, isFollowing, isLatest } =
         await prepareWrite(transaction, viewer, write);
-      if (!isKnownTarget) throw createNotFoundError(target_type);
-      if (!shouldApply) return { following: isFollowing, added_film_count: 0 };
-
-      const limit =
-        isFollowing || viewer.isPro
-          ? null
-          : findExceededLimit(counts, target_type);
-      if (limit) {
-        throw new ApiError('limit_reached', LIMIT_MESSAGES[limit], { limit });
+      if (!state.is_in_catalogue) throw createNotFoundError(key.target_type);
+      if (!(await registerWrite(transaction, viewer, write)) || !isLatest) {
+        return { following: isFollowing, added_film_count: 0 };
       }
 
-      if (target_type === 'film') {
+      // Kysely leaves out undefined values, so omitted options keep the stored ones.
+      const options = {
+        roles: write.roles,
+        alerts: write.alerts,
+        updated_at: updatedAt,
+      };
+      if (isFollowing) {
+        await transaction
+          .updateTable('follows')
+          .set(options)
+          .where(({ and }) => and(key))
+          .execute();
+        return { following: true, added_film_count: 0 };
+      }
+
+      checkFollowLimits(viewer, state, key.target_type);
+      const createdAt = write.restore ? (state.first_followed_at ?? now) : now;
+      await transaction
+        .insertInto('follows')
+        .values({ ...key, ...options, created_at: createdAt })
+        .execute();
+      if (key.target_type === 'film' && !write.restore) {
         await writeFilmFlag(transaction, viewer, {
-          filmId: target_id,
+          filmIds: [key.target_id],
           flag: 'hidden',
           value: false,
           updatedAt,
         });
       }
-      const filmCount = await storeFollow(
-        transaction,
-        viewer,
-        write,
-        updatedAt,
-      );
-      return { following: true, added_film_count: isFollowing ? 0 : filmCount };
+      return {
+        following: true,
+        added_film_count: await countAddedFilms(transaction, viewer, key),
+      };
     },
   );
 }
@@ -144,19 +121,29 @@ export function unfollowTarget(
     db,
     { userId, now, target: write },
     async (transaction): Promise<FollowResult> => {
-      const { isFollowing, shouldApply, updatedAt } = await prepareWrite(
-        transaction,
-        viewer,
-        write,
-      );
-      if (!shouldApply) return { following: isFollowing, added_film_count: 0 };
+      const { key, state, updatedAt, isFollowing, isLatest } =
+        await prepareWrite(transaction, viewer, write);
+      const unchanged = { following: isFollowing, added_film_count: 0 };
+      if (!state.is_in_catalogue && !isFollowing) return unchanged;
+      if (!(await registerWrite(transaction, viewer, write)) || !isLatest) {
+        return unchanged;
+      }
 
-      await sql`
-      with removed as (delete from follows where user_id = ${userId} and ${matchTarget(write)})
-      insert into follow_tombstones (user_id, target_type, target_id, updated_at)
-      values (${userId}, ${write.target_type}, ${write.target_id}, ${updatedAt})
-      on conflict (user_id, target_id, target_type) do update set updated_at = excluded.updated_at
-    `.execute(transaction);
+      const removed = await transaction
+        .deleteFrom('follows')
+        .where(({ and }) => and(key))
+        .returning('created_at')
+        .executeTakeFirst();
+      const times = { created_at: removed?.created_at, updated_at: updatedAt };
+      await transaction
+        .insertInto('follow_tombstones')
+        .values({ ...key, ...times })
+        .onConflict(conflict =>
+          conflict
+            .columns(['user_id', 'target_id', 'target_type'])
+            .doUpdateSet(times),
+        )
+        .execute();
       return { following: false, added_film_count: 0 };
     },
   );

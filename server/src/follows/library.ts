@@ -1,75 +1,95 @@
-import type { Follow, Library } from '@forereel/core';
-import { sql } from 'kysely';
+import type { Library } from '@forereel/core';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { ServerContext } from '../context';
 import {
-  type FilmSummaryRow,
-  selectFilmSummary,
-  toFilmSummary,
-} from '../films/summaries';
+  compileQuery,
+  type Placeholders,
+  queryBuilder,
+} from '../database/compiledQuery';
+import { selectFilmSummaries, toFilmSummary } from '../films/summary';
 import type { Viewer } from '../http/types';
-import { selectFileName } from '../media/queries';
 import { getMediaUrl } from '../media/urls';
+import type { FilmFlag } from './filmStates';
+import { selectVisibleFollows } from './visibleFollows';
 
-interface FollowRow extends Omit<Follow, 'image_url' | 'film'> {
-  image_file: string | null;
-  film: FilmSummaryRow | null;
-}
+type LibraryParameters = Placeholders<Pick<Viewer, 'userId' | 'country'>>;
 
-function selectFollows(viewer: Viewer) {
-  return sql<FollowRow[]>`to_json(array(
-    select json_build_object(
-      'target_type', target_type, 'target_id', target_id, 'roles', roles, 'alerts', alerts, 'name', target.name,
-      'image_file', ${selectFileName('target.image_path')},
-      'film', case when target_type = 'film' then (
-        select to_json(summary) from ${selectFilmSummary(sql`target_id`, viewer)} summary
-      ) end
+const WRITTEN_TABLES = ['follows', 'follow_tombstones', 'film_states'] as const;
+
+function selectFollows({ userId, country }: LibraryParameters) {
+  return selectVisibleFollows(userId)
+    .leftJoin('media_files as image', join =>
+      join.on('image.path', '=', ({ fn }) =>
+        fn.coalesce('people.photo_url', 'studios.logo_url', 'film.poster_url'),
+      ),
     )
-    from follows cross join lateral (
-      select name, photo_url as image_path from people where target_type = 'person' and id = target_id
-      union all
-      select name, logo_url from studios where target_type = 'studio' and id = target_id
-      union all
-      select title, poster_url from films where target_type = 'film' and id = target_id
-    ) target
-    where user_id = ${viewer.userId}
-    order by created_at desc, target_id
-  ))`;
+    .select(({ ref }) => [
+      'image.file_name as image_file',
+      jsonObjectFrom(
+        selectFilmSummaries(country).where('films.id', '=', ref('film.id')),
+      ).as('film'),
+    ]);
 }
 
-function selectFlaggedFilms(viewer: Viewer, flag: 'saved' | 'hidden') {
-  return sql<FilmSummaryRow[]>`to_json(array(
-    select summary
-    from film_states state cross join lateral ${selectFilmSummary(sql`state.film_id`, viewer)} summary
-    where user_id = ${viewer.userId} and ${sql.ref(flag)}
-    order by state.film_id
-  ))`;
+function selectFlaggedFilms(
+  { userId, country }: LibraryParameters,
+  flag: FilmFlag,
+) {
+  return selectFilmSummaries(country)
+    .innerJoin('film_states as state', 'state.film_id', 'films.id')
+    .where('state.user_id', '=', userId)
+    .where(({ ref }) => ref(`state.${flag}`))
+    .orderBy(`state.${flag}_at`, order => order.desc().nullsLast())
+    .orderBy('films.id');
 }
 
-/** Reads the library in one statement, so that its lists come from one snapshot. */
+function selectSavedOffers({ userId, country }: LibraryParameters) {
+  return queryBuilder
+    .selectFrom('film_states as state')
+    .innerJoin('watch_offers as offer', 'offer.film_id', 'state.film_id')
+    .where('state.user_id', '=', userId)
+    .where(({ ref }) => ref('state.saved'))
+    .where('offer.country', '=', country)
+    .where('offer.kind', 'in', ['stream', 'free'])
+    .select(['offer.film_id', 'offer.service_name'])
+    .distinct()
+    .orderBy('offer.film_id')
+    .orderBy('offer.service_name');
+}
+
+/** One statement, so that the lists come from one snapshot. */
+const loadLibrary = compileQuery((parameters: LibraryParameters) =>
+  queryBuilder.selectNoFrom(({ fn, selectFrom }) => [
+    jsonArrayFrom(selectFollows(parameters)).as('follows'),
+    jsonArrayFrom(selectFlaggedFilms(parameters, 'saved')).as('saved'),
+    jsonArrayFrom(selectFlaggedFilms(parameters, 'hidden')).as('hidden'),
+    jsonArrayFrom(selectSavedOffers(parameters)).as('saved_offers'),
+    fn<Date | null>(
+      'greatest',
+      WRITTEN_TABLES.map(table =>
+        selectFrom(table)
+          .where('user_id', '=', parameters.userId)
+          .select(({ fn }) => fn.max('updated_at').as('updated_at')),
+      ),
+    ).as('updated_at'),
+  ]),
+);
+
 export async function getLibrary(
   { db, config }: ServerContext,
   viewer: Viewer,
 ): Promise<Library> {
-  const library = await db
-    .selectNoFrom([
-      selectFollows(viewer).as('follows'),
-      selectFlaggedFilms(viewer, 'saved').as('saved'),
-      selectFlaggedFilms(viewer, 'hidden').as('hidden'),
-      sql<Date | null>`greatest(
-        (select max(updated_at) from follows where user_id = ${viewer.userId}),
-        (select max(updated_at) from follow_tombstones where user_id = ${viewer.userId}),
-        (select max(updated_at) from film_states where user_id = ${viewer.userId})
-      )`.as('updated_at'),
-    ])
-    .executeTakeFirstOrThrow();
+  const [library] = await loadLibrary(db, viewer);
+  if (!library) throw new Error('loadLibrary returned no row');
   return {
     follows: library.follows.map(({ image_file, film, ...follow }) => ({
       ...follow,
       image_url: getMediaUrl(config, 'thumbnail', image_file),
-      film: film && toFilmSummary(config, film),
+      film: film && toFilmSummary(config, viewer, film),
     })),
-    saved: library.saved.map(row => toFilmSummary(config, row)),
-    hidden: library.hidden.map(row => toFilmSummary(config, row)),
+    saved: library.saved.map(row => toFilmSummary(config, viewer, row)),
+    hidden: library.hidden.map(row => toFilmSummary(config, viewer, row)),
+    saved_offers: library.saved_offers,
     updated_at: library.updated_at?.toISOString() ?? null,
   };
 }
