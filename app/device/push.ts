@@ -1,7 +1,13 @@
-import { NOTIFICATION_CHANNELS } from '@forereel/core';
+import { type Device, NOTIFICATION_CHANNELS } from '@forereel/core';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
-import type { NotificationPermission, PushService } from '@/services/types';
+import type {
+  NotificationPermission,
+  PushService,
+  ReceivedNotification,
+} from '@/services/types';
+
+const TOKEN_TIMEOUT_MS = 10_000;
 
 function toPermission({
   granted,
@@ -12,9 +18,36 @@ function toPermission({
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
-function getFilmId(notification: Notifications.Notification) {
-  const filmId = notification.request.content.data?.film_id;
-  return typeof filmId === 'string' ? filmId : null;
+function toReceivedNotification(
+  { request }: Notifications.Notification,
+  wasTapped: boolean,
+): ReceivedNotification {
+  const { id, film_id } = request.content.data ?? {};
+  return {
+    id: typeof id === 'string' ? id : null,
+    filmId: typeof film_id === 'string' ? film_id : null,
+    wasTapped,
+  };
+}
+
+function toDevice({ data }: Notifications.DevicePushToken): Device {
+  return {
+    push_token: data,
+    platform: Platform.OS === 'ios' ? 'ios' : 'android',
+  };
+}
+
+/** iOS answers neither way while it cannot reach APNs. A late token arrives as a change. */
+function requestToken() {
+  return new Promise<Notifications.DevicePushToken>((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`No push token after ${TOKEN_TIMEOUT_MS} ms`)),
+      TOKEN_TIMEOUT_MS,
+    );
+    Notifications.getDevicePushTokenAsync()
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
 }
 
 /** Android needs a channel before it will ask for permission or issue a token. */
@@ -61,16 +94,14 @@ export function createPushService(): PushService {
     openSystemSettings: () => Linking.openSettings(),
     async getToken() {
       await createChannels();
-      try {
-        const { data } = await Notifications.getDevicePushTokenAsync();
-        return {
-          push_token: data,
-          platform: Platform.OS === 'ios' ? 'ios' : 'android',
-        };
-      } catch {
-        // Expected on a phone that is offline or has no Google Play services.
-        return null;
-      }
+      // Failure is expected on a phone that is offline or has no Google Play services.
+      return requestToken().then(toDevice, () => null);
+    },
+    onTokenChange(handler) {
+      const subscription = Notifications.addPushTokenListener(token =>
+        handler(toDevice(token)),
+      );
+      return () => subscription.remove();
     },
     revokeToken: () => Notifications.unregisterForNotificationsAsync(),
     onReceive(handler) {
@@ -78,12 +109,12 @@ export function createPushService(): PushService {
         notification,
       }: Notifications.NotificationResponse) {
         Notifications.clearLastNotificationResponse();
-        handler({ filmId: getFilmId(notification), wasTapped: true });
+        handler(toReceivedNotification(notification, true));
       }
       const subscriptions = [
         Notifications.addNotificationResponseReceivedListener(handleResponse),
         Notifications.addNotificationReceivedListener(notification =>
-          handler({ filmId: getFilmId(notification), wasTapped: false }),
+          handler(toReceivedNotification(notification, false)),
         ),
       ];
       const launchResponse = Notifications.getLastNotificationResponse();
@@ -94,7 +125,7 @@ export function createPushService(): PushService {
       await createChannels();
       await Notifications.scheduleNotificationAsync({
         identifier: id,
-        content: { title, body, sound: !is_silent, data: { film_id } },
+        content: { title, body, sound: !is_silent, data: { id, film_id } },
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
           date: new Date(fire_at),
@@ -104,6 +135,11 @@ export function createPushService(): PushService {
         },
       });
     },
+    async listLocalIds() {
+      const requests = await Notifications.getAllScheduledNotificationsAsync();
+      return requests.map(request => request.identifier);
+    },
+    cancelLocal: id => Notifications.cancelScheduledNotificationAsync(id),
     cancelAllLocal: () => Notifications.cancelAllScheduledNotificationsAsync(),
   };
 }

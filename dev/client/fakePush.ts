@@ -26,7 +26,7 @@ export function createFakePush({ state, clock }: DevConsole): PushService {
     if (getPermission() !== 'granted' || shownIds.has(id)) return;
     shownIds.add(id);
     const notifyHandlers = (wasTapped: boolean) =>
-      handlers.forEach(handler => handler({ filmId, wasTapped }));
+      handlers.forEach(handler => handler({ id, filmId, wasTapped }));
     notifyHandlers(false);
     showBanner(title, body, () => notifyHandlers(true));
   }
@@ -61,6 +61,7 @@ export function createFakePush({ state, clock }: DevConsole): PushService {
       state.switches.pushToken === 'available'
         ? { push_token: FAKE_PUSH_TOKEN, platform: 'ios' }
         : null,
+    onTokenChange: () => () => {},
     revokeToken: async () => shownIds.clear(),
     onReceive(handler) {
       handlers.add(handler);
@@ -69,6 +70,8 @@ export function createFakePush({ state, clock }: DevConsole): PushService {
     async scheduleLocal(reminder) {
       scheduled.set(reminder.id, reminder);
     },
+    listLocalIds: async () => [...scheduled.keys()],
+    cancelLocal: async id => void scheduled.delete(id),
     cancelAllLocal: async () => scheduled.clear(),
   };
 }

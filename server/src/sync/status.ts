@@ -1,0 +1,51 @@
+import { hash } from 'node:crypto';
+import type { SyncStatus } from '@forereel/core';
+import { sql } from 'kysely';
+import type { Database } from '../database/connection';
+import type { Viewer } from '../http/types';
+
+// Days begin and ticket sales open on a quarter hour, which changes pages without a write.
+const TIME_STEP_MS = 15 * 60_000;
+
+const USER_TABLES = [
+  'follows',
+  'film_states',
+  'reminders',
+  'settings',
+  'entitlements',
+  'calendar_subscriptions',
+] as const;
+
+// xmin is the transaction that wrote a row, so no writer has to maintain a counter.
+const ROWS_VERSION = sql<string | null>`sum(xmin::text::bigint)`;
+
+function hashValues(...values: unknown[]) {
+  return hash('sha1', JSON.stringify(values), 'base64url');
+}
+
+export async function getSyncStatus(
+  db: Database,
+  { userId, country, isPro, now }: Viewer,
+): Promise<SyncStatus> {
+  const userRows = await db
+    .selectNoFrom(({ selectFrom }) => [
+      selectFrom('reminders')
+        .select(({ fn }) => fn.countAll().as('count'))
+        .where('user_id', '=', userId)
+        .where('fire_at', '<=', now)
+        .as('due_count'),
+      ...USER_TABLES.map(table =>
+        selectFrom(table)
+          .select(ROWS_VERSION.as('version'))
+          .where('user_id', '=', userId)
+          .as(table),
+      ),
+    ])
+    .executeTakeFirstOrThrow();
+  const timeStep = Math.floor(now.getTime() / TIME_STEP_MS);
+  return {
+    server_time: now.toISOString(),
+    catalogue_version: hashValues(country, timeStep),
+    user_version: hashValues(userRows, isPro),
+  };
+}
