@@ -13,10 +13,12 @@ export type StackParams = {
   CountrySetup: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Film: { id: string };
+  Credits: { id: string; section: 'cast' | 'crew' };
   Person: { id: string };
   Studio: { id: string };
   Alerts: undefined;
   Settings: undefined;
+  ListImport: undefined;
   Paywall: undefined;
 };
 
