@@ -24,6 +24,7 @@ import { registerDeleteAccountPage } from './pages/deleteAccount';
 import { registerPrivacyPage } from './pages/privacy';
 import { registerProfileRoutes } from './profiles/routes';
 import { registerSearchRoutes } from './search/routes';
+import { registerWatchlistRoutes } from './watchlist/routes';
 
 const MAX_BODY_BYTES = 64 * 1024;
 const MAX_PARAM_LENGTH = 2048;
@@ -70,6 +71,7 @@ function registerAuthenticatedRoutes(api: Api, context: ServerContext) {
   registerAccountRoutes(api, context);
   registerBillingRoutes(api, context);
   registerFollowRoutes(api, context);
+  registerWatchlistRoutes(api, context);
   registerFeedRoutes(api, context);
   registerCalendarRoutes(api, context);
   registerFilmRoutes(api, context);

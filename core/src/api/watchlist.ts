@@ -38,7 +38,7 @@ export const watchlistWriteSchema = writeSchema.extend({
 });
 
 export const watchlistResultSchema = z.object({
-  saved_count: z.int().describe('How many of film_ids are saved'),
+  saved_count: z.int().describe('How many of film_ids are in the catalogue'),
   upcoming: z.array(filmSummarySchema),
   people: z
     .array(
