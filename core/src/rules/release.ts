@@ -7,10 +7,6 @@ import {
 } from '../api/catalogue';
 import { getDateSortKey, getYear } from './dates';
 
-export * from './credits';
-export * from './schedule';
-export * from './ticketSales';
-
 export interface Release {
   date: string;
   type: 'theatrical' | 'digital';

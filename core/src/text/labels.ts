@@ -4,8 +4,6 @@ import { FALLBACK_COUNTRY, getCountryName } from '../rules/countries';
 import { FREE_LIMITS, type FreeLimit } from '../rules/limits';
 import { formatTime } from './dates';
 
-export * from './credits';
-
 export const LIMIT_MESSAGES: Record<FreeLimit, string> = {
   follows: `You have used all ${FREE_LIMITS.follows} free follows.`,
   studios: `You have used your ${FREE_LIMITS.studios} free studio follows.`,
