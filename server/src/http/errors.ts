@@ -23,15 +23,17 @@ export function createUnauthorizedError() {
   return new ApiError('unauthorized', 'Your session has ended. Sign in again.');
 }
 
-// Socket errors, and SQLSTATE classes 08 (connection), 53 (resources) and 57 (shutdown).
-const CONNECTION_ERROR_CODE = /^(ECONN|ENOENT|EPIPE|ETIMEDOUT|08|53|57)/;
+// Socket errors; SQLSTATE classes 08 (connection), 40 (deadlock), 53 (resources) and
+// 57 (shutdown, statement timeout); and the idle transaction and lock timeouts.
+const TRANSIENT_ERROR_CODE =
+  /^(ECONN|ENOENT|EPIPE|ETIMEDOUT|08|40|53|57|25P03|55P03)/;
 // pg reports a closed or timed-out connection without a code.
 const CONNECTION_ERROR_MESSAGE =
   /^Connection terminated|connection error|trying to connect/;
 
-function isConnectionError(error: FastifyError) {
+function isTransientError(error: FastifyError) {
   return (
-    CONNECTION_ERROR_CODE.test(error.code) ||
+    TRANSIENT_ERROR_CODE.test(error.code) ||
     CONNECTION_ERROR_MESSAGE.test(error.message)
   );
 }
@@ -65,7 +67,7 @@ export function handleError(
   }
   request.log.error({ err: error, req: request }, 'Request failed');
   return sendBody(
-    isConnectionError(error)
+    isTransientError(error)
       ? {
           error: 'unavailable',
           message: 'Forereel is unavailable right now. Try again in a moment.',

@@ -3,7 +3,7 @@ import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import etag from '@fastify/etag';
 import helmet from '@fastify/helmet';
-import rateLimit from '@fastify/rate-limit';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import {
   jsonSchemaTransform,
@@ -12,6 +12,7 @@ import {
 import { z } from 'zod';
 import type { Config } from '../config';
 import { ApiError, handleError } from './errors';
+import { trackRequests } from './requestTracking';
 import type { Api } from './types';
 
 /** Checks a response and drops undeclared fields. The type provider's serializer cannot use a compiled schema. */
@@ -27,6 +28,7 @@ export async function registerPlugins(api: Api, config: Config) {
   api.setNotFoundHandler(() => {
     throw new ApiError('not_found', 'There is nothing at this address.');
   });
+  trackRequests(api);
 
   // Many clients send a JSON content type with every request, and Fastify would then demand a body.
   api.addHook('onRequest', async ({ headers }) => {
@@ -47,6 +49,9 @@ export async function registerPlugins(api: Api, config: Config) {
   }
   await api.register(rateLimit, {
     max: config.RATE_LIMIT_PER_MINUTE,
+    // After authentication: a mobile carrier puts many accounts behind one address.
+    hook: 'preParsing',
+    keyGenerator: request => request.viewer?.userId ?? normalizeIP(request.ip),
     errorResponseBuilder: () =>
       new ApiError('rate_limited', 'Too many requests. Try again in a minute.'),
   });

@@ -6,6 +6,7 @@ import { processFilmChanges } from '../../src/alerts/filmChanges';
 import { buildServer } from '../../src/app';
 import { parseConfig } from '../../src/config';
 import type { PushMessage, PushResult, ServerContext } from '../../src/context';
+import type { PoolName } from '../../src/database/connection';
 import { runDeliveryStep } from '../../src/jobs/start';
 import { migrateDatabase } from '../../src/migrate';
 import { createContext } from '../../src/server';
@@ -36,6 +37,7 @@ export function getDay(dayOffset: number) {
 export async function createTestServer(
   environment: NodeJS.ProcessEnv = {},
   overrides: Partial<ServerContext> = {},
+  poolName?: PoolName,
 ) {
   const database = await createTemporaryDatabase();
   const mediaDirectory = await createTemporaryDirectory();
@@ -69,7 +71,7 @@ export async function createTestServer(
     ...environment,
   });
   const context: ServerContext = {
-    ...createContext(config, overrides.logger),
+    ...createContext(config, overrides.logger, poolName),
     ...fakes,
   };
   await migrateDatabase(context.db);

@@ -1,0 +1,44 @@
+import fastify from 'fastify';
+import once from 'lodash/once.js';
+import { collectDefaultMetrics, register } from 'prom-client';
+import type { ServerContext } from '../context';
+import { SECOND_MS } from '../time/durations';
+import {
+  lastImportAge,
+  oldestDueAlertAge,
+  queuedFilmChangeCount,
+} from './instruments';
+
+const registerProcessMetrics = once(collectDefaultMetrics);
+
+async function updateDatabaseGauges({ db, clock }: ServerContext) {
+  const now = clock.now();
+  const getAgeSeconds = (instant: Date) =>
+    (now.getTime() - instant.getTime()) / SECOND_MS;
+  const { due_at, imported_at, change_count } = await db
+    .selectNoFrom(({ selectFrom, fn }) => [
+      selectFrom('reminders')
+        .select('due_at')
+        .where('due_at', '<=', now)
+        .orderBy('due_at')
+        .limit(1)
+        .as('due_at'),
+      selectFrom('last_import').select('imported_at').as('imported_at'),
+      selectFrom('film_changes')
+        .select(fn.countAll().as('count'))
+        .as('change_count'),
+    ])
+    .executeTakeFirstOrThrow();
+  oldestDueAlertAge.set(due_at ? getAgeSeconds(due_at) : 0);
+  lastImportAge.set(imported_at ? getAgeSeconds(imported_at) : Infinity);
+  queuedFilmChangeCount.set(Number(change_count));
+}
+
+/** Serves Prometheus text at /metrics. It has a port of its own, so the public proxy never exposes it. */
+export function buildMetricsServer(context: ServerContext) {
+  registerProcessMetrics();
+  return fastify().get('/metrics', async (_request, reply) => {
+    await updateDatabaseGauges(context);
+    return reply.type(register.contentType).send(await register.metrics());
+  });
+}
