@@ -2,6 +2,7 @@ import type { Device } from '@forereel/core';
 import type { JWTVerifyGetKey } from 'jose';
 import type pg from 'pg';
 import type { Logger } from 'pino';
+import type { AppleTokenClient } from './auth/appleTokenClient';
 import type { Config } from './config';
 import type { Database } from './database/connection';
 
@@ -57,7 +58,10 @@ export interface VerifiedPurchase {
 }
 
 export interface ReceiptVerifier {
-  /** Resolves to null when the store rejects `receipt`. */
+  /**
+   * Resolves to the subscription's current state, also for an old `receipt`, or to null
+   * when the store rejects it. Rejects when the store cannot be reached.
+   */
   verify(receipt: string): Promise<VerifiedPurchase | null>;
 }
 
@@ -70,6 +74,7 @@ export interface ServerContext {
   clock: Clock;
   mailer: Mailer;
   getAppleKey: JWTVerifyGetKey;
+  appleTokenClient?: AppleTokenClient;
   pushSender?: PushSender;
   receiptVerifier?: ReceiptVerifier;
 }

@@ -1,6 +1,7 @@
 import { createGorushSender } from './alerts/delivery/gorush';
 import { buildServer } from './app';
-import { createAppleKeySet } from './auth/appleSignIn';
+import { createAppleKeySet } from './auth/appleJwt';
+import { createAppleTokenClient } from './auth/appleTokenClient';
 import { createSmtpMailer } from './auth/mailer';
 import type { Config } from './config';
 import type { ServerContext } from './context';
@@ -24,6 +25,7 @@ export function createContext(
     clock: { now: () => new Date() },
     mailer: createSmtpMailer(config),
     getAppleKey: createAppleKeySet(),
+    appleTokenClient: createAppleTokenClient(config),
     pushSender: url
       ? createGorushSender({ url, iosBundleId, logger })
       : undefined,

@@ -1,9 +1,10 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import type pg from 'pg';
 import type { Database } from '../database/connection';
+import { recordImportTime } from '../metrics/lastImport';
 
 /**
- * Runs `task` in a transaction that Kysely and COPY share, and rolls back if `isDryRun`.
+ * Runs an import's `task` in a transaction that Kysely and COPY share, and rolls back if `isDryRun`.
  * Its statements are not prepared, since their best plans depend on the import's size.
  */
 export async function runInTransaction<Result>(
@@ -29,6 +30,7 @@ export async function runInTransaction<Result>(
       set local idle_in_transaction_session_timeout = '1h'
     `);
     const result = await task(transaction, client);
+    if (!isDryRun) await recordImportTime(transaction);
     await client.query(isDryRun ? 'rollback' : 'commit');
     client.release();
     return result;

@@ -12,7 +12,7 @@ export class ApiError extends Error {
   constructor(
     code: ErrorCode,
     message: string,
-    extra?: Pick<ErrorBody, 'limit'>,
+    extra?: Omit<ErrorBody, 'error' | 'message'>,
   ) {
     super(message);
     this.body = { error: code, message, ...extra };

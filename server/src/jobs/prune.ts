@@ -10,6 +10,9 @@ export async function pruneExpiredRows(db: Database, now: Date) {
   for (const table of [
     'sign_in_codes',
     'used_apple_nonces',
+    'wrong_codes',
+    'completed_sign_ins',
+    'apple_requests',
     'sessions',
   ] as const) {
     await db.deleteFrom(table).where('expires_at', '<=', now).execute();

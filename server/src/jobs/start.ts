@@ -1,19 +1,14 @@
 import { deliverNextBatch } from '../alerts/delivery/deliver';
 import { processFilmChanges } from '../alerts/filmChanges';
-import { downgradeExpiredEntitlements } from '../billing/entitlements';
+import { sendNextAppleRequest } from '../auth/appleRequests';
+import { verifyExpiredSubscriptions } from '../billing/renewals';
 import { processInbox } from '../catalogue/inbox';
 import type { ServerContext } from '../context';
 import { startCron } from './cron';
 import { startPolling } from './polling';
 
 const POLL_INTERVAL_MS = 500;
-const INBOX_INTERVAL_MS = 2000;
-
-/** Downgrades first, so that no Pro alert leaves after the subscription has ended. */
-export async function runDeliveryStep(context: ServerContext) {
-  await downgradeExpiredEntitlements(context);
-  return deliverNextBatch(context);
-}
+const SLOW_POLL_INTERVAL_MS = 2000;
 
 /**
  * Starts the background work and returns a function that stops it. Alerts poll their
@@ -27,11 +22,22 @@ export async function startJobs(context: ServerContext) {
       processFilmChanges(context),
     ),
     startPolling({ ...options, name: 'delivery' }, () =>
-      runDeliveryStep(context),
+      deliverNextBatch(context),
     ),
     startPolling(
-      { ...options, name: 'catalogue_inbox', intervalMs: INBOX_INTERVAL_MS },
+      {
+        ...options,
+        name: 'catalogue_inbox',
+        intervalMs: SLOW_POLL_INTERVAL_MS,
+      },
       () => processInbox(context),
+    ),
+    startPolling({ ...options, name: 'renewals' }, () =>
+      verifyExpiredSubscriptions(context),
+    ),
+    startPolling(
+      { ...options, name: 'apple_requests', intervalMs: SLOW_POLL_INTERVAL_MS },
+      () => sendNextAppleRequest(context),
     ),
   ];
   return async function stopJobs() {

@@ -1,7 +1,7 @@
 import type { Database } from '../database/connection';
 
-export async function recordImportTime(transaction: Database, now: Date) {
-  const row = { imported_at: now };
+export async function recordImportTime(transaction: Database) {
+  const row = { imported_at: new Date() };
   await transaction
     .insertInto('last_import')
     .values(row)

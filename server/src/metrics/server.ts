@@ -11,10 +11,12 @@ import {
 
 const registerProcessMetrics = once(collectDefaultMetrics);
 
+function countSecondsBetween(start: Date, end: Date) {
+  return (end.getTime() - start.getTime()) / SECOND_MS;
+}
+
 async function updateDatabaseGauges({ db, clock }: ServerContext) {
   const now = clock.now();
-  const getAgeSeconds = (instant: Date) =>
-    (now.getTime() - instant.getTime()) / SECOND_MS;
   const { due_at, imported_at, change_count } = await db
     .selectNoFrom(({ selectFrom, fn }) => [
       selectFrom('reminders')
@@ -29,8 +31,10 @@ async function updateDatabaseGauges({ db, clock }: ServerContext) {
         .as('change_count'),
     ])
     .executeTakeFirstOrThrow();
-  oldestDueAlertAge.set(due_at ? getAgeSeconds(due_at) : 0);
-  lastImportAge.set(imported_at ? getAgeSeconds(imported_at) : Infinity);
+  oldestDueAlertAge.set(due_at ? countSecondsBetween(due_at, now) : 0);
+  lastImportAge.set(
+    imported_at ? countSecondsBetween(imported_at, new Date()) : Infinity,
+  );
   queuedFilmChangeCount.set(Number(change_count));
 }
 

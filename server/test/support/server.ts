@@ -2,12 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { addDays, type SettingsUpdate } from '@forereel/core';
 import { sql } from 'kysely';
+import { deliverNextBatch } from '../../src/alerts/delivery/deliver';
 import { processFilmChanges } from '../../src/alerts/filmChanges';
 import { buildServer } from '../../src/app';
+import { sendNextAppleRequest } from '../../src/auth/appleRequests';
+import { verifyExpiredSubscriptions } from '../../src/billing/renewals';
 import { parseConfig } from '../../src/config';
 import type { PushMessage, PushResult, ServerContext } from '../../src/context';
 import type { PoolName } from '../../src/database/connection';
-import { runDeliveryStep } from '../../src/jobs/start';
 import { migrateDatabase } from '../../src/migrate';
 import { createContext } from '../../src/server';
 import {
@@ -103,10 +105,12 @@ export async function createTestServer(
     setTime(instant: string | number) {
       time = new Date(instant).getTime();
     },
-    /** Runs the reconciler and delivery until nothing is due. */
+    /** Runs the polling jobs until nothing is due. */
     async runJobs() {
+      while (await verifyExpiredSubscriptions(context));
+      while (await sendNextAppleRequest(context));
       await processFilmChanges(context);
-      while (await runDeliveryStep(context));
+      while (await deliverNextBatch(context));
     },
     /** Empties every table and restores the clock and the fakes. */
     async reset() {
