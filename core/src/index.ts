@@ -10,6 +10,7 @@ export * from './api/library';
 export * from './api/primitives';
 export * from './api/search';
 export * from './api/settings';
+export * from './api/sync';
 export * from './api/watchlist';
 export * from './rules/countries';
 export * from './rules/credits';

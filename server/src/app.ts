@@ -24,6 +24,7 @@ import { registerDeleteAccountPage } from './pages/deleteAccount';
 import { registerPrivacyPage } from './pages/privacy';
 import { registerProfileRoutes } from './profiles/routes';
 import { registerSearchRoutes } from './search/routes';
+import { registerSyncRoute } from './sync/routes';
 import { registerWatchlistRoutes } from './watchlist/routes';
 
 const MAX_BODY_BYTES = 64 * 1024;
@@ -78,6 +79,7 @@ function registerAuthenticatedRoutes(api: Api, context: ServerContext) {
   registerProfileRoutes(api, context);
   registerSearchRoutes(api, context);
   registerAlertRoutes(api, context);
+  registerSyncRoute(api, context);
 }
 
 export async function buildServer(context: ServerContext): Promise<Api> {
