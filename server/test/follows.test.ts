@@ -178,14 +178,19 @@ test('saving a film while an import removes it fails neither', async () => {
       await writeFilmFlag(
         transaction,
         { userId: user.id, now: new Date() },
-        { filmId: 'film', flag: 'saved', value: true, updatedAt: new Date() },
+        {
+          filmIds: ['film'],
+          flag: 'saved',
+          value: true,
+          updatedAt: new Date(),
+        },
       );
       return [pendingImport];
     });
   await removal;
   expect(
     await server.context.db.selectFrom('film_states').selectAll().execute(),
-  ).toEqual([]);
+  ).toMatchObject([{ film_id: 'film', saved: true }]);
 });
 
 describe('the last write wins', () => {
