@@ -61,12 +61,18 @@ function registerAuthenticatedRoutes(api: Api, context: ServerContext) {
   api.addHook('onRoute', route => {
     route.schema = { ...route.schema, security: [{ session: [] }] };
   });
-  // preParsing runs after the rate limiter, which therefore also counts invalid tokens.
+  const limitRate = api.rateLimit().bind(api);
   api.addHook('preParsing', async (request, reply) => {
-    Object.assign(
-      request,
-      await authenticateRequest(context, request.headers.authorization),
-    );
+    try {
+      Object.assign(
+        request,
+        await authenticateRequest(context, request.headers.authorization),
+      );
+    } catch (error) {
+      // The route's own limiter is never reached, so count the request against its address here.
+      await limitRate(request, reply);
+      throw error;
+    }
     reply.header('cache-control', 'private, no-cache');
   });
   registerAccountRoutes(api, context);
