@@ -3,15 +3,13 @@ import {
   FILMS,
   FIXED_CREDITS,
   PEOPLE,
+  type SourceCredit,
   type SourceFilm,
   type SourcePerson,
+  SUPPORTING_PEOPLE,
 } from './source';
 
-interface Credit {
-  person_id: string;
-  role: 'actor' | 'director' | 'writer' | 'producer' | 'other';
-  character?: string;
-}
+type Credit = Omit<SourceCredit, 'film_id'>;
 
 interface Production {
   film: SourceFilm;
@@ -21,6 +19,7 @@ interface Production {
   directorIndex: number;
 }
 
+const LARGE_PRODUCTION_POPULARITY = 90;
 const ACTORS_PER_GENDER = 3;
 /** Larger than the stride, so that ensembles overlap between directors. */
 const ENSEMBLE_SIZE = 6;
@@ -99,15 +98,45 @@ function buildCrew({ film, director, directorIndex }: Production): Credit[] {
   const writers: Credit[] =
     fixedWriters.length > 0
       ? fixedWriters
-      : [{ person_id: getCollaboratorId('Writer'), role: 'writer' }];
+      : [
+          {
+            person_id: getCollaboratorId('Writer'),
+            role: 'writer',
+            job: 'Screenplay',
+          },
+        ];
 
   return [
-    { person_id: director.id, role: 'director' },
+    { person_id: director.id, role: 'director', job: 'Director' },
     ...writers,
-    { person_id: getCollaboratorId('Producer'), role: 'producer' },
-    { person_id: getCollaboratorId('Composer'), role: 'other' },
-    { person_id: getCollaboratorId('Cinematographer'), role: 'other' },
+    {
+      person_id: getCollaboratorId('Producer'),
+      role: 'producer',
+      job: 'Producer',
+    },
+    {
+      person_id: getCollaboratorId('Composer'),
+      role: 'other',
+      job: 'Original Music Composer',
+    },
+    {
+      person_id: getCollaboratorId('Cinematographer'),
+      role: 'other',
+      job: 'Director of Photography',
+    },
+    ...listFixedCredits(film, 'other'),
   ];
+}
+
+/** People who share a job take turns on all productions, and work together on large ones. */
+function listSupportingCredits({ film, directorIndex }: Production): Credit[] {
+  return SUPPORTING_PEOPLE.filter(person => {
+    if (person.scope === 'large') {
+      return film.popularity >= LARGE_PRODUCTION_POPULARITY;
+    }
+    const peers = SUPPORTING_PEOPLE.filter(({ job }) => job === person.job);
+    return person === getCyclicItem(peers, directorIndex);
+  });
 }
 
 /** Each director keeps one crew and rotates through one ensemble of actors. */
@@ -121,14 +150,17 @@ export function buildCreditRows() {
     ),
   );
   return productions.flatMap(production =>
-    [...buildCast(production), ...buildCrew(production)].map(
-      (credit, order) => ({
-        film_id: production.film.id,
-        person_id: credit.person_id,
-        role: credit.role,
-        character: credit.character,
-        order,
-      }),
-    ),
+    [
+      ...buildCast(production),
+      ...buildCrew(production),
+      ...listSupportingCredits(production),
+    ].map((credit, order) => ({
+      film_id: production.film.id,
+      person_id: credit.person_id,
+      role: credit.role,
+      job: credit.job,
+      character: credit.character,
+      order,
+    })),
   );
 }

@@ -13,14 +13,24 @@ import {
   listDigitalCountries,
   resolveReleaseDate,
 } from './schedule';
-import { FILMS, PEOPLE, SERVICES, STUDIOS, type SourceFilm } from './source';
+import {
+  FILMS,
+  PEOPLE,
+  SERVICES,
+  STUDIOS,
+  type SourceFilm,
+  SUPPORTING_PEOPLE,
+} from './source';
 
 /** Films at or above this popularity are carried by every service. */
 const WIDE_AVAILABILITY_POPULARITY = 80;
+const SUPPORTING_POPULARITY = 5;
+/** Far above the ids that IMDb has assigned. */
+const FIRST_IMDB_NUMBER = 990_000_001;
 
 /** An unreleased film has only the votes of preview audiences. */
 function estimateVoteCount(film: SourceFilm): number {
-  const isReleased = Number(film.release) < 0;
+  const isReleased = film.release?.includes('-');
   return Math.round(film.popularity ** 3 / (isReleased ? 11 : 735));
 }
 
@@ -39,6 +49,9 @@ function buildFilmRow(film: SourceFilm, today: string) {
     trailer_url: film.omit === 'trailer' ? undefined : TRAILER_PATH,
     studio_ids: film.studios.join('|'),
     popularity: film.popularity,
+    imdb_id: `tt${FIRST_IMDB_NUMBER + FILMS.indexOf(film)}`,
+    aliases: film.aliases,
+    status: film.status,
   };
 }
 
@@ -60,27 +73,40 @@ function buildWatchOfferRows(film: SourceFilm) {
           service_name: service.name,
           kind,
           logo_url: getLogoPath(service.id),
+          url: service.origin && `${service.origin}/${kind}/${film.id}`,
         })),
       ),
   );
 }
 
+function buildPersonRows() {
+  const leadingRows = PEOPLE.map(person => ({
+    id: person.id,
+    name: person.name,
+    photo_url: person.omit === 'photo' ? undefined : getPortraitPath(person.id),
+    professions: person.professions.join('|'),
+    popularity: person.popularity,
+    aliases: person.aliases,
+    biography: person.biography,
+  }));
+  const supportingRows = SUPPORTING_PEOPLE.map(({ person_id, name }) => ({
+    id: person_id,
+    name,
+    popularity: SUPPORTING_POPULARITY,
+  }));
+  return [...leadingRows, ...supportingRows];
+}
+
 /** Returns the rows of each catalogue file, keyed by the file's base name. */
 export function buildCatalogueRows(today: string) {
   return {
-    people: PEOPLE.map(person => ({
-      id: person.id,
-      name: person.name,
-      photo_url:
-        person.omit === 'photo' ? undefined : getPortraitPath(person.id),
-      professions: person.professions.join('|'),
-      popularity: person.popularity,
-    })),
+    people: buildPersonRows(),
     studios: STUDIOS.map(studio => ({
       id: studio.id,
       name: studio.name,
       logo_url: studio.emblem && getLogoPath(studio.id),
       popularity: studio.popularity,
+      aliases: studio.aliases,
     })),
     films: FILMS.map(film => buildFilmRow(film, today)),
     credits: buildCreditRows(),

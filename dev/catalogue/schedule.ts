@@ -1,28 +1,34 @@
 import { addDays } from '@forereel/core';
 import dayjs from 'dayjs';
-import { RE_RELEASES, type SourceFilm } from './source';
+import { getCertification } from './certifications';
+import {
+  EXTRA_DATES,
+  RE_RELEASES,
+  type SourceFilm,
+  TICKET_SELLERS,
+} from './source';
 
-/** Days between the US theatrical date and each country's, per rollout. */
+const FRIDAY = 5;
+
+/** Days between the first theatrical date and each country's, per rollout. */
 const COUNTRY_DELAYS: Record<SourceFilm['rollout'], Record<string, number>> = {
   global: { US: 0, GB: 0, FR: 0, DE: 0, JP: 0, AU: 0, CA: 0 },
   major: { US: 0, GB: 0, FR: 0, DE: 0 },
   staggered: { US: 0, GB: 7, FR: 12, DE: 20 },
   us: { US: 0 },
   digital: { US: 0 },
+  japan: { JP: 0 },
+  france: { FR: 0 },
+  china: { CN: 0 },
 };
 
-const CINEMA_CHAINS = [
-  {
-    country: 'US',
-    chain: 'Starlane Cinemas',
-    origin: 'https://starlane.example.com',
-  },
-  {
-    country: 'GB',
-    chain: 'Albion Screens',
-    origin: 'https://albion.example.com',
-  },
-];
+/** Rounds away from today, so that a film is upcoming or released on any weekday. */
+function roundToFriday(dayOffset: number, today: string): number {
+  const weekday = dayjs(today).add(dayOffset, 'day').day();
+  return dayOffset < 0
+    ? dayOffset - ((weekday - FRIDAY + 7) % 7)
+    : dayOffset + ((FRIDAY - weekday + 7) % 7);
+}
 
 /** Resolves a `release` cell to a day, a month or a year. */
 export function resolveReleaseDate(
@@ -30,13 +36,15 @@ export function resolveReleaseDate(
   today: string,
   delayDays = 0,
 ): string {
-  const [unit, count] = release.split('+');
+  const [unit, count] = release.split(/(?=[+-])/);
   if (unit === 'month' || unit === 'year') {
     return dayjs(today)
       .add(Number(count), unit)
       .format(unit === 'month' ? 'YYYY-MM' : 'YYYY');
   }
-  return addDays(today, Number(release) + delayDays);
+  const dayOffset =
+    unit === 'day' ? Number(count) : roundToFriday(Number(release), today);
+  return addDays(today, dayOffset + delayDays);
 }
 
 function listTheatricalDates({ release, rollout }: SourceFilm, today: string) {
@@ -65,26 +73,52 @@ function listDigitalDates(film: SourceFilm, today: string) {
   }));
 }
 
+function listExtraDates({ id, release }: SourceFilm, today: string) {
+  if (release === undefined) return [];
+  return EXTRA_DATES.filter(({ film_id }) => film_id === id).flatMap(
+    ({ type, offset, label, countries }) =>
+      countries.map(country => ({
+        country,
+        type,
+        date: resolveReleaseDate(release, today, offset),
+        label,
+      })),
+  );
+}
+
 export function buildReleaseDateRows(film: SourceFilm, today: string) {
   return [
     ...listTheatricalDates(film, today),
     ...listDigitalDates(film, today),
-  ].map(release => ({ film_id: film.id, ...release, source: 'Distributor' }));
+    ...listExtraDates(film, today),
+  ].map(release => ({
+    film_id: film.id,
+    label: '',
+    ...release,
+    certification:
+      release.type === 'premiere'
+        ? undefined
+        : getCertification(film, release.country),
+    source: 'Distributor',
+  }));
 }
 
 export function buildTicketSaleRows(
-  { id, tickets, rollout }: SourceFilm,
+  { id, tickets, rollout, popularity }: SourceFilm,
   today: string,
 ) {
   if (tickets === undefined) return [];
-  return CINEMA_CHAINS.filter(
-    ({ country }) => country in COUNTRY_DELAYS[rollout],
-  ).map(({ country, chain, origin }) => ({
+  return TICKET_SELLERS.filter(
+    seller =>
+      seller.country in COUNTRY_DELAYS[rollout] &&
+      popularity >= seller.min_popularity,
+  ).map(({ country, chain, format, delay, origin }) => ({
     film_id: id,
     country,
-    on_sale_at: `${addDays(today, tickets)}T14:00:00Z`,
+    on_sale_at: `${addDays(today, tickets + delay)}T14:00:00Z`,
     ticket_url: `${origin}/films/${id}`,
     chain,
+    format,
   }));
 }
 

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { roleSchema } from '@forereel/core';
 import Papa from 'papaparse';
 import { z } from 'zod';
 import { COMPOSITION_NAMES } from '../art/compositions';
@@ -36,13 +37,27 @@ const filmSchema = z
   .object({
     title: z.string(),
     original_title: z.string().optional(),
-    /** US theatrical date: a day offset from today, `month+N` or `year+N`. */
+    aliases: z.string().optional(),
+    status: z.literal('cancelled').optional(),
+    /**
+     * The first theatrical date: a day offset from today that is rounded to a
+     * Friday, an exact one as `day+N` or `day-N`, `month+N` or `year+N`.
+     */
     release: z
       .string()
-      .regex(/^(-|month\+|year\+)?\d+$/)
+      .regex(/^(-|day[+-]|month\+|year\+)?\d+$/)
       .optional(),
     rollout: z
-      .enum(['global', 'major', 'staggered', 'us', 'digital'])
+      .enum([
+        'global',
+        'major',
+        'staggered',
+        'us',
+        'digital',
+        'japan',
+        'france',
+        'china',
+      ])
       .default('us'),
     /** Day offset of the digital release. */
     digital: numberCell.optional(),
@@ -71,6 +86,8 @@ const personSchema = z.object({
   professions: listCell,
   popularity: numberCell,
   omit: z.literal('photo').optional(),
+  aliases: z.string().optional(),
+  biography: z.string().optional(),
 });
 
 const studioSchema = z.object({
@@ -79,6 +96,7 @@ const studioSchema = z.object({
   popularity: numberCell,
   emblem: z.enum(EMBLEM_NAMES).optional(),
   color: z.string().optional(),
+  aliases: z.string().optional(),
 });
 
 const serviceSchema = z
@@ -88,6 +106,7 @@ const serviceSchema = z
     countries: listCell,
     emblem: z.enum(EMBLEM_NAMES),
     color: z.string(),
+    origin: z.string().optional(),
   })
   .transform(service => ({ ...service, id: createSlug(service.name) }));
 
@@ -99,13 +118,48 @@ const reReleaseSchema = z.object({
   countries: listCell,
 });
 
-const creditSchema = z.object({
+const extraDateSchema = z.object({
   film_id: z.string(),
-  person_id: z.string(),
-  role: z.enum(['actor', 'writer']),
+  type: z.string(),
+  /** Day offset from the film's first theatrical date. */
+  offset: numberCell,
+  label: z.string(),
+  countries: listCell,
+});
+
+const ticketSellerSchema = z.object({
+  country: z.string(),
+  chain: z.string(),
+  format: z.string().optional(),
+  /** Days after the film's first sale. */
+  delay: numberCell,
+  min_popularity: numberCell,
+  origin: z.string(),
+});
+
+const partSchema = z.object({
+  role: roleSchema,
+  job: z.string().optional(),
   character: z.string().optional(),
 });
 
+const creditSchema = partSchema.extend({
+  film_id: z.string(),
+  person_id: z.string(),
+});
+
+const supportingPersonSchema = partSchema
+  .extend({
+    name: z.string(),
+    /** Whether all productions have this job, or only large ones. */
+    scope: z.enum(['all', 'large']),
+  })
+  .transform(person => ({
+    ...person,
+    person_id: `crew-${createSlug(person.name)}`,
+  }));
+
+export type SourceCredit = z.infer<typeof creditSchema>;
 export type SourceFilm = z.infer<typeof filmSchema>;
 export type SourcePerson = z.infer<typeof personSchema>;
 
@@ -115,3 +169,12 @@ export const STUDIOS = readTable('studios.csv', studioSchema);
 export const SERVICES = readTable('services.csv', serviceSchema);
 export const RE_RELEASES = readTable('re-releases.csv', reReleaseSchema);
 export const FIXED_CREDITS = readTable('fixed-credits.csv', creditSchema);
+export const SUPPORTING_PEOPLE = readTable(
+  'supporting-people.csv',
+  supportingPersonSchema,
+);
+export const EXTRA_DATES = readTable('extra-dates.csv', extraDateSchema);
+export const TICKET_SELLERS = readTable(
+  'ticket-sellers.csv',
+  ticketSellerSchema,
+);
