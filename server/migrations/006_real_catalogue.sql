@@ -48,8 +48,7 @@ alter table credits
   add column jobs text[] not null default '{}';
 alter table credits
   add column minor_kind minor_credit_kind
-    generated always as (classify_minor_credit(jobs, characters, "order")) stored,
-  add column character text generated always as (characters[1]) stored;
+    generated always as (classify_minor_credit(jobs, characters, "order")) stored;
 
 alter table release_dates
   -- Numbers the dates of one film, country and type from the earliest, which is 1.

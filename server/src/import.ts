@@ -11,23 +11,32 @@ process.env.TZ = 'UTC';
 
 function parseArguments() {
   const { values, positionals } = parseArgs({
-    options: { 'dry-run': { type: 'boolean' } },
+    options: {
+      'dry-run': { type: 'boolean' },
+      snapshot: { type: 'boolean' },
+      force: { type: 'boolean' },
+    },
     allowPositionals: true,
   });
   const [directory] = positionals;
   if (!directory || positionals.length > 1) {
-    throw new Error('Usage: npm run import -- DIRECTORY [--dry-run]');
+    throw new Error(
+      'Usage: npm run import -- DIRECTORY [--dry-run] [--snapshot] [--force]',
+    );
   }
   return {
     // npm runs scripts from the package root, and keeps the caller's directory in INIT_CWD.
     directory: path.resolve(process.env.INIT_CWD ?? '', directory),
-    // Without "--", npm takes --dry-run as its own option and still runs the script.
+    // Without "--", npm takes these as its own options and still runs the script.
     isDryRun: values['dry-run'] ?? process.env.npm_config_dry_run === 'true',
+    isSnapshot: values.snapshot ?? process.env.npm_config_snapshot === 'true',
+    // npm's own force setting can come from an .npmrc, so it does not count.
+    isForced: values.force,
   };
 }
 
 async function runImport() {
-  const { directory, isDryRun } = parseArguments();
+  const { directory, ...options } = parseArguments();
   const config = parseImportConfig(process.env);
   const { db, pool } = connectDatabase(
     config.DATABASE_URL,
@@ -37,7 +46,7 @@ async function runImport() {
     await migrateDatabase(db);
     const context = { db, pool, config, clock: { now: () => new Date() } };
     const report = await importCatalogue(context, directory, {
-      isDryRun,
+      ...options,
       onProgress: console.error,
     });
     console.log(formatReport(report));

@@ -7,6 +7,7 @@ import { writeFileAtomically } from '../media/storage';
 import { SECOND_MS } from '../time/durations';
 import { getLastChangeTime } from './changeTime';
 import { importCatalogue } from './importCatalogue';
+import { readMarkerOptions } from './markerOptions';
 import { InvalidCatalogueError } from './problems';
 import { formatReport } from './report';
 
@@ -48,6 +49,7 @@ async function importDirectory(
   try {
     await assertUnchangedSinceMarker();
     const report = await importCatalogue(context, directory, {
+      ...(await readMarkerOptions(getMarkerPath(directory))),
       onFilesRead: assertUnchangedSinceMarker,
     });
     context.logger.info(

@@ -1,5 +1,6 @@
 import sortBy from 'lodash/sortBy.js';
 import truncate from 'lodash/truncate.js';
+import pg from 'pg';
 import { MAX_PROBLEMS_PER_FILE } from './limits';
 
 export interface Problem {
@@ -32,6 +33,17 @@ export class InvalidCatalogueError extends Error {
       ].join('\n'),
     );
   }
+}
+
+/** SQLSTATE classes: cardinality violation, data exception, constraint violation, limit exceeded. */
+const CONTENT_ERROR_CLASSES = /^(21|22|23|54)/;
+
+/** Whether PostgreSQL refused the data itself, so that a retry would fail again. */
+export function isContentError(error: unknown): error is pg.DatabaseError {
+  return (
+    error instanceof pg.DatabaseError &&
+    CONTENT_ERROR_CLASSES.test(error.code ?? '')
+  );
 }
 
 /** Keyed by top-level name, so that all of media/ shares one limit. */

@@ -1,14 +1,17 @@
 import { sql } from 'kysely';
+import { countAlertedUsers } from '../alerts/filmChanges';
 import { queueFilmChanges, recordFilmChanges } from '../alerts/recordChanges';
-import { refreshFilmTargets } from '../links/refresh';
+import { acquireLock } from '../database/locks';
+import { refreshFilmTargets } from '../membership/refresh';
 import { refreshSearchIndex } from '../search/refreshIndex';
+import { moveUserRows } from './merges/userRows';
+import type { UserImpact } from './report';
 import { recordRelinkedStudios } from './rows/changedIds';
-import { deleteOrphanedUserRows } from './rows/sideEffects';
 import { analyzeIfLarge, countRows } from './rows/statistics';
-import type { ImportRun, StagedFile } from './types';
+import { countDisruptedUserRows } from './sweeping';
+import type { ImportRun } from './types';
 
-/** Carries the changed ids into feeds, search, alerts and follows. */
-export async function propagateChanges(run: ImportRun, files: StagedFile[]) {
+async function refreshFeeds(run: ImportRun) {
   const { transaction } = run;
   run.reportProgress('Updating feeds');
   await sql`analyze changed_films, changed_people`.execute(transaction);
@@ -20,6 +23,12 @@ export async function propagateChanges(run: ImportRun, files: StagedFile[]) {
     await countRows(transaction, sql`changed_films`),
     ['film_studios', 'active_film_targets', 'release_date_changes'],
   );
+}
+
+/** Carries the changed ids into feeds, search, users' rows and alerts. */
+export async function propagateChanges(run: ImportRun) {
+  const { transaction } = run;
+  await refreshFeeds(run);
 
   run.reportProgress('Updating the search index');
   const searchStartTime = performance.now();
@@ -27,13 +36,26 @@ export async function propagateChanges(run: ImportRun, files: StagedFile[]) {
   const searchDurationMs = performance.now() - searchStartTime;
 
   run.reportProgress('Queueing alerts');
-  if (run.isDryRun) {
-    // Until the rollback, this keeps earlier imports out of the count of alerted users.
-    await transaction.deleteFrom('film_changes').execute();
-    await queueFilmChanges(transaction);
-  } else {
-    await recordFilmChanges(transaction);
+  if ((await countRows(transaction, sql`new_merges`)) > 0) {
+    // No user may write to an old id once its rows have moved.
+    await acquireLock(transaction, 'catalogueCommit');
+    await moveUserRows(transaction);
   }
-  for (const file of files) await deleteOrphanedUserRows(transaction, file);
+  await recordFilmChanges(transaction);
   return { searchDurationMs };
+}
+
+/** Counts what propagateChanges would do to users. The transaction must then be rolled back. */
+export async function previewImpact(run: ImportRun): Promise<UserImpact> {
+  const { transaction, now } = run;
+  await refreshFeeds(run);
+
+  run.reportProgress('Counting alerts');
+  const userRowCounts = await countDisruptedUserRows(run);
+  // This keeps earlier imports out of the count of alerts.
+  await transaction.deleteFrom('film_changes').execute();
+  await moveUserRows(transaction);
+  await queueFilmChanges(transaction);
+  const userCount = await countAlertedUsers(transaction, now);
+  return { ...userRowCounts, userCount, alertCount: userCount };
 }

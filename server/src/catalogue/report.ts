@@ -2,12 +2,29 @@ import { SECOND_MS } from '../time/durations';
 import { formatProblem, type Problem } from './problems';
 import type { ChangeCounts, TableName } from './types';
 
+/** `count` of the `total` stored items were removed, merged, withdrawn, moved or renamed. */
+export interface SweepingChange {
+  subject: string;
+  count: number;
+  total: number;
+}
+
+export interface UserImpact {
+  followCount: number;
+  saveCount: number;
+  /** The alerts that would be sent at once. */
+  alertCount: number;
+  /** The users who would get them. */
+  userCount: number;
+}
+
 export interface ImportReport {
-  isDryRun: boolean;
   changes: Partial<Record<TableName | 'media', ChangeCounts>>;
+  /** What makes the import need --force, unless that was given. */
+  sweepingChanges: SweepingChange[];
   warnings: Problem[];
-  /** The users who would be alerted at once. Only a dry run counts them. */
-  alertedUserCount?: number;
+  /** Only a dry run has it. */
+  impact?: UserImpact;
   /** Includes searchDurationMs. */
   durationMs: number;
   searchDurationMs: number;
@@ -24,13 +41,43 @@ function formatSeconds(durationMs: number) {
   return `${(durationMs / SECOND_MS).toFixed(2)} s`;
 }
 
-function formatOutcome({ isDryRun, changes, alertedUserCount }: ImportReport) {
-  if (isDryRun) {
-    const people = alertedUserCount === 1 ? 'person' : 'people';
-    return `Dry run: nothing was saved. ${alertedUserCount} ${people} would be alerted.`;
+function formatQuantity(
+  count: number,
+  singular: string,
+  plural = `${singular}s`,
+) {
+  return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
+}
+
+export function formatImpact({
+  followCount,
+  saveCount,
+  alertCount,
+}: UserImpact) {
+  return `It would affect ${formatQuantity(followCount, 'follow')} and ${formatQuantity(saveCount, 'save')}, and send ${formatQuantity(alertCount, 'alert')}.`;
+}
+
+export function formatSweepingChanges(changes: SweepingChange[]) {
+  const shares = changes.map(
+    ({ subject, count, total }) =>
+      `${count.toLocaleString('en')} of ${total.toLocaleString('en')} ${subject}`,
+  );
+  return `it needs --force, since it removes, merges, moves or renames ${shares.join(' and ')}.`;
+}
+
+function formatOutcome({ changes, sweepingChanges, impact }: ImportReport) {
+  if (impact) {
+    return [
+      `Dry run: nothing was saved. ${formatQuantity(impact.userCount, 'person', 'people')} would be alerted.`,
+      formatImpact(impact),
+      ...(sweepingChanges.length > 0
+        ? [`Warning: ${formatSweepingChanges(sweepingChanges)}`]
+        : []),
+    ].join('\n');
   }
   const hasChanges = Object.values(changes).some(
-    counts => counts.added + counts.updated + counts.removed > 0,
+    ({ added, updated, removed, merged = 0 }) =>
+      added + updated + removed + merged > 0,
   );
   return hasChanges ? 'Imported.' : 'Imported. Nothing changed.';
 }

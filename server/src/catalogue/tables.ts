@@ -28,7 +28,11 @@ const id: ColumnSchema = { parse: createTextParser(MAX_ID_LENGTH) };
 const filmId: ColumnSchema = { ...id, idOf: 'films' };
 const country: ColumnSchema = { parse: parseCountry };
 const name: ColumnSchema = { parse: parseName };
-const requiredName: ColumnSchema = { ...name, isRequired: true };
+const requiredName: ColumnSchema = {
+  ...name,
+  isRequired: true,
+  isDefining: true,
+};
 const optionalKey: ColumnSchema = { ...name, emptyValue: '' };
 const list: ColumnSchema = { parse: parseList };
 const listItem: ColumnSchema = {
@@ -58,6 +62,7 @@ export const TABLE_SCHEMAS: TableSchema[] = [
       popularity,
       aliases: list,
       biography: description,
+      merged_into: id,
     },
   },
   {
@@ -68,6 +73,7 @@ export const TABLE_SCHEMAS: TableSchema[] = [
       logo_url: picture,
       popularity,
       aliases: list,
+      merged_into: id,
     },
   },
   {
@@ -89,6 +95,7 @@ export const TABLE_SCHEMAS: TableSchema[] = [
       imdb_id: { parse: parseImdbId },
       aliases: list,
       status: { parse: createEnumParser(['cancelled']) },
+      merged_into: id,
     },
   },
   {
@@ -115,6 +122,7 @@ export const TABLE_SCHEMAS: TableSchema[] = [
       date: {
         parse: parsePartialDate,
         isRequired: true,
+        isDefining: true,
         removesRowIfEmpty: true,
       },
       source: name,
@@ -126,7 +134,7 @@ export const TABLE_SCHEMAS: TableSchema[] = [
     name: 'ticket_sales',
     keys: { film_id: filmId, country, chain: optionalKey, format: optionalKey },
     values: {
-      on_sale_at: { parse: parseTimestamp, isRequired: true },
+      on_sale_at: { parse: parseTimestamp, isRequired: true, isDefining: true },
       ticket_url: { parse: parseHttpUrl, isRequired: true },
     },
   },

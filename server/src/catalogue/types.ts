@@ -24,6 +24,8 @@ export interface ColumnSchema {
   emptyValue?: CellValue;
   /** Combines the values of rows with one key. Without it, they must be equal. */
   aggregate?: 'union' | 'min' | 'first';
+  /** Changing the value renames or moves the row. */
+  isDefining?: boolean;
   removesRowIfEmpty?: boolean;
   isMediaPath?: boolean;
   /** The value is an id in this table. */
@@ -48,6 +50,7 @@ export interface CsvFile {
 export interface StagedFile extends CsvFile {
   /** The stored names of the non-key columns that the file has. */
   valueColumns: string[];
+  hasMergeColumn: boolean;
   /** False when an error stopped the reading before the end of the file. */
   isComplete: boolean;
 }
@@ -56,7 +59,16 @@ export interface ChangeCounts {
   added: number;
   updated: number;
   removed: number;
+  /** Absent when no row is merged. */
+  merged?: number;
   unchanged: number;
+}
+
+export interface AppliedFile {
+  name: TableName;
+  counts: ChangeCounts;
+  /** The rows that were removed or merged, or whose defining column changed. */
+  disruptedCount: number;
 }
 
 /** What the steps of one import share. */
@@ -67,5 +79,6 @@ export interface ImportRun {
   problems: ProblemLog;
   now: Date;
   isDryRun: boolean;
+  isSnapshot: boolean;
   reportProgress(message: string): void;
 }

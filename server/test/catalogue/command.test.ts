@@ -9,6 +9,7 @@ import {
   BLOCKED_BACKENDS,
   CATALOGUE,
   createDirectory,
+  createFilmRows,
   setUpImporter,
 } from './support';
 
@@ -91,6 +92,17 @@ it.each([
     expect(await selectRows('select from films')).toEqual([]);
   },
 );
+
+it('passes --snapshot and --force to the import', async () => {
+  await importFiles({ 'films.csv': createFilmRows('id,title', 60, 'Harbour') });
+  const directory = await createDirectory({
+    'films.csv': 'id,title\nf1,Harbour',
+  });
+
+  const { stdout } = await runCommand([directory, '--snapshot', '--force']);
+
+  expect(stdout).toContain('59 removed');
+});
 
 it('exits with status 1 and every error', async () => {
   const directory = await createDirectory({

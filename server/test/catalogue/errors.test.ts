@@ -81,6 +81,7 @@ it.each<[string, Files]>([
     'column title: no stored row has this key',
     { 'films.csv': 'id,year\nf3,2027' },
   ],
+  ['is not an IMDb title id', { 'films.csv': 'id,imdb_id\nf1,nm0000123' }],
   ['contains a NUL character', { 'films.csv': 'id,title\nf1,A\0B' }],
   [
     'column remove: "maybe" is neither yes nor no',
@@ -156,6 +157,27 @@ describe('limits', () => {
     });
 
     expect(errors).toEqual([expect.stringContaining(expected)]);
+  });
+
+  it('refuses an id that outgrows its limit when normalized', async () => {
+    // U+0958 is two code points in every normal form.
+    const errors = await listErrors({
+      'films.csv': `id,title\n${'\u0958'.repeat(150)},Harbour`,
+    });
+
+    expect(errors).toEqual([
+      expect.stringMatching(/line 2, column id: .* limit of 200 characters/),
+    ]);
+  });
+
+  it('cuts off a long list of warnings', async () => {
+    const { warnings } = await importFiles({
+      'release_dates.csv': `film_id,country,type,date\n${'f1,SU,tv,1980\n'.repeat(1000)}`,
+    });
+
+    expect(warnings.slice(MAX_PROBLEMS_PER_FILE)).toMatchObject([
+      { cause: 'only the first 200 warnings are listed' },
+    ]);
   });
 
   it('cuts off a long list of errors', async () => {

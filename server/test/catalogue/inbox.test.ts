@@ -8,6 +8,7 @@ import { runWithLock } from '../../src/database/locks';
 import {
   BLOCKED_BACKENDS,
   createDirectory,
+  createFilmRows,
   setUpImporter,
   writeFiles,
 } from './support';
@@ -27,8 +28,8 @@ function writeFilm(directory: string, title: string) {
   });
 }
 
-async function markAsReady(directory: string) {
-  await writeFiles(inbox, { [`${directory}.ready`]: '' });
+async function markAsReady(directory: string, flags = '') {
+  await writeFiles(inbox, { [`${directory}.ready`]: flags });
   await sleep(FILE_TIME_RESOLUTION_MS);
 }
 
@@ -128,6 +129,27 @@ it('reports the errors of a directory and continues with the next', async () => 
   expect(await listTitles()).toEqual(['Harbour']);
 });
 
+it('reports a directory that PostgreSQL refuses and continues with the next', async () => {
+  // Each cell is within its limit, but together they outgrow an index entry.
+  const createCell = (firstCodePoint: number) =>
+    String.fromCodePoint(
+      ...Array.from({ length: 500 }, (_, index) => firstCodePoint + index * 17),
+    );
+  await writeFiles(inbox, {
+    'monday/ticket_sales.csv': `film_id,country,on_sale_at,ticket_url,chain,format
+f1,US,2027-05-01T10:00Z,https://a.example,${createCell(0x4e00)},${createCell(0x7000)}`,
+  });
+  await submitFilm('monday', 'Meadow');
+  await submitFilm('tuesday', 'Harbour');
+
+  await processInbox(context);
+
+  expect(await readReport()).toContain(
+    'monday: PostgreSQL refused its content',
+  );
+  expect(await listTitles()).toEqual(['Harbour']);
+});
+
 it('imports a rejected directory once it is corrected and marked', async () => {
   await submitFilm('monday', '');
   await processInbox(context);
@@ -150,6 +172,27 @@ it('retries an import that lost its database connection', async () => {
   await processInbox(context);
 
   expect(await listTitles()).toEqual(['Harbour']);
+});
+
+describe('a marker with flags', () => {
+  beforeEach(async () => {
+    await importFiles({
+      'films.csv': createFilmRows('id,title', 60, 'Harbour'),
+    });
+    await writeFilm('monday', 'Harbour');
+  });
+
+  it.each([
+    ['--snapshot --force\n', '59 removed'],
+    ['--snapshot', 'it needs --force'],
+    ['--snapshto', 'monday.ready: "--snapshto" is not a flag'],
+  ])('%j gives a report with: %s', async (flags, expected) => {
+    await markAsReady('monday', flags);
+
+    await processInbox(context);
+
+    expect(await readReport()).toContain(expected);
+  });
 });
 
 describe('a directory without a marker', () => {

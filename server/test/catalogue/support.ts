@@ -36,6 +36,20 @@ export function createDateFile(date: string): Files {
   };
 }
 
+/** Each of `rows` is an old id and its new one, such as 'f1,f2'. */
+export function createMerges(table: string, ...rows: string[]): Files {
+  return { [`${table}.csv`]: ['id,merged_into', ...rows].join('\n') };
+}
+
+/** A CSV text of `count` rows, each a film id from f0 upwards followed by `cells`. */
+export function createFilmRows(header: string, count: number, cells: string) {
+  const rows = Array.from(
+    { length: count },
+    (_, index) => `f${index},${cells}`,
+  );
+  return [header, ...rows].join('\n');
+}
+
 export function createPicture(background: string, width = 1000, height = 1500) {
   return sharp({ create: { width, height, channels: 3, background } }).jpeg();
 }

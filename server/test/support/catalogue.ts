@@ -2,7 +2,10 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import Papa from 'papaparse';
-import { importCatalogue } from '../../src/catalogue/importCatalogue';
+import {
+  importCatalogue,
+  type ImportOptions,
+} from '../../src/catalogue/importCatalogue';
 import type { ServerContext } from '../../src/context';
 
 /** Rows by file name without its extension, such as { films: [{ id, title }] }. */
@@ -29,10 +32,11 @@ export async function writeCatalogueDirectory(catalogue: CatalogueRows) {
 export async function importRows(
   context: ServerContext,
   catalogue: CatalogueRows,
+  options?: ImportOptions,
 ) {
   const directory = await writeCatalogueDirectory(catalogue);
   try {
-    return await importCatalogue(context, directory);
+    return await importCatalogue(context, directory, options);
   } finally {
     await rm(directory, { recursive: true });
   }

@@ -1,3 +1,4 @@
+import partition from 'lodash/partition.js';
 import { parseBoolean } from '../cells/text';
 import { CellError, type CellValue, SkippedRowError } from '../cells/types';
 import { type ProblemLog, quoteValue } from '../problems';
@@ -33,7 +34,10 @@ export function createRowParser(
     ...column,
     isRequired: column.emptyValue === undefined,
   }));
-  const values = locateColumns(file.table.values, header).filter(isInFile);
+  const [[mergeColumn], values] = partition(
+    locateColumns(file.table.values, header).filter(isInFile),
+    column => column.name === 'merged_into',
+  );
   const [removeColumn] = locateColumns(
     { remove: { parse: parseBoolean } },
     header,
@@ -100,13 +104,14 @@ export function createRowParser(
     if (!isData(record)) return undefined;
     checkCellCount(record);
     const key = keys.map(column => parseCell(record, column));
-    const remove = isRemoval(record);
+    const mergedInto = mergeColumn ? parseCell(record, mergeColumn) : null;
+    const remove = isRemoval(record) || mergedInto !== null;
     const cells = values.map(column =>
       remove ? null : parseCell(record, column),
     );
     return key.includes(null)
       ? undefined
-      : [record.line, remove, ...key, ...cells];
+      : [record.line, remove, mergedInto, ...key, ...cells];
   }
 
   const valueColumns = values.map(column => column.storedName ?? column.name);
@@ -114,10 +119,12 @@ export function createRowParser(
     columns: [
       'line',
       'remove',
+      'merged_into',
       ...Object.keys(file.table.keys),
       ...valueColumns,
     ],
     valueColumns,
+    hasMergeColumn: mergeColumn !== undefined,
     parseRow,
   };
 }

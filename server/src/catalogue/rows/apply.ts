@@ -1,20 +1,23 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../database/connection';
-import type {
-  ChangeCounts,
-  ImportRun,
-  StagedFile,
-  TableSchema,
-} from '../types';
-import { insertChangedIds } from './changedIds';
+import type { AppliedFile, ImportRun, StagedFile, TableSchema } from '../types';
+import { insertChangedIds, TARGET_TYPES } from './changedIds';
 import {
   getStagingTable,
   listColumns,
   matchKey,
   matchNewKey,
 } from './fragments';
+import { numberReleaseDates, recordDateChanges } from './releaseDates';
 import { applySideEffects } from './sideEffects';
+import { stageMissingRows } from './snapshot';
 import { analyzeIfLarge, countRows } from './statistics';
+
+const NO_ROWS = { count: 0, disruptedCount: 0 };
+
+function listDefiningColumns({ values }: TableSchema) {
+  return Object.keys(values).filter(column => values[column]?.isDefining);
+}
 
 function deleteRows({ table }: StagedFile) {
   return sql`
@@ -44,43 +47,100 @@ function insertRows({ table, valueColumns }: StagedFile) {
     order by ${listColumns(keys)}`;
 }
 
-/** Runs `statement`, records the ids in the keys of its rows as changed, and counts the rows. */
+/**
+ * Runs `statement`, counts its rows, and records the ids in their keys as changed. Likewise for
+ * those of which `isDisrupted` holds, where `written` is the new row and `stored` the old one.
+ */
 async function writeRows(
   transaction: Database,
   table: TableSchema,
   statement: RawBuilder<unknown>,
+  isDisrupted: RawBuilder<unknown>,
 ) {
+  const keys = Object.keys(table.keys);
   const recordings = Object.entries(table.keys).flatMap(([column, { idOf }]) =>
     idOf
-      ? sql`${sql.id(`recorded_${idOf}`)} as (${insertChangedIds(idOf, sql`select ${sql.id(column)} from written`)})`
+      ? sql`
+        ${sql.id(`changed_${column}`)} as (${insertChangedIds(idOf, sql`select ${sql.id(column)} from written`)}),
+        ${sql.id(`disrupted_${column}`)} as (
+          insert into disrupted_targets
+          select distinct ${TARGET_TYPES[idOf]}::target_type, ${sql.id(column)} from disrupted
+          on conflict do nothing
+        )`
       : [],
   );
-  const { rows } = await sql<{ count: number }>`
-    with written as (${statement} returning ${listColumns(Object.keys(table.keys), 'stored')}),
+  const { rows } = await sql<{ count: number; disruptedCount: number }>`
+    with written as (${statement} returning ${listColumns([...keys, ...listDefiningColumns(table)], 'stored')}),
+    disrupted as (
+      select ${listColumns(keys)} from written join ${sql.table(table.name)} stored using (${listColumns(keys)})
+      where ${isDisrupted}
+    ),
     ${sql.join(recordings)}
-    select count(*)::int from written
+    select count(*)::int, (select count(*)::int from disrupted) as "disruptedCount" from written
   `.execute(transaction);
-  return rows[0]?.count ?? 0;
+  return rows[0] ?? NO_ROWS;
 }
 
 /** Makes the stored rows equal to the staged rows of `file`. */
-export async function applyFile(
+async function writeFile(
   run: ImportRun,
   file: StagedFile,
-): Promise<ChangeCounts> {
+): Promise<AppliedFile> {
   const { transaction } = run;
   const { table, valueColumns } = file;
-  run.reportProgress(`Saving ${file.name}`);
-  await applySideEffects(run, file);
-  const removed = await writeRows(transaction, table, deleteRows(file));
+  const stagingTable = getStagingTable(table.name);
+  const definingColumns = listDefiningColumns(table);
+  const isRedefined =
+    definingColumns.length > 0
+      ? sql`(${listColumns(definingColumns, 'written')}) <> (${listColumns(definingColumns, 'stored')})`
+      : sql`false`;
+
   const updated =
     valueColumns.length > 0
-      ? await writeRows(transaction, table, updateRows(file))
-      : 0;
-  const added = await writeRows(transaction, table, insertRows(file));
+      ? await writeRows(transaction, table, updateRows(file), isRedefined)
+      : NO_ROWS;
+  const added = await writeRows(
+    transaction,
+    table,
+    insertRows(file),
+    sql`false`,
+  );
+  const merged = file.hasMergeColumn
+    ? await countRows(
+        transaction,
+        sql`${stagingTable} join ${sql.table(table.name)} using (id) where merged_into is not null`,
+      )
+    : 0;
+  // Removals come last, since a merge moves rows to a target that may be new.
+  await applySideEffects(run, file);
+  const removed = await writeRows(
+    transaction,
+    table,
+    deleteRows(file),
+    sql`true`,
+  );
 
-  const changedCount = added + updated + removed;
+  const changedCount = added.count + updated.count + removed.count;
   await analyzeIfLarge(transaction, changedCount, [table.name]);
-  const rowCount = await countRows(transaction, getStagingTable(table.name));
-  return { added, updated, removed, unchanged: rowCount - changedCount };
+  return {
+    name: table.name,
+    counts: {
+      added: added.count,
+      updated: updated.count,
+      removed: removed.count - merged,
+      ...(merged > 0 && { merged }),
+      unchanged: (await countRows(transaction, stagingTable)) - changedCount,
+    },
+    disruptedCount: updated.disruptedCount + removed.disruptedCount,
+  };
+}
+
+export async function applyFile(run: ImportRun, file: StagedFile) {
+  run.reportProgress(`Saving ${file.name}`);
+  // These steps compare with the stored rows as the merges of earlier files have left them.
+  if (!file.table.keys.id) await stageMissingRows(run, file);
+  if (file.table.name !== 'release_dates') return writeFile(run, file);
+  const numberedFile = await numberReleaseDates(run, file);
+  await recordDateChanges(run);
+  return writeFile(run, numberedFile);
 }

@@ -13,7 +13,11 @@ export async function createChangedIdTables(transaction: Database) {
   await sql`
     create temporary table changed_films (film_id text collate "C" primary key) on commit drop;
     create temporary table changed_people (person_id text collate "C" primary key) on commit drop;
-    create temporary table changed_studios (studio_id text collate "C" primary key) on commit drop
+    create temporary table changed_studios (studio_id text collate "C" primary key) on commit drop;
+    create temporary table new_merges (like merged_ids including indexes) on commit drop;
+    create temporary table disrupted_targets (
+      target_type target_type, target_id text collate "C", primary key (target_type, target_id)
+    ) on commit drop
   `.execute(transaction);
 }
 

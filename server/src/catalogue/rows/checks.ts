@@ -1,8 +1,8 @@
 // Each query selects the line, column and cause of the staged rows that fail a check.
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { StagedFile, TargetTable } from '../types';
 import { TARGET_TYPES } from './changedIds';
-import { getStagingTable, matchNewKey } from './fragments';
+import { getStagingTable, matchNewKey, selectStagedTargets } from './fragments';
 
 export function selectIncompleteRows({ table }: StagedFile, column: string) {
   return sql`
@@ -23,7 +23,30 @@ export function selectMissingMedia({ table }: StagedFile, column: string) {
       and not exists (select from media_files where path = ${path})`;
 }
 
-export function* selectInvalidIds(
+/** `references` has the columns line, remove and id. */
+function* selectInvalidReferences(
+  references: RawBuilder<unknown>,
+  column: string,
+  target: TargetTable,
+  files: StagedFile[],
+) {
+  const stagedTargets = selectStagedTargets(target, files);
+  yield sql`
+    select line, ${column} as column, format('unknown %s id "%s"', ${TARGET_TYPES[target]}::text, id) as cause
+    from (${references}) reference
+    where not exists (select from ${stagedTargets} target where target.id = reference.id)
+      and not exists (select from ${sql.table(target)} target where target.id = reference.id)`;
+  yield sql`
+    select reference.line, ${column} as column, format(
+      case when target.line is null then '"%s" is not in %s.csv, so the snapshot removes it'
+      else '"%s" is removed by %s.csv' end,
+      id, ${target}::text
+    ) as cause
+    from (${references}) reference join ${stagedTargets} target using (id)
+    where target.remove and not reference.remove`;
+}
+
+export function selectInvalidIds(
   file: StagedFile,
   column: string,
   target: TargetTable,
@@ -31,30 +54,29 @@ export function* selectInvalidIds(
 ) {
   const targetFile = files.find(other => other.table.name === target);
   // The ids of a partly read file are unknown, so any reference to it may be valid.
-  if (targetFile === file || targetFile?.isComplete === false) return;
+  if (targetFile === file || targetFile?.isComplete === false) return [];
 
   const id = file.table.values[column]?.idsOf
     ? sql`unnest(${sql.id(column)})`
     : sql.id(column);
-  const selectReferences = (causeTemplate: string) => sql`
-    select line, ${column} as column, format(${causeTemplate}, id) as cause
-    from (select line, remove, ${id} as id from ${getStagingTable(file.table.name)}) reference`;
-  const stagedTargets = targetFile
-    ? getStagingTable(target)
-    : sql`(select '' as id, false as remove where false)`;
+  const references = sql`select line, remove, ${id} as id from ${getStagingTable(file.table.name)}`;
+  return selectInvalidReferences(references, column, target, files);
+}
 
-  yield sql`
-    ${selectReferences(`unknown ${TARGET_TYPES[target]} id "%s"`)}
-    where not exists (select from ${stagedTargets} target where target.id = reference.id)
-      and not exists (select from ${sql.table(target)} target where target.id = reference.id)`;
-  yield sql`
-    ${selectReferences(`"%s" is removed by ${target}.csv`)}
-    where not remove and id in (select id from ${stagedTargets} target where target.remove)`;
+/** A stored merge is not checked again, so that a file can repeat it after its target has gone. */
+export function selectInvalidMergeTargets(
+  target: TargetTable,
+  files: StagedFile[],
+) {
+  const references = sql`
+    select line, false as remove, new_id as id
+    from ${getStagingTable(target)} join new_merges on target_type = ${TARGET_TYPES[target]} and old_id = id`;
+  return selectInvalidReferences(references, 'merged_into', target, files);
 }
 
 export function selectUnmatchedRemovals({ table }: StagedFile) {
   return sql`
     select line, 'id' as column, format('no stored row has the id "%s" to remove', id) as cause
     from ${getStagingTable(table.name)} staged
-    where remove and ${matchNewKey(table)}`;
+    where remove and merged_into is null and ${matchNewKey(table)}`;
 }

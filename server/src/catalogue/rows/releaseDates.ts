@@ -35,9 +35,10 @@ function joinStoredDates({ table }: StagedFile) {
  * Restages release_dates.csv as whole rows keyed by their ordinal, with removals for the
  * stored dates that are left over, so that it is applied like any other file.
  */
-export async function numberReleaseDates(run: ImportRun, files: StagedFile[]) {
-  const file = files.find(({ table }) => table.name === 'release_dates');
-  if (!file) return files;
+export async function numberReleaseDates(
+  run: ImportRun,
+  file: StagedFile,
+): Promise<StagedFile> {
   const { table } = file;
   const valueColumns = Object.keys(table.values);
   const values = valueColumns.map(column =>
@@ -60,9 +61,21 @@ export async function numberReleaseDates(run: ImportRun, files: StagedFile[]) {
 
     analyze staged_release_dates
   `.execute(run.transaction);
-  return files.with(files.indexOf(file), {
+  return {
     ...file,
     table: { ...table, keys: { ...table.keys, ordinal: { parse: Number } } },
     valueColumns,
-  });
+  };
+}
+
+/** Adds to the history, which follows the earliest date of each film, country and type. */
+export async function recordDateChanges({ transaction, now }: ImportRun) {
+  await sql`
+    insert into release_date_changes (film_id, country, type, previous_date, date, changed_at)
+    select film_id, country, type, stored.date, staged.date, ${now}
+    from staged_release_dates staged
+    left join release_dates stored using (film_id, country, type, ordinal)
+    where ordinal = 1 and staged.date is distinct from stored.date
+    order by line
+  `.execute(transaction);
 }

@@ -31,7 +31,7 @@ export function combineRepeatedKeys({ table, valueColumns }: StagedFile) {
     }
   }
   const aggregatedColumns = listColumns([...aggregates.keys()]);
-  const equalColumns = ['remove', ...valueColumns].filter(
+  const equalColumns = ['merged_into', 'remove', ...valueColumns].filter(
     column => !aggregates.has(column),
   );
   const differences = equalColumns.map(

@@ -11,7 +11,8 @@ const LINES_PER_PROGRESS_MESSAGE = 250_000;
 async function createStagingTable(run: ImportRun, table: TableSchema) {
   await sql`
     create temporary table ${getStagingTable(table.name)} on commit drop as
-    select 0 as line, false as remove, * from ${sql.table(table.name)} with no data
+    select 0 as line, false as remove, '' collate "C" as merged_into, *
+    from ${sql.table(table.name)} with no data
   `.execute(run.transaction);
 }
 
@@ -33,9 +34,16 @@ export async function stageFile(
   run.reportProgress(`Reading ${file.name}`);
   await createStagingTable(run, table);
   const header = await readHeader(file, run.problems).catch(logFileError);
-  if (!header) return { ...file, valueColumns: [], isComplete: false };
+  if (!header) {
+    return {
+      ...file,
+      valueColumns: [],
+      hasMergeColumn: false,
+      isComplete: false,
+    };
+  }
 
-  const { columns, valueColumns, parseRow } = createRowParser(
+  const { columns, valueColumns, hasMergeColumn, parseRow } = createRowParser(
     file,
     header,
     run.problems,
@@ -70,5 +78,5 @@ export async function stageFile(
   await sql`
     analyze ${getStagingTable(table.name)} (line, remove, ${listColumns(Object.keys(table.keys))})
   `.execute(run.transaction);
-  return { ...file, valueColumns, isComplete };
+  return { ...file, valueColumns, hasMergeColumn, isComplete };
 }

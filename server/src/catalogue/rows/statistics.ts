@@ -3,12 +3,13 @@ import type { Database } from '../../database/connection';
 
 const LARGE_CHANGE_ROW_COUNT = 1000;
 
+/** `source` is all that follows FROM. */
 export async function countRows(
   transaction: Database,
-  table: RawBuilder<unknown>,
+  source: RawBuilder<unknown>,
 ) {
   const { rows } = await sql<{ count: number }>`
-    select count(*)::int from ${table}
+    select count(*)::int from ${source}
   `.execute(transaction);
   return rows[0]?.count ?? 0;
 }
