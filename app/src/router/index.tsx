@@ -4,6 +4,7 @@ import { useStoreSelector } from '@/hooks/useStore';
 import { AlertsPage } from '@/pages/Alerts';
 import { CountrySetupPage } from '@/pages/CountrySetup';
 import { FilmPage } from '@/pages/Film';
+import { ListImportPage } from '@/pages/ListImport';
 import { PaywallPage } from '@/pages/Paywall';
 import { ProfilePage } from '@/pages/Profile';
 import { SettingsPage } from '@/pages/Settings';
@@ -36,6 +37,7 @@ export function RootNavigator() {
           <Stack.Screen name="Studio" component={ProfilePage} />
           <Stack.Screen name="Alerts" component={AlertsPage} />
           <Stack.Screen name="Settings" component={SettingsPage} />
+          <Stack.Screen name="ListImport" component={ListImportPage} />
           {/* A native modal would cover the snackbar on iOS. */}
           <Stack.Screen
             name="Paywall"

@@ -7,6 +7,7 @@ import { selectAccount, selectSettings } from '@/store/selectors';
 import { AccountSection } from './AccountSection';
 import { AlertsSection } from './AlertsSection';
 import { CountrySection } from './CountrySection';
+import { LibrarySection } from './LibrarySection';
 import { PermissionBanner } from './PermissionBanner';
 import { SubscriptionSection } from './SubscriptionSection';
 
@@ -25,6 +26,7 @@ export function SettingsPage() {
         <PermissionBanner />
         <CountrySection settings={settings} />
         <AlertsSection account={account} settings={settings} />
+        <LibrarySection />
         <SubscriptionSection entitlement={account.entitlement} />
         <AccountSection email={account.user.email} />
       </ScrollView>
