@@ -130,5 +130,3 @@ export function registerSignInRoutes(api: Api, context: ServerContext) {
     },
   );
 }
-
-export function registerSessionRoutes(_api: Api, _context: ServerContext) {}

@@ -30,6 +30,7 @@ export interface PageContent {
   title: string;
   /** Markup, in which the caller has escaped all text. */
   bodyHtml: string;
+  headHtml?: string;
 }
 
 export function renderLink(label: string, url: string) {
@@ -37,7 +38,10 @@ export function renderLink(label: string, url: string) {
 }
 
 /** Renders one of the operator's pages, with links to the others. */
-export function renderPage(config: Config, { title, bodyHtml }: PageContent) {
+export function renderPage(
+  config: Config,
+  { title, bodyHtml, headHtml = '' }: PageContent,
+) {
   const { PUBLIC_URL, TERMS_URL, OPERATOR_NAME, OPERATOR_CONTACT } = config;
   const footerItems = [
     OPERATOR_NAME && `<span>${escapeHtml(OPERATOR_NAME)}</span>`,
@@ -53,6 +57,7 @@ export function renderPage(config: Config, { title, bodyHtml }: PageContent) {
   <meta name="color-scheme" content="dark">
   <title>${escapeHtml(title)} · Forereel</title>
   <style>${STYLE}</style>
+  ${headHtml}
 </head>
 <body>
   <header>Forereel <span aria-hidden="true">&#9679;</span></header>
