@@ -1,12 +1,41 @@
 import type { Device } from '@forereel/core';
 import type { Database } from '../database/connection';
+import { ApiError } from '../http/errors';
 import type { Viewer } from '../http/types';
+
+export const MAX_DEVICES_PER_ACCOUNT = 50;
 
 export async function unregisterDevice(db: Database, sessionHash: Buffer) {
   await db
     .deleteFrom('devices')
     .where('session_hash', '=', sessionHash)
     .execute();
+}
+
+async function assertBelowDeviceLimit(
+  transaction: Database,
+  userId: string,
+  device: Device,
+) {
+  // Concurrent registrations count in turn.
+  await transaction
+    .selectFrom('settings')
+    .select('user_id')
+    .where('user_id', '=', userId)
+    .forUpdate()
+    .execute();
+  const otherDevices = await transaction
+    .selectFrom('devices')
+    .select('push_token')
+    .where('user_id', '=', userId)
+    .where('push_token', '<>', device.push_token)
+    .execute();
+  if (otherDevices.length >= MAX_DEVICES_PER_ACCOUNT) {
+    throw new ApiError(
+      'invalid_request',
+      `An account can get notifications on up to ${MAX_DEVICES_PER_ACCOUNT} devices. Sign out on one to add another.`,
+    );
+  }
 }
 
 /** Registers the token, taking it from any other account that holds it. */
@@ -22,9 +51,12 @@ export async function registerDevice(
     session_hash: sessionHash,
     updated_at: viewer.now,
   };
-  await db
-    .insertInto('devices')
-    .values(row)
-    .onConflict(conflict => conflict.column('push_token').doUpdateSet(row))
-    .execute();
+  await db.transaction().execute(async transaction => {
+    await assertBelowDeviceLimit(transaction, viewer.userId, device);
+    await transaction
+      .insertInto('devices')
+      .values(row)
+      .onConflict(conflict => conflict.column('push_token').doUpdateSet(row))
+      .execute();
+  });
 }

@@ -1,10 +1,10 @@
-import { deliverNextBatch } from '../alerts/delivery/deliver';
 import { processFilmChanges } from '../alerts/filmChanges';
 import { sendNextAppleRequest } from '../auth/appleRequests';
 import { verifyExpiredSubscriptions } from '../billing/renewals';
 import { processInbox } from '../catalogue/inbox';
 import type { ServerContext } from '../context';
 import { startCron } from './cron';
+import { startDelivery } from './delivery';
 import { startPolling } from './polling';
 
 const POLL_INTERVAL_MS = 500;
@@ -21,9 +21,7 @@ export async function startJobs(context: ServerContext) {
     startPolling({ ...options, name: 'film_changes' }, () =>
       processFilmChanges(context),
     ),
-    startPolling({ ...options, name: 'delivery' }, () =>
-      deliverNextBatch(context),
-    ),
+    startDelivery(context),
     startPolling(
       {
         ...options,

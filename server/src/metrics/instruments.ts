@@ -1,4 +1,6 @@
+import type { Device } from '@forereel/core';
 import { Counter, Gauge, Histogram } from 'prom-client';
+import type { PushResult } from '../context';
 
 const DURATION_BUCKETS = [0.001, 0.005, 0.025, 0.1, 0.25, 1, 2.5, 10];
 
@@ -16,11 +18,19 @@ export const poolWaitDuration = new Histogram({
   buckets: DURATION_BUCKETS,
 });
 
-export const pushCount = new Counter({
+const pushCount = new Counter({
   name: 'forereel_pushes_total',
   help: 'Push attempts, by result and by the reason of a failure.',
   labelNames: ['platform', 'result', 'reason'],
 });
+
+export function countPush(platform: Device['platform'], result: PushResult) {
+  pushCount.inc(
+    result === 'delivered'
+      ? { platform, result }
+      : { platform, result: 'failed', reason: result },
+  );
+}
 
 export const oldestDueAlertAge = new Gauge({
   name: 'forereel_oldest_due_alert_age_seconds',

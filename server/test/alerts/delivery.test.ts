@@ -1,6 +1,5 @@
 import times from 'lodash/times';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { deliverNextBatch } from '../../src/alerts/delivery/deliver';
 import { processFilmChanges } from '../../src/alerts/filmChanges';
 import {
   BASE_CATALOGUE,
@@ -62,7 +61,7 @@ describe('timing', () => {
   test('a due reminder waits while its film has a queued change', async () => {
     await importDate(server, getDay(60));
     server.setTime(`${getDay(4)}T09:00:00Z`);
-    await deliverNextBatch(server.context);
+    await server.runDelivery();
     expect(server.pushes).toEqual([]);
   });
 

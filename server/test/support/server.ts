@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { addDays, type SettingsUpdate } from '@forereel/core';
 import { sql } from 'kysely';
-import { deliverNextBatch } from '../../src/alerts/delivery/deliver';
+import { createDispatcher } from '../../src/alerts/delivery/dispatcher';
 import { processFilmChanges } from '../../src/alerts/filmChanges';
 import { buildServer } from '../../src/app';
 import { sendNextAppleRequest } from '../../src/auth/appleRequests';
@@ -94,6 +94,12 @@ export async function createTestServer(
     };
   }
 
+  /** Sends the due alerts, one batch at a time. */
+  async function runDelivery() {
+    const { dispatchBatch, waitForBatches } = createDispatcher(context);
+    while (await dispatchBatch()) await waitForBatches();
+  }
+
   return {
     api,
     context,
@@ -101,6 +107,7 @@ export async function createTestServer(
     pushes,
     createClient: (token: string) => createClient(api, token),
     createUser,
+    runDelivery,
     importRows: (catalogue: CatalogueRows) => importRows(context, catalogue),
     setTime(instant: string | number) {
       time = new Date(instant).getTime();
@@ -110,7 +117,7 @@ export async function createTestServer(
       while (await verifyExpiredSubscriptions(context));
       while (await sendNextAppleRequest(context));
       await processFilmChanges(context);
-      while (await deliverNextBatch(context));
+      await runDelivery();
     },
     /** Empties every table and restores the clock and the fakes. */
     async reset() {

@@ -1,72 +1,136 @@
+import { randomUUID } from 'node:crypto';
 import type { Device } from '@forereel/core';
-import { sql } from 'kysely';
+import { type ExpressionBuilder, sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import sortBy from 'lodash/sortBy.js';
 import type { Database } from '../../database/connection';
-import { runWithLock } from '../../database/locks';
-import { ALERT_SOURCE_COLUMNS } from '../notifications';
-import type { AlertSource } from '../text';
+import { acquireLock } from '../../database/locks';
+import type { DB } from '../../database/tables';
+import { SECOND_MS } from '../../time/durations';
+import type { ReminderKey } from '../notifications';
+import { URGENT_KINDS } from './kinds';
 
-const BATCH_SIZE = 500;
+export const LEASE_DURATION_MS = 15 * SECOND_MS;
+/** Leases follow PostgreSQL's clock, which all servers share. */
+export const LEASE_EXPIRY = sql<Date>`clock_timestamp() + ${sql.lit(`${LEASE_DURATION_MS} ms`)}`;
 
-export interface ClaimedReminder extends AlertSource {
-  /** The row's ctid, which cannot change while the row is locked. */
-  row_id: string;
-  id: string;
-  film_id: string;
-  expires_at: Date;
-  is_expired: boolean;
-  country: string;
-  timezone: string;
-  devices: Device[];
+interface ClaimOptions {
+  now: Date;
+  batchSize: number;
+  /** The leases that this server is still working on, even if they have expired. */
+  activeLeaseIds: string[];
+}
+
+function isClaimable(
+  eb: ExpressionBuilder<DB, 'reminders'>,
+  { now, activeLeaseIds }: ClaimOptions,
+) {
+  // A reminder may be about to be cancelled until a queued change has been applied to its user.
+  const unappliedChanges = eb
+    .selectFrom('film_changes')
+    .select('version')
+    .whereRef('film_changes.film_id', '=', 'reminders.film_id')
+    .where('version', '>', ({ selectFrom }) =>
+      selectFrom('settings')
+        .select('reconciled_version')
+        .whereRef('settings.user_id', '=', 'reminders.user_id'),
+    );
+  return eb.and([
+    eb('due_at', '<=', now),
+    eb('lease_id', 'is', null).or(
+      sql<boolean>`lease_expires_at < now() and lease_id <> all(${activeLeaseIds})`,
+    ),
+    eb.not(eb.exists(unappliedChanges)),
+  ]);
+}
+
+async function listNextRecipients(db: Database, options: ClaimOptions) {
+  const earliest = db
+    .selectFrom('reminders')
+    .select('user_id')
+    .where(eb => isClaimable(eb, options))
+    .orderBy('due_at')
+    .limit(options.batchSize);
+  // A generic plan can use the partial index only when the kinds are literals.
+  const urgent = await earliest
+    .where(
+      'kind',
+      'in',
+      URGENT_KINDS.map(kind => sql.lit(kind)),
+    )
+    .execute();
+  return [...urgent, ...(await earliest.execute())]
+    .slice(0, options.batchSize)
+    .map(row => row.user_id);
+}
+
+function leaseReminders(
+  db: Database,
+  leaseId: string,
+  userIds: string[],
+  options: ClaimOptions,
+) {
+  const claimable = db
+    .selectFrom('reminders')
+    .select(sql`ctid`.as('ctid'))
+    .where(eb => eb('user_id', '=', eb.fn.any(eb.val(userIds))))
+    .where(eb => sql<boolean>`${isClaimable(eb, options)} is true`)
+    .forUpdate()
+    .skipLocked();
+  return db
+    .updateTable('reminders')
+    .set({ lease_id: leaseId, lease_expires_at: LEASE_EXPIRY })
+    .where(sql<boolean>`ctid = any(array${claimable})`)
+    .returning(({ eb, selectFrom }) => [
+      'id',
+      'user_id',
+      'film_id',
+      'kind',
+      'event_key',
+      'fire_at',
+      'expires_at',
+      'attempt_count',
+      'retry_tokens',
+      'is_read',
+      eb('expires_at', '<=', options.now).as('is_expired'),
+      selectFrom('settings')
+        .select('timezone')
+        .whereRef('settings.user_id', '=', 'reminders.user_id')
+        .$asScalar()
+        .$notNull()
+        .as('timezone'),
+      jsonArrayFrom(
+        selectFrom('devices')
+          .select(['push_token', 'platform'])
+          .whereRef('devices.user_id', '=', 'reminders.user_id')
+          .$narrowType<Device>(),
+      ).as('devices'),
+    ])
+    .execute();
 }
 
 /**
- * Locks a batch of due reminders in `transaction` and returns their row ids.
+ * Leases every due reminder of the users who have the next `batchSize` due reminders.
  * Servers claim in turn, so all of a user's due reminders go to one of them.
  */
-export function claimDueReminders(
-  db: Database,
-  transaction: Database,
-  now: Date,
-) {
-  // A reminder of a film with a queued change may be about to be cancelled.
-  const isDue = sql`due_at <= ${now} and film_id not in (select film_id from film_changes)`;
-  return runWithLock(db, 'reminderClaim', async () => {
-    const { rows } = await sql<{ row_id: string }>`
-      select claimed.row_id
-      from (
-        select distinct user_id from (
-          select user_id from reminders where ${isDue}
-          order by due_at limit ${sql.lit(BATCH_SIZE)} for update skip locked
-        ) earliest
-      ) recipient
-      cross join lateral (
-        select ctid as row_id from reminders
-        where user_id = recipient.user_id and (${isDue}) is true
-        for update skip locked
-      ) claimed
-    `.execute(transaction);
-    return rows.map(row => row.row_id);
+export function claimDueReminders(db: Database, options: ClaimOptions) {
+  return db.transaction().execute(async transaction => {
+    await acquireLock(transaction, 'reminderClaim');
+    const userIds = await listNextRecipients(transaction, options);
+    const id = randomUUID();
+    const reminders = await leaseReminders(transaction, id, userIds, options);
+    return { id, reminders: sortBy(reminders, 'fire_at', 'id') };
   });
 }
 
-export async function loadClaimedReminders(
-  transaction: Database,
-  rowIds: string[],
-  now: Date,
-) {
-  const { rows } = await sql<ClaimedReminder>`
-    select
-      reminder.ctid as row_id, reminder.id, reminder.film_id, ${ALERT_SOURCE_COLUMNS},
-      reminder.expires_at, reminder.expires_at <= ${now} as is_expired, settings.country, settings.timezone,
-      (
-        select coalesce(json_agg(json_build_object('push_token', push_token, 'platform', platform)), '[]')
-        from devices
-        where user_id = reminder.user_id
-          and (reminder.retry_tokens is null or push_token = any(reminder.retry_tokens))
-      ) as devices
-    from reminders reminder join settings using (user_id)
-    where reminder.ctid = any(${rowIds}::tid[])
-    order by reminder.fire_at, reminder.id
-  `.execute(transaction);
-  return rows;
+export type Lease = Awaited<ReturnType<typeof claimDueReminders>>;
+export type ClaimedReminder = Lease['reminders'][number];
+
+export function getKey({
+  user_id,
+  film_id,
+  kind,
+  event_key,
+}: ReminderKey): ReminderKey {
+  return { user_id, film_id, kind, event_key };
 }
