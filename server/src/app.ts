@@ -12,7 +12,6 @@ import {
   registerCalendarRoutes,
 } from './calendar/routes';
 import type { ServerContext } from './context';
-import { registerShareRoute } from './details/routes';
 import { registerFeedRoutes } from './feed/routes';
 import { registerFilmRoutes } from './filmPage/routes';
 import { registerFollowRoutes } from './follows/routes';
@@ -20,8 +19,10 @@ import { handleError } from './http/errors';
 import { registerPlugins } from './http/plugins';
 import { type Api, EMPTY_RESPONSE } from './http/types';
 import { registerMediaRoutes } from './media/routes';
+import { registerAppLinkRoutes } from './pages/appLinks';
 import { registerDeleteAccountPage } from './pages/deleteAccount';
 import { registerPrivacyPage } from './pages/privacy';
+import { registerSharedPage } from './pages/shared';
 import { registerProfileRoutes } from './profiles/routes';
 import { registerSearchRoutes } from './search/routes';
 import { registerSyncRoute } from './sync/routes';
@@ -52,7 +53,8 @@ function registerPublicRoutes(api: Api, context: ServerContext) {
   registerPrivacyPage(api, context);
   registerDeleteAccountPage(api, context);
   registerCalendarFileRoute(api, context);
-  registerShareRoute(api, context);
+  registerSharedPage(api, context);
+  registerAppLinkRoutes(api, context);
 }
 
 function registerAuthenticatedRoutes(api: Api, context: ServerContext) {
