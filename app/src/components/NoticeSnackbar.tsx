@@ -1,5 +1,9 @@
-import { StyleSheet } from 'react-native';
+import type { NavigationContainerRef } from '@react-navigation/native';
+import { useSyncExternalStore } from 'react';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { StackParams } from '@/constants/routes';
 import { layout, radius, space, typography } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
@@ -10,10 +14,36 @@ import { Text } from './Text';
 
 const DURATION_MS = 5000;
 
-export function NoticeSnackbar() {
+/** The pages whose main buttons lie where the snackbar would otherwise be. */
+const TOP_SNACKBAR_PAGES: (keyof StackParams)[] = [
+  'Welcome',
+  'CountrySetup',
+  'Paywall',
+];
+
+type NavigationRef = NavigationContainerRef<ReactNavigation.RootParamList>;
+
+/** Returns a position under the header, or else above the keyboard or the bottom bar. */
+function usePosition(navigationRef: NavigationRef): ViewStyle {
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  const pageName = useSyncExternalStore(
+    onChange => navigationRef.addListener('state', onChange),
+    () => navigationRef.isReady() && navigationRef.getCurrentRoute()?.name,
+  );
+  return TOP_SNACKBAR_PAGES.some(name => name === pageName)
+    ? { top: insets.top + layout.headerHeight, bottom: 'auto' }
+    : { bottom: Math.max(keyboardHeight, layout.actionBarHeight - space.xs) };
+}
+
+export function NoticeSnackbar({
+  navigationRef,
+}: {
+  navigationRef: NavigationRef;
+}) {
   const dispatch = useStoreDispatch();
   const notice = useStoreSelector(state => state.overlays.notice);
-  const keyboardHeight = useKeyboardHeight();
+  const position = usePosition(navigationRef);
   useAnnouncement(notice?.message);
   if (!notice) return null;
 
@@ -41,9 +71,7 @@ export function NoticeSnackbar() {
           contentStyle: styles.action,
         }
       }
-      wrapperStyle={{
-        bottom: Math.max(keyboardHeight, layout.actionBarHeight - space.xs),
-      }}
+      wrapperStyle={position}
       style={styles.snackbar}
     >
       <Text color="secondary">{message}</Text>

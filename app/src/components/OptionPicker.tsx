@@ -2,7 +2,7 @@ import { listCountries } from '@forereel/core';
 import { Picker } from '@react-native-picker/picker';
 import once from 'lodash/once';
 import { StyleSheet } from 'react-native';
-import { layout, palette, space, typography } from '@/constants/theme';
+import { layout, palette, space } from '@/constants/theme';
 import { Card } from './Card';
 import type { SelectionProps } from './options';
 
@@ -37,12 +37,6 @@ export function OptionPicker({
 
 const styles = StyleSheet.create({
   frame: { paddingHorizontal: space.md, backgroundColor: palette.raised },
-  picker: {
-    minHeight: layout.controlHeight,
-    borderWidth: 0,
-    backgroundColor: palette.raised,
-    color: palette.text,
-    fontSize: typography.lead.fontSize,
-  },
+  picker: { minHeight: layout.controlHeight, color: palette.text },
   item: { color: palette.text },
 });

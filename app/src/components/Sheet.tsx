@@ -1,12 +1,10 @@
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
-  BottomSheetModal,
   BottomSheetScrollView,
-  useBottomSheetModal,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useCallback, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import {
   BackHandler,
   Keyboard,
@@ -14,10 +12,13 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import tw from 'twrnc';
-import { palette, radius, space } from '@/constants/theme';
+import { contentColumnStyle, palette, radius, space } from '@/constants/theme';
 import { IconButton } from './IconButton';
+import { closeSheet, registerSheet } from './openSheets';
 import { Text } from './Text';
 
 interface Props {
@@ -48,69 +49,73 @@ function SheetHandle() {
   return <View style={styles.handle} />;
 }
 
-/** A bottom sheet that opens when it is mounted. */
+/**
+ * A bottom sheet that opens when it is mounted. It brings its own gesture root,
+ * so that a launch loads neither Gesture Handler nor Reanimated.
+ */
 export function Sheet({ title, onDismiss, children }: Props) {
   const insets = useSafeAreaInsets();
-  const sheetRef = useRef<BottomSheetModal>(null);
-  const closeSheet = useCloseSheet();
 
   useEffect(() => {
     Keyboard.dismiss();
-    sheetRef.current?.present();
-  }, []);
-
-  useEffect(() => {
     if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
-      closeSheet,
+      () => {
+        closeSheet();
+        return true;
+      },
     );
     return () => subscription.remove();
-  }, [closeSheet]);
+  }, []);
 
   return (
-    <BottomSheetModal
-      ref={sheetRef}
-      onDismiss={onDismiss}
-      topInset={insets.top}
-      // Content panning would take vertical drags away from a picker wheel.
-      enableContentPanningGesture={false}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      backdropComponent={SheetBackdrop}
-      backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
-    >
-      <BottomSheetScrollView>
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          style={{ paddingBottom: insets.bottom + space.lg }}
+    <Portal>
+      <GestureHandlerRootView style={contentColumnStyle}>
+        <BottomSheet
+          ref={registerSheet}
+          onClose={onDismiss}
+          topInset={insets.top}
+          enablePanDownToClose
+          // Content panning would take vertical drags away from a picker wheel.
+          enableContentPanningGesture={false}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          backdropComponent={SheetBackdrop}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
         >
-          <View style={styles.header}>
-            <Text role="heading" variant="section" style={tw`flex-1`}>
-              {title}
-            </Text>
-            <IconButton
-              icon="close"
-              label="Close"
-              color="secondary"
-              onPress={closeSheet}
-            />
-          </View>
-          {children}
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
+          <BottomSheetScrollView>
+            <View
+              role="dialog"
+              aria-modal
+              aria-label={title}
+              onAccessibilityEscape={closeSheet}
+              style={{ paddingBottom: insets.bottom + space.lg }}
+            >
+              <View style={styles.header}>
+                <Text role="heading" variant="section" style={tw`flex-1`}>
+                  {title}
+                </Text>
+                <IconButton
+                  icon="close"
+                  label="Close"
+                  color="secondary"
+                  onPress={closeSheet}
+                />
+              </View>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Portal>
   );
 }
 
-/** Returns a function that closes the open sheet and reports whether there was one. */
 export function useCloseSheet() {
-  const { dismiss } = useBottomSheetModal();
-  return useCallback(() => dismiss(), [dismiss]);
+  return closeSheet;
 }
 
 const styles = StyleSheet.create({

@@ -1,15 +1,15 @@
 import times from 'lodash/times';
-import { Fragment, type ReactNode, useEffect } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import { Fragment, type ReactNode, useEffect, useState } from 'react';
+import {
+  AccessibilityInfo,
+  Animated,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { palette, radius, space } from '@/constants/theme';
 
-/** Repeats `children` in a pulse, which Reanimated skips under reduced motion. */
+/** Repeats `children` in a pulse, unless the user has asked for reduced motion. */
 export function Skeleton({
   count = 1,
   children,
@@ -17,18 +17,27 @@ export function Skeleton({
   count?: number;
   children: ReactNode;
 }) {
-  const opacity = useSharedValue(1);
+  const [opacity] = useState(() => new Animated.Value(1));
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.55, { duration: 800 }), -1, true));
+    const fadeTo = (toValue: number) =>
+      Animated.timing(opacity, {
+        toValue,
+        duration: 800,
+        useNativeDriver: true,
+      });
+    const pulse = Animated.loop(Animated.sequence([fadeTo(0.55), fadeTo(1)]));
+    AccessibilityInfo.isReduceMotionEnabled().then(isReduced => {
+      if (!isReduced) pulse.start();
+    });
+    return pulse.stop;
   }, [opacity]);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   return (
     <Animated.View
       accessible
       role="progressbar"
       aria-label="Loading"
-      style={[styles.group, pulseStyle]}
+      style={[styles.group, { opacity }]}
     >
       {times(count, index => (
         <Fragment key={index}>{children}</Fragment>

@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import type { TextStyle, ViewStyle } from 'react-native';
 
 export const palette = {
   ground: '#000000',
@@ -72,19 +72,25 @@ export const radius = {
 export const layout = {
   touchTarget: 44,
   controlHeight: 50,
+  headerHeight: 64,
   tabBarHeight: 62,
   actionBarHeight: 74,
   maxContentWidth: 600,
   posterAspectRatio: 2 / 3,
 } as const;
 
-/** For a TextInput that fills a row whose own border shows the focus. */
+/** Keeps a page or a sheet to a readable width on a tablet. */
+export const contentColumnStyle: ViewStyle = {
+  flex: 1,
+  alignSelf: 'center',
+  width: '100%',
+  maxWidth: layout.maxContentWidth,
+};
+
+/** For a TextInput that fills a row. */
 export const inputTextStyle: TextStyle = {
   flex: 1,
-  minWidth: 0,
   minHeight: layout.touchTarget,
-  outlineStyle: 'solid',
-  outlineWidth: 0,
   color: palette.text,
   fontSize: typography.lead.fontSize,
 };

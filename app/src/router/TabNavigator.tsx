@@ -31,7 +31,7 @@ export function TabNavigator() {
           tabBarInactiveTintColor: palette.muted,
           tabBarLabelPosition: 'below-icon',
           tabBarAllowFontScaling: false,
-          tabBarLabelStyle: styles.label,
+          tabBarLabelStyle: typography.caption,
           tabBarStyle: [
             styles.bar,
             { height: layout.tabBarHeight + insets.bottom },
@@ -62,7 +62,6 @@ export function TabNavigator() {
 }
 
 const styles = StyleSheet.create({
-  label: { ...typography.caption, fontFamily: 'System' },
   bar: {
     position: 'absolute',
     paddingTop: space.xs,

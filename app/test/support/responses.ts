@@ -1,9 +1,14 @@
-export const SESSION = { token: 'session-token', user_id: 'user' };
+export const SESSION = {
+  token: 'session-token',
+  user_id: '0b6f8f0e-7c1d-4a52-9d55-3f0c2a6e1b47',
+};
 
 export const FILM = {
   id: 'film',
   title: 'Night Ferry',
   year: 2027,
+  status: null,
+  release: { date: '2027-02-12', type: 'theatrical', country: 'GB' },
   rating_avg: null,
   poster_url: null,
   poster_thumbnail_url: null,
@@ -12,14 +17,20 @@ export const FILM = {
   is_us_fallback: false,
   digital_date: null,
   tickets_on_sale: false,
+  has_watch_offers: false,
 };
 
 const DIRECTOR = { target_type: 'person', target_id: 'director', name: 'Dana' };
 
 const DEFAULT_BODIES = {
   '/account': {
-    user: { id: SESSION.user_id, email: 'ana@example.com' },
+    user: {
+      id: SESSION.user_id,
+      email: 'ana@example.com',
+      created_at: '2027-01-01T09:00:00.000Z',
+    },
     settings: {
+      user_id: SESSION.user_id,
       country: 'GB',
       country_source: 'device',
       reminder_time: '09:00',
@@ -35,19 +46,28 @@ const DEFAULT_BODIES = {
     can_push: false,
     ticket_countries: ['US'],
   },
+  '/sync': {
+    server_time: new Date('2027-01-08T12:00:00').toISOString(),
+    catalogue_version: '1',
+    user_version: '1',
+  },
   '/feed': {
     coming_soon: [
       {
         ...FILM,
         reason: 'Because you follow Dana (Director)',
-        links: [{ ...DIRECTOR, role: 'director' }],
+        links: [{ ...DIRECTOR, role: 'director', jobs: [], minor_kind: null }],
+        news: null,
       },
     ],
     newly_released: [],
   },
   '/library': {
-    follows: [{ ...DIRECTOR, roles: null, image_url: null, film: null }],
+    follows: [
+      { ...DIRECTOR, roles: null, alerts: true, image_url: null, film: null },
+    ],
     saved: [],
+    saved_offers: [],
     hidden: [],
     updated_at: null,
   },
@@ -60,6 +80,12 @@ const DEFAULT_BODIES = {
     country: 'GB',
     synopsis: 'The last crossing.',
     trailer_url: null,
+    original_title: null,
+    runtime_min: null,
+    certification: null,
+    rating_votes: null,
+    local_dates: [],
+    ticket_sales: [],
     ticket_sale: null,
     genres: [],
     studios: [],
