@@ -8,7 +8,13 @@ input {
 #root select {
   border: 0;
   background: inherit;
-  font: 16px system-ui;
+  font-size: 16px;
+}
+
+/* React Navigation names another font for the web than the app's text has. */
+a[role='tab'] > [dir='auto'] {
+  font-family:
+    -apple-system, 'Segoe UI', Roboto, Helvetica, sans-serif !important;
 }
 
 /* Text wraps inside its parent, however long its words are. */

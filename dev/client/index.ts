@@ -1,9 +1,12 @@
 import '@expo/metro-runtime';
+import iconFont from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
 import { registerRootComponent } from 'expo';
-import { createElement, Suspense, use } from 'react';
+import { loadAsync } from 'expo-font';
+import { createElement, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { App } from '@/App';
 import type { Services } from '@/services/types';
+import './browser.css';
 import { connectDevConsole } from './devConsole';
 import { createFakeBilling } from './fakeBilling';
 
@@ -23,12 +26,16 @@ async function createServices(): Promise<Services> {
   };
 }
 
+// A phone build has the font built in.
+if (Platform.OS === 'web') loadAsync({ Ionicons: iconFont });
+
 const servicesPromise = createServices();
 
+// Not Suspense, which would hold the first screen back for 300 ms.
 function DevApp() {
-  return createElement(App, { services: use(servicesPromise) });
+  const [services, setServices] = useState<Services | null>(null);
+  useEffect(() => void servicesPromise.then(setServices), []);
+  return services && createElement(App, { services });
 }
 
-registerRootComponent(() =>
-  createElement(Suspense, null, createElement(DevApp)),
-);
+registerRootComponent(DevApp);

@@ -1,13 +1,13 @@
 import type { Follow } from '@forereel/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import tw from 'twrnc';
 import { layout, palette, radius } from '@/constants/theme';
 import { useFollow } from '@/hooks/useFollow';
 import { BottomBar } from './BottomBar';
 import { Button } from './Button';
+import { FollowOptionsButton } from './FollowOptionsButton';
 
-/** The bar at the foot of a detail page: Follow, then any `children`. */
+/** The bar at the foot of a detail page: Follow and its options, then any `children`. */
 export function ActionBar({
   target,
   children,
@@ -24,15 +24,19 @@ export function ActionBar({
         icon={isFollowing ? 'checkmark' : 'add'}
         variant={isFollowing ? 'secondary' : 'primary'}
         onPress={toggleFollow}
-        style={tw`flex-1`}
+        style={styles.follow}
       />
+      <FollowOptionsButton target={target} style={styles.iconButton} />
       {children}
     </BottomBar>
   );
 }
 
 const styles = StyleSheet.create({
+  // Keeps the label whole beside three icon buttons on a narrow phone.
+  follow: { flex: 1, minWidth: 128 },
   iconButton: {
+    flexShrink: 1,
     width: layout.controlHeight,
     borderRadius: radius.card,
     backgroundColor: palette.raised,

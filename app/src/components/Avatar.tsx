@@ -1,5 +1,5 @@
 import type { TargetType } from '@forereel/core';
-import { formatInitials } from '@/text/people';
+import { formatInitials } from '@/text/placeholders';
 import { Picture } from './Picture';
 import { Text } from './Text';
 

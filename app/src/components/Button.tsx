@@ -39,6 +39,7 @@ export function Button({
   return (
     <PaperButton
       mode={variant === 'text' ? 'text' : 'contained'}
+      compact
       buttonColor={background}
       textColor={palette[color]}
       icon={leading ? () => leading : undefined}

@@ -50,6 +50,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: palette.card,
   },
-  text: { maxWidth: '100%', textAlign: 'center' },
+  text: { textAlign: 'center' },
   action: { minWidth: 160, marginTop: space.lg },
 });

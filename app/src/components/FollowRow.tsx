@@ -1,4 +1,5 @@
 import type { Follow } from '@forereel/core';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import tw from 'twrnc';
 import { radius, space } from '@/constants/theme';
@@ -40,12 +41,13 @@ export function FollowPill({ target, isQuiet }: FollowPillProps) {
   );
 }
 
-/** A person, studio or film that opens on a tap, beside its follow toggle. */
+/** A person, studio or film that opens on a tap, beside any `children` and its follow toggle. */
 export function FollowRow({
   target,
   caption,
   isQuiet,
-}: FollowPillProps & { caption: string }) {
+  children,
+}: FollowPillProps & { caption: string; children?: ReactNode }) {
   const openTarget = useOpenTarget();
   return (
     <View style={styles.row}>
@@ -70,6 +72,7 @@ export function FollowRow({
           )}
         </View>
       </Touchable>
+      {children}
       <FollowPill target={target} isQuiet={isQuiet} />
     </View>
   );

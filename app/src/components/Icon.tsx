@@ -1,8 +1,11 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import {
+  Ionicons,
+  type IoniconsIconName,
+} from '@react-native-vector-icons/ionicons/static';
 import { memo } from 'react';
 import { palette, type PaletteColor } from '@/constants/theme';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = IoniconsIconName;
 
 interface Props {
   name: IconName;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import tw from 'twrnc';
+import { StyleSheet } from 'react-native';
 import type { PaletteColor } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -22,13 +22,13 @@ export function IconButton({
   ...props
 }: Props) {
   return (
-    <Touchable
-      aria-label={label}
-      style={[tw`items-center justify-center`, style]}
-      {...props}
-    >
+    <Touchable aria-label={label} style={[styles.button, style]} {...props}>
       <Icon name={icon} color={color} size={size} />
       {children}
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center' },
+});

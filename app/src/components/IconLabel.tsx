@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-import tw from 'twrnc';
+import { StyleSheet, View } from 'react-native';
 import type { PaletteColor } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -13,11 +12,16 @@ interface Props {
 
 export function IconLabel({ icon, color, label, variant = 'tag' }: Props) {
   return (
-    <View style={tw`flex-row items-start gap-1.5`}>
+    <View style={styles.row}>
       <Icon name={icon} size={14} color={color} />
-      <Text variant={variant} color={color} style={tw`shrink`}>
+      <Text variant={variant} color={color} style={styles.label}>
         {label}
       </Text>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
+  label: { flexShrink: 1 },
+});

@@ -1,20 +1,28 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItemInfo,
+} from '@shopify/flash-list';
 import {
   Children,
   type ElementType,
   isValidElement,
   type ReactElement,
   type ReactNode,
+  type Ref,
   useState,
 } from 'react';
-import { RefreshControl } from 'react-native';
+import { RefreshControl, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, palette, space } from '@/constants/theme';
 import { useStoreDispatch } from '@/hooks/useStore';
 import { syncWithServer } from '@/store/sync';
 import { NextPageFooter, type Pagination } from './NextPageFooter';
 
-interface Props {
+export type ListRef = FlashListRef<ReactElement>;
+
+export interface ListProps extends Pick<ScrollViewProps, 'onScroll'> {
+  ref?: Ref<ListRef>;
   /** Each element is one row. Arrays are flattened; fragments are not. */
   children: ReactNode;
   onEndReached?(): void;
@@ -47,7 +55,8 @@ export function List({
   onEndReached,
   pagination,
   stickyComponent,
-}: Props) {
+  ...props
+}: ListProps) {
   const dispatch = useStoreDispatch();
   const insets = useSafeAreaInsets();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -61,6 +70,7 @@ export function List({
 
   return (
     <FlashList
+      {...props}
       data={rows}
       renderItem={renderRow}
       keyExtractor={getKey}

@@ -33,7 +33,7 @@ export function Picture({ url, name, fallback, style, children }: Props) {
         <Image
           source={url}
           recyclingKey={url}
-          accessibilityLabel=""
+          aria-hidden
           onError={() => setFailedUrl(url)}
           style={StyleSheet.absoluteFill}
         />

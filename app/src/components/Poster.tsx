@@ -2,6 +2,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { layout, palette, radius, space } from '@/constants/theme';
 import { Icon } from './Icon';
 import { Picture } from './Picture';
+import { PosterTitle } from './PosterTitle';
 import { Text } from './Text';
 
 interface Props {
@@ -18,16 +19,7 @@ export function Poster({ title, url, tag, rating = null, style }: Props) {
       url={url}
       name={title}
       style={[styles.poster, style]}
-      fallback={
-        <Text
-          variant="tag"
-          numberOfLines={4}
-          allowFontScaling={false}
-          style={styles.title}
-        >
-          {title}
-        </Text>
-      }
+      fallback={<PosterTitle title={title} />}
     >
       {tag && (
         <View style={[styles.badge, styles.tag]}>
@@ -58,7 +50,6 @@ const styles = StyleSheet.create({
     aspectRatio: layout.posterAspectRatio,
     borderRadius: radius.poster,
   },
-  title: { padding: space.xs, textAlign: 'center' },
   badge: {
     position: 'absolute',
     top: space.sm,

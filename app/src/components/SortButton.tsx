@@ -2,27 +2,28 @@ import type { FilmSort } from '@forereel/core';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { palette, radius } from '@/constants/theme';
-import { useStoreDispatch, useStoreSelector } from '@/hooks/useStore';
-import { selectFilmSort } from '@/store/selectors';
-import { filmSortChanged } from '@/store/slices/settings';
 import { IconButton } from './IconButton';
+import { closeSheet } from './openSheets';
 import { OptionRow } from './OptionRow';
-import { Sheet, useCloseSheet } from './Sheet';
+import type { SelectionProps } from './options';
+import { Sheet } from './Sheet';
 
-const SORT_OPTIONS: { value: FilmSort; label: string }[] = [
+export const FILM_SORT_OPTIONS: { value: FilmSort; label: string }[] = [
   { value: 'theatrical', label: 'Theatrical date' },
   { value: 'digital', label: 'Digital release date' },
   { value: 'title', label: 'Title' },
 ];
 
-export function SortButton() {
-  const dispatch = useStoreDispatch();
-  const sort = useStoreSelector(selectFilmSort);
-  const closeSheet = useCloseSheet();
+/** The first of `options` is the default order. Any other tints the button. */
+export function SortButton<Sort>({
+  options,
+  value,
+  onChange,
+}: SelectionProps<Sort>) {
   const [isOpen, setIsOpen] = useState(false);
 
-  function selectSort(value: FilmSort) {
-    dispatch(filmSortChanged(value));
+  function selectSort(sort: Sort) {
+    onChange(sort);
     closeSheet();
   }
 
@@ -32,19 +33,19 @@ export function SortButton() {
         icon="swap-vertical"
         label="Sort"
         size={20}
-        color={sort === 'theatrical' ? 'text' : 'accentText'}
+        color={value === options[0]?.value ? 'text' : 'accentText'}
         onPress={() => setIsOpen(true)}
         style={styles.button}
       />
       {isOpen && (
         <Sheet title="Sort by" onDismiss={() => setIsOpen(false)}>
-          {SORT_OPTIONS.map(({ value, label }) => (
+          {options.map(option => (
             <OptionRow
-              key={value}
+              key={option.label}
               role="radio"
-              label={label}
-              isChecked={value === sort}
-              onPress={() => selectSort(value)}
+              label={option.label}
+              isChecked={option.value === value}
+              onPress={() => selectSort(option.value)}
             />
           ))}
         </Sheet>

@@ -1,8 +1,12 @@
-import type { CalendarEntryType } from '@forereel/core';
+import type { CalendarEntryType, ReleaseType } from '@forereel/core';
 
 export const EVENT_STYLES = {
+  premiere: { icon: 'ribbon', color: 'secondary' },
+  limited: { icon: 'film-outline', color: 'accentText' },
   theatrical: { icon: 'film', color: 'accentText' },
   tickets: { icon: 'ticket', color: 'gold' },
   rerelease: { icon: 'refresh', color: 'rerelease' },
   digital: { icon: 'tv', color: 'digital' },
-} as const satisfies Record<CalendarEntryType, object>;
+  physical: { icon: 'disc', color: 'secondary' },
+  tv: { icon: 'tv-outline', color: 'secondary' },
+} as const satisfies Record<CalendarEntryType | ReleaseType, object>;

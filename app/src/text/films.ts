@@ -5,38 +5,57 @@ import {
   type FilmSummary,
   formatCountdown,
   formatDate,
+  formatForeignCountry,
   formatTime,
-  getListedRelease,
+  getDatePrecision,
+  isCinemaRelease,
   isExactDay,
   isUpcoming,
   joinLabels,
+  type ListedRelease,
   type LocalTime,
 } from '@forereel/core';
 
 export const UNDATED_LABEL = 'Date to be announced';
+export const NO_DIGITAL_DATE_LABEL = 'No digital date yet';
 
 const MAX_COUNTDOWN_DAYS = 99;
 
-export function formatReleaseLine(film: FilmSummary, locale: DateLocale) {
-  const release = getListedRelease(film);
+/** Returns "US: 15 Jan" or "South Korea digital: 2 Apr", or null for a local date. */
+export function formatForeignRelease(
+  release: ListedRelease,
+  locale: DateLocale,
+) {
+  const country = formatForeignCountry(release, locale.country);
+  if (!country) return null;
+  const label = isCinemaRelease(release) ? country : `${country} digital`;
+  return `${label}: ${formatDate(release.date, locale, { weekday: false })}`;
+}
+
+export function formatReleaseLine(
+  { release }: FilmSummary,
+  locale: DateLocale,
+) {
   if (!release) return UNDATED_LABEL;
-  if (release.is_us_fallback) {
-    return `No local date yet – US: ${formatDate(release.date, locale, { weekday: false })}`;
-  }
+  const foreignRelease = formatForeignRelease(release, locale);
+  if (foreignRelease) return `No local date yet – ${foreignRelease}`;
   return joinLabels(
-    release.type === 'digital' && EVENT_LABELS.digital,
+    release.type !== 'theatrical' && EVENT_LABELS[release.type],
     formatDate(release.date, locale),
   );
 }
 
 /** The release date in the room that a poster card has. */
 export function formatShortRelease(film: FilmSummary, locale: DateLocale) {
-  const release = getListedRelease(film);
+  if (film.status === 'cancelled') return 'Cancelled';
+  const { release } = film;
   const isAhead = isUpcoming(film, locale.today);
   if (!release) return isAhead ? UNDATED_LABEL : String(film.year);
   const date = formatDate(release.date, locale, { weekday: isAhead });
-  if (release.is_us_fallback) return `US: ${date}`;
-  return release.type === 'digital' ? `Digital: ${date}` : date;
+  return (
+    formatForeignRelease(release, locale) ??
+    (isCinemaRelease(release) ? date : `Digital: ${date}`)
+  );
 }
 
 export function formatDigitalRelease(
@@ -45,15 +64,29 @@ export function formatDigitalRelease(
 ) {
   return digital_date
     ? `Digital: ${formatDate(digital_date, locale)}`
-    : 'No digital date yet';
+    : NO_DIGITAL_DATE_LABEL;
 }
 
-export function formatCountdownTag(film: FilmSummary, today: string) {
-  const release = getListedRelease(film);
-  if (!release || !isExactDay(release.date)) return null;
-  const dayCount = countDaysBetween(today, release.date);
+/** Counts down to a local or US cinema date, and to no other. */
+export function formatCountdownTag(
+  { theatrical_date, is_us_fallback }: FilmSummary,
+  today: string,
+) {
+  if (!theatrical_date || !isExactDay(theatrical_date)) return null;
+  const dayCount = countDaysBetween(today, theatrical_date);
   if (dayCount < 0 || dayCount > MAX_COUNTDOWN_DAYS) return null;
-  return joinLabels(formatCountdown(dayCount), release.is_us_fallback && 'US');
+  return joinLabels(formatCountdown(dayCount), is_us_fallback && 'US');
+}
+
+/** Returns YYYY-MM, or YYYY for a date that has no month. */
+export function getMonth(date: string) {
+  return date.slice(0, 'YYYY-MM'.length);
+}
+
+export function formatMonthHeading(date: string, locale: DateLocale) {
+  return getDatePrecision(date) === 'year'
+    ? `Sometime in ${date}`
+    : formatDate(getMonth(date), locale);
 }
 
 export function formatLocalTime(

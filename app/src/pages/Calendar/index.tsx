@@ -1,4 +1,3 @@
-import type { CalendarEntryType } from '@forereel/core';
 import { useState } from 'react';
 import tw from 'twrnc';
 import { Button } from '@/components/Button';
@@ -11,41 +10,36 @@ import { TabHeader } from '@/components/TabHeader';
 import { useStoreSelector } from '@/hooks/useStore';
 import { api } from '@/store/api';
 import { selectCalendarEntries } from '@/store/selectors';
+import { getMonth } from '@/text/films';
 import { EmptyCalendar } from './EmptyCalendar';
 import { EntryRow, EntryRowSkeleton } from './EntryRow';
+import { type CalendarFilter, ENTRY_FILTERS, FILTER_OPTIONS } from './filters';
 import { MonthHeading } from './MonthHeading';
-
-const TYPE_OPTIONS = [
-  { value: undefined, label: 'All' },
-  { value: 'theatrical', label: 'Cinemas' },
-  { value: 'tickets', label: 'Tickets' },
-  { value: 'rerelease', label: 'Re-releases' },
-  { value: 'digital', label: 'Digital' },
-] as const;
-
-/** Returns YYYY-MM, or YYYY for a date that has no month. */
-function getMonth(date: string) {
-  return date.slice(0, 'YYYY-MM'.length);
-}
 
 export function CalendarPage() {
   const query = api.useGetCalendarQuery();
-  const [type, setType] = useState<CalendarEntryType>();
+  const [filter, setFilter] = useState<CalendarFilter>('all');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const entries = useStoreSelector(selectCalendarEntries).filter(
-    entry => !type || entry.type === type,
+    entry => filter === 'all' || filter === ENTRY_FILTERS[entry.type],
   );
 
   return (
     <>
       <TabHeader title="Calendar" />
       <StatusBanner fetchedAt={query.data?.fetched_at} />
-      <FilterChips options={TYPE_OPTIONS} value={type} onChange={setType} />
-      <List key={type} stickyComponent={MonthHeading}>
+      <FilterChips
+        options={FILTER_OPTIONS}
+        value={filter}
+        onChange={setFilter}
+      />
+      <List key={filter} stickyComponent={MonthHeading}>
         {!query.data && (
           <QueryFallback query={query} skeleton={<EntryRowSkeleton />} />
         )}
-        {query.data && entries.length === 0 && <EmptyCalendar type={type} />}
+        {query.data && entries.length === 0 && (
+          <EmptyCalendar filter={filter} />
+        )}
         {entries.flatMap((entry, index) => {
           const month = getMonth(entry.date);
           const previousDate = entries[index - 1]?.date ?? '';

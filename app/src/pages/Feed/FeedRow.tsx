@@ -1,9 +1,7 @@
-import { type FeedItem, getListedRelease } from '@forereel/core';
+import type { FeedItem } from '@forereel/core';
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import tw from 'twrnc';
-import { Card } from '@/components/Card';
 import { FilmFlagButton } from '@/components/FilmFlagButton';
 import { IconLabel } from '@/components/IconLabel';
 import { getFallbackGradient } from '@/components/Picture';
@@ -11,34 +9,42 @@ import { Poster } from '@/components/Poster';
 import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { applyOpacity, layout, palette, space } from '@/constants/theme';
+import {
+  applyOpacity,
+  layout,
+  palette,
+  radius,
+  space,
+} from '@/constants/theme';
 import { useOpenTarget } from '@/hooks/useOpenTarget';
 import { useDateLocale, useStoreSelector } from '@/hooks/useStore';
 import { selectFilmSort } from '@/store/selectors';
 import { formatDigitalRelease, formatReleaseLine } from '@/text/films';
 
-const POSTER_WIDTH = 92;
+const POSTER_WIDTH = 84;
 const ROW_HEIGHT = POSTER_WIDTH / layout.posterAspectRatio;
 
 export const FeedRow = memo(function FeedRow({ film }: { film: FeedItem }) {
   const locale = useDateLocale();
   const openTarget = useOpenTarget();
   const isDigitalSort = useStoreSelector(selectFilmSort) === 'digital';
-  const hasDigitalLine =
-    isDigitalSort && getListedRelease(film)?.type !== 'digital';
+  // Without a cinema date, a local digital date is the listed one and is already shown.
+  const hasBothDates =
+    film.digital_date !== null && film.theatrical_date !== null;
+  const hasDigitalLine = hasBothDates && (isDigitalSort || film.is_us_fallback);
   const tint = film.poster_color ?? getFallbackGradient(film.title)[0];
 
   return (
-    <Card testID="feed-row" style={styles.card}>
-      <LinearGradient
-        colors={[applyOpacity(tint, 0.28), applyOpacity(tint, 0)]}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 0.8, y: 0 }}
-        style={StyleSheet.absoluteFill}
-      />
+    <LinearGradient
+      testID="feed-row"
+      colors={[applyOpacity(tint, 0.28), applyOpacity(tint, 0)]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 0.8, y: 0 }}
+      style={styles.card}
+    >
       <Touchable
         onPress={() => openTarget('film', film.id)}
-        style={tw`flex-1 flex-row gap-3`}
+        style={styles.film}
       >
         <Poster
           title={film.title}
@@ -46,7 +52,7 @@ export const FeedRow = memo(function FeedRow({ film }: { film: FeedItem }) {
           tag={film.tickets_on_sale ? 'Tickets' : null}
           style={styles.poster}
         />
-        <View style={tw`flex-1 justify-center gap-0.5 py-2`}>
+        <View style={styles.lines}>
           <Text variant="rowTitle" numberOfLines={2}>
             {film.title}
           </Text>
@@ -54,29 +60,29 @@ export const FeedRow = memo(function FeedRow({ film }: { film: FeedItem }) {
           {hasDigitalLine && (
             <IconLabel
               icon="tv"
-              color={film.digital_date ? 'digital' : 'secondary'}
+              color="digital"
               label={formatDigitalRelease(film, locale)}
             />
           )}
-          <View style={styles.reason}>
-            <Text variant="caption">{film.reason}</Text>
-          </View>
+          <Text variant="caption" style={styles.reason}>
+            {film.reason}
+          </Text>
         </View>
       </Touchable>
-      <View style={tw`justify-center px-0.5`}>
+      <View style={styles.actions}>
         <FilmFlagButton film={film} flag="saved" />
         <FilmFlagButton film={film} flag="hidden" />
       </View>
-    </Card>
+    </LinearGradient>
   );
 });
 
 export function FeedRowSkeleton() {
   return (
     <Skeleton count={4}>
-      <View style={tw`flex-row items-center gap-3`}>
+      <View style={styles.skeletonRow}>
         <SkeletonBlock width={POSTER_WIDTH} height={ROW_HEIGHT} />
-        <View style={tw`flex-1 gap-2`}>
+        <View style={[styles.lines, { gap: space.sm }]}>
           <SkeletonBlock width="65%" height={16} />
           <SkeletonBlock width="35%" height={12} />
           <SkeletonBlock width="85%" height={24} />
@@ -87,13 +93,28 @@ export function FeedRowSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', marginBottom: 10 },
+  card: {
+    flexDirection: 'row',
+    gap: space.xs,
+    marginHorizontal: space.lg,
+    marginBottom: 10,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: palette.card,
+  },
+  film: { flex: 1, flexDirection: 'row', gap: space.md },
   // The poster stretches with the row when large text makes it taller.
   poster: {
     width: POSTER_WIDTH,
     minHeight: ROW_HEIGHT,
     aspectRatio: 'auto',
     borderRadius: 0,
+  },
+  lines: {
+    flex: 1,
+    justifyContent: 'center',
+    gap: 2,
+    paddingVertical: space.sm,
   },
   reason: {
     alignSelf: 'flex-start',
@@ -103,4 +124,6 @@ const styles = StyleSheet.create({
     borderRadius: 6,
     backgroundColor: palette.fill,
   },
+  actions: { justifyContent: 'center' },
+  skeletonRow: { flexDirection: 'row', gap: space.md },
 });

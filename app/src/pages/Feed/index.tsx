@@ -1,62 +1,67 @@
-import { type Feed, getListedRelease } from '@forereel/core';
-import partition from 'lodash/partition';
-import { useState } from 'react';
-import { List } from '@/components/List';
+import { useEffect, useRef, useState } from 'react';
+import { List, type ListRef } from '@/components/List';
 import { QueryFallback } from '@/components/QueryFallback';
-import { SectionTitle } from '@/components/SectionTitle';
-import { SegmentedControl } from '@/components/SegmentedControl';
-import { SortButton } from '@/components/SortButton';
 import { StatusBanner } from '@/components/StatusBanner';
 import { TabHeader } from '@/components/TabHeader';
-import { useStoreSelector } from '@/hooks/useStore';
+import { useDateLocale, useStoreSelector } from '@/hooks/useStore';
 import { api } from '@/store/api';
 import { selectFeed, selectFilmSort } from '@/store/selectors';
-import { UNDATED_LABEL } from '@/text/films';
 import { EmptyFeed } from './EmptyFeed';
+import { FeedHeading } from './FeedHeading';
 import { FeedIntro } from './FeedIntro';
 import { FeedRow, FeedRowSkeleton } from './FeedRow';
+import { type FeedSegment, FeedSegments } from './FeedSegments';
+import { groupFeed } from './groups';
 
-const SEGMENTS = [
-  { value: 'coming_soon', label: 'Coming Soon' },
-  { value: 'newly_released', label: 'Newly Released' },
-] as const;
+const SEGMENTS_ROW_INDEX = 1;
 
 export function FeedPage() {
   const query = api.useGetFeedQuery();
   const feed = useStoreSelector(selectFeed);
   const sort = useStoreSelector(selectFilmSort);
+  const locale = useDateLocale();
+  const [segment, setSegment] = useState<FeedSegment>('coming_soon');
+  const listRef = useRef<ListRef>(null);
+  const scrollOffset = useRef(0);
 
-  const [segment, setSegment] = useState<keyof Feed>('coming_soon');
-  const [undatedFilms, films] = partition(
-    feed[segment],
-    film => sort === 'theatrical' && !getListedRelease(film),
-  );
+  // Another segment or order starts at its first row, under the segments.
+  useEffect(() => {
+    if (scrollOffset.current === 0) return;
+    const segmentsOffset =
+      listRef.current?.getLayout(SEGMENTS_ROW_INDEX)?.y ?? 0;
+    listRef.current?.scrollToOffset({
+      offset: Math.min(scrollOffset.current, segmentsOffset),
+      animated: false,
+    });
+  }, [segment, sort]);
 
   return (
     <>
       <TabHeader title="Feed" />
       <StatusBanner fetchedAt={query.data?.fetched_at} />
-      <List>
+      <List
+        ref={listRef}
+        stickyComponent={FeedSegments}
+        onScroll={event => {
+          scrollOffset.current = event.nativeEvent.contentOffset.y;
+        }}
+      >
         <FeedIntro />
-        <SegmentedControl
-          options={SEGMENTS}
-          value={segment}
-          onChange={setSegment}
-          trailing={<SortButton />}
-        />
+        <FeedSegments value={segment} onChange={setSegment} />
         {!query.data && (
           <QueryFallback query={query} skeleton={<FeedRowSkeleton />} />
         )}
         {query.data && feed[segment].length === 0 && (
           <EmptyFeed segment={segment} />
         )}
-        {films.map(film => (
-          <FeedRow key={film.id} film={film} />
-        ))}
-        {undatedFilms.length > 0 && <SectionTitle title={UNDATED_LABEL} />}
-        {undatedFilms.map(film => (
-          <FeedRow key={film.id} film={film} />
-        ))}
+        {groupFeed(feed[segment], sort, locale).flatMap(
+          ({ heading, films }) => [
+            heading && (
+              <FeedHeading key={`heading ${heading}`} title={heading} />
+            ),
+            ...films.map(film => <FeedRow key={film.id} film={film} />),
+          ],
+        )}
       </List>
     </>
   );

@@ -4,6 +4,7 @@ import {
   EVENT_LABELS,
   type FilmDetail,
   formatDate,
+  formatForeignCountry,
   joinLabels,
 } from '@forereel/core';
 import tw from 'twrnc';
@@ -45,7 +46,7 @@ export function DateHistory({ film }: { film: FilmDetail }) {
             {...describeChange(change, locale)}
             note={joinLabels(
               EVENT_LABELS[change.type],
-              change.country !== film.country && 'US date',
+              formatForeignCountry(change, film.country),
               `Updated ${formatDate(change.changed_on, locale, { weekday: false })}`,
             )}
           />

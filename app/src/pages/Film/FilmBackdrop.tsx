@@ -11,10 +11,9 @@ export function FilmBackdrop({ film }: { film: FilmSummary }) {
     return <Backdrop color={getFallbackGradient(film.title)[0]} />;
   }
   return (
-    <View style={styles.backdrop}>
+    <View aria-hidden style={styles.backdrop}>
       <Image
         source={film.poster_thumbnail_url}
-        accessibilityLabel=""
         blurRadius={40}
         style={StyleSheet.absoluteFill}
       />

@@ -5,21 +5,20 @@ import { Icon } from '@/components/Icon';
 import { Poster } from '@/components/Poster';
 import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
-import { layout } from '@/constants/theme';
+import { layout, palette, radius, space } from '@/constants/theme';
 import { useDateLocale } from '@/hooks/useStore';
 import { formatCountdownTag, formatRuntime } from '@/text/films';
-import { TrailerButton } from './TrailerButton';
+import { Directors } from './Directors';
 
 const POSTER_WIDTH = '37%';
 const LONG_TITLE_LENGTH = 32;
 
 export function FilmHero({ film }: { film: FilmDetail }) {
   const { today } = useDateLocale();
-  const factLines = [
-    film.original_title !== film.title && film.original_title,
-    joinLabels(film.year, film.runtime_min && formatRuntime(film.runtime_min)),
-    film.genres.join(', '),
-  ].filter(Boolean);
+  const facts = joinLabels(
+    film.year,
+    film.runtime_min && formatRuntime(film.runtime_min),
+  );
 
   return (
     <View style={tw`flex-row items-end gap-4 px-4 pb-4`}>
@@ -29,18 +28,37 @@ export function FilmHero({ film }: { film: FilmDetail }) {
         tag={formatCountdownTag(film, today)}
         style={styles.poster}
       />
-      <View style={tw`flex-1 items-start gap-1`}>
+      <View style={tw`flex-1 gap-1`}>
         <Text
           role="heading"
           variant={
             film.title.length > LONG_TITLE_LENGTH ? 'section' : 'pageTitle'
           }
           maxFontSizeMultiplier={1.4}
-          style={tw`max-w-full`}
         >
           {film.title}
         </Text>
-        <Text color="secondary">{factLines.join('\n')}</Text>
+        {film.original_title !== null && film.original_title !== film.title && (
+          <Text color="secondary">{film.original_title}</Text>
+        )}
+        <Directors film={film} />
+        <View style={tw`flex-row flex-wrap items-center gap-x-2`}>
+          {film.certification !== null && (
+            <Text
+              variant="tag"
+              accessibilityHint="Age rating"
+              style={styles.certification}
+            >
+              {film.certification}
+            </Text>
+          )}
+          <Text color="secondary">{facts}</Text>
+        </View>
+        {film.genres.length > 0 && (
+          <Text color="secondary" numberOfLines={2}>
+            {film.genres.join(', ')}
+          </Text>
+        )}
         {film.rating_avg !== null && (
           <View style={tw`flex-row flex-wrap items-center gap-1`}>
             <Icon name="star" size={14} color="gold" />
@@ -53,9 +71,6 @@ export function FilmHero({ film }: { film: FilmDetail }) {
               </Text>
             )}
           </View>
-        )}
-        {film.trailer_url !== null && (
-          <TrailerButton title={film.title} url={film.trailer_url} />
         )}
       </View>
     </View>
@@ -85,4 +100,10 @@ export function FilmSkeleton() {
 
 const styles = StyleSheet.create({
   poster: { width: POSTER_WIDTH },
+  certification: {
+    paddingHorizontal: space.xs,
+    borderWidth: 1,
+    borderColor: palette.muted,
+    borderRadius: radius.tag,
+  },
 });

@@ -2,6 +2,7 @@ import type { FilmDetail } from '@forereel/core';
 import { View } from 'react-native';
 import tw from 'twrnc';
 import { Avatar } from '@/components/Avatar';
+import { groupCreditsByPerson } from '@/components/creditRows';
 import { Rail } from '@/components/Rail';
 import { SectionTitle } from '@/components/SectionTitle';
 import { Text } from '@/components/Text';
@@ -10,8 +11,7 @@ import { useOpenTarget } from '@/hooks/useOpenTarget';
 import { useStoreSelector } from '@/hooks/useStore';
 import { selectFollowsByKey } from '@/store/selectors';
 import { getTargetKey } from '@/store/writes';
-import { formatRoles } from '@/text/people';
-import { groupCreditsByPerson } from './credits';
+import { formatJobs } from '@/text/people';
 
 export function FollowedPeople({ film }: { film: FilmDetail }) {
   const followsByKey = useStoreSelector(selectFollowsByKey);
@@ -29,7 +29,7 @@ export function FollowedPeople({ film }: { film: FilmDetail }) {
     <>
       <SectionTitle title="People you follow" />
       <Rail>
-        {people.map(({ person_id, name, photo_url, roles }) => (
+        {people.map(({ person_id, name, photo_url, credits }) => (
           <Touchable
             key={person_id}
             onPress={() => openTarget('person', person_id)}
@@ -39,7 +39,7 @@ export function FollowedPeople({ film }: { film: FilmDetail }) {
             <View>
               <Text variant="label">{name}</Text>
               <Text variant="caption" color="muted">
-                {formatRoles(roles)}
+                {formatJobs(credits)}
               </Text>
             </View>
           </Touchable>

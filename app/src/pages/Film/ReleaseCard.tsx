@@ -1,10 +1,9 @@
 import {
   EVENT_LABELS,
   type FilmDetail,
-  formatDate,
-  getCountryName,
   isUpcoming,
-  type DateLocale,
+  joinLabels,
+  type TicketSale,
 } from '@forereel/core';
 import { Card } from '@/components/Card';
 import { DetailRow } from '@/components/DetailRow';
@@ -12,67 +11,74 @@ import { TextButton } from '@/components/TextButton';
 import { EVENT_STYLES } from '@/constants/events';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { useDateLocale } from '@/hooks/useStore';
-import { formatLocalTime } from '@/text/films';
+import { formatForeignRelease, formatLocalTime } from '@/text/films';
+import { DateRows, formatCinemaLabel } from './DateRows';
+import { listLocalDates } from './dates';
 
-function describeTheatricalRelease(film: FilmDetail, locale: DateLocale) {
-  const label = `${EVENT_LABELS.theatrical}, ${getCountryName(film.country)}`;
-  if (!film.theatrical_date) {
-    const isExpected = !film.digital_date && isUpcoming(film, locale.today);
-    return { label, value: isExpected ? 'To be announced' : 'No date' };
-  }
-  const date = formatDate(film.theatrical_date, locale);
-  return film.is_us_fallback
-    ? { label, note: 'No local date announced', value: `US: ${date}` }
-    : { label, value: date };
+/** Stands in for the local listed date of a film that has none. */
+function NoLocalDateRow({ film }: { film: FilmDetail }) {
+  const locale = useDateLocale();
+  const undatedValue = isUpcoming(film, locale.today)
+    ? 'To be announced'
+    : 'No date';
+  const foreignRelease =
+    film.release && formatForeignRelease(film.release, locale);
+  return (
+    <DetailRow
+      {...EVENT_STYLES.theatrical}
+      label={formatCinemaLabel(film.country)}
+      note={foreignRelease && 'No local date announced'}
+      value={foreignRelease ?? undatedValue}
+    />
+  );
+}
+
+function SaleRow({ sale }: { sale: TicketSale }) {
+  const locale = useDateLocale();
+  const openUrl = useOpenUrl();
+  const venue = joinLabels(sale.chain, sale.format);
+  const status = sale.is_open ? EVENT_LABELS.tickets : 'Tickets go on sale';
+  return (
+    <DetailRow
+      {...EVENT_STYLES.tickets}
+      label={venue || status}
+      note={venue && status}
+      value={sale.is_open ? undefined : formatLocalTime(sale.on_sale, locale)}
+    >
+      {sale.is_open && (
+        <TextButton
+          role="link"
+          label="Get tickets"
+          aria-label={joinLabels('Get tickets', venue)}
+          color="gold"
+          onPress={() => openUrl(sale.ticket_url)}
+        />
+      )}
+    </DetailRow>
+  );
 }
 
 export function ReleaseCard({ film }: { film: FilmDetail }) {
-  const locale = useDateLocale();
-  const openUrl = useOpenUrl();
-  const sale = film.ticket_sale;
+  const { today } = useDateLocale();
+  if (film.status === 'cancelled') {
+    return (
+      <Card>
+        <DetailRow
+          icon="close-circle"
+          color="accentText"
+          label="This film was cancelled"
+          note="It will not be released."
+        />
+      </Card>
+    );
+  }
   return (
     <Card>
-      {sale && film.tickets_on_sale && (
-        <DetailRow
-          {...EVENT_STYLES.tickets}
-          label={EVENT_LABELS.tickets}
-          note={sale.chain}
-        >
-          <TextButton
-            role="link"
-            label="Get tickets"
-            onPress={() => openUrl(sale.ticket_url)}
-          />
-        </DetailRow>
-      )}
-      {sale && !film.tickets_on_sale && (
-        <DetailRow
-          {...EVENT_STYLES.tickets}
-          label="Tickets go on sale"
-          note={sale.chain}
-          value={formatLocalTime(sale.on_sale, locale)}
-        />
-      )}
-      <DetailRow
-        {...EVENT_STYLES.theatrical}
-        {...describeTheatricalRelease(film, locale)}
-      />
-      {film.re_releases.map(({ start_date, label }) => (
-        <DetailRow
-          key={start_date}
-          {...EVENT_STYLES.rerelease}
-          label={EVENT_LABELS.rerelease}
-          note={label}
-          value={formatDate(start_date, locale)}
-        />
+      {film.release?.country !== film.country && <NoLocalDateRow film={film} />}
+      <DateRows dates={listLocalDates(film, 'main', today)} />
+      {film.ticket_sales.map((sale, index) => (
+        <SaleRow key={index} sale={sale} />
       ))}
-      {film.digital_date !== null && (
-        <DetailRow
-          {...EVENT_STYLES.digital}
-          label={EVENT_LABELS.digital}
-          value={formatDate(film.digital_date, locale)}
-        />
-      )}
     </Card>
   );
 }

@@ -1,41 +1,48 @@
-import { type FilmDetail, formatDate, type WatchOffer } from '@forereel/core';
+import type { FilmDetail, OfferKind } from '@forereel/core';
+import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
 import { View } from 'react-native';
 import tw from 'twrnc';
-import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { DetailRow } from '@/components/DetailRow';
 import { SectionTitle } from '@/components/SectionTitle';
 import { Text } from '@/components/Text';
-import { useDateLocale } from '@/hooks/useStore';
+import { useDateLocale, useStoreSelector } from '@/hooks/useStore';
+import { selectSettings } from '@/store/selectors';
+import { DateRows } from './DateRows';
+import { listLocalDates } from './dates';
+import { OfferTile } from './OfferTile';
 
-const OFFER_GROUPS = [
-  { kind: 'stream', label: 'Stream' },
-  { kind: 'rent', label: 'Rent' },
-  { kind: 'buy', label: 'Buy' },
-] as const;
+const GROUPS = ['Stream', 'Rent', 'Buy'] as const;
 
-function OfferGroup({
-  label,
-  offers,
-}: {
-  label: string;
-  offers: WatchOffer[];
-}) {
+const OFFER_GROUPS: Record<OfferKind, (typeof GROUPS)[number]> = {
+  stream: 'Stream',
+  free: 'Stream',
+  rent: 'Rent',
+  buy: 'Buy',
+};
+
+/** Lists a group's services: the user's own first, then free ones. */
+function OfferGroup({ film, group }: { film: FilmDetail; group: string }) {
+  const userServices = useStoreSelector(selectSettings)?.services ?? [];
+  const offers = sortBy(
+    film.watch_offers.filter(offer => OFFER_GROUPS[offer.kind] === group),
+    offer => !userServices.includes(offer.service_name),
+    offer => offer.kind !== 'free',
+  );
   if (offers.length === 0) return null;
   return (
-    <View style={tw`gap-2 px-3 py-2`}>
+    <View style={tw`px-3 pb-1 pt-2`}>
       <Text variant="tag" color="muted">
-        {label}
+        {group}
       </Text>
-      <View style={tw`flex-row flex-wrap gap-x-4 gap-y-2`}>
-        {offers.map(({ service_name, logo_url }) => (
-          <View
-            key={service_name}
-            style={tw`max-w-full flex-row items-center gap-2`}
-          >
-            <Avatar name={service_name} url={logo_url} size={32} />
-            <Text style={tw`shrink`}>{service_name}</Text>
-          </View>
+      <View style={tw`flex-row flex-wrap`}>
+        {uniqBy(offers, 'service_name').map(offer => (
+          <OfferTile
+            key={offer.service_name}
+            offer={offer}
+            isUserService={userServices.includes(offer.service_name)}
+          />
         ))}
       </View>
     </View>
@@ -43,32 +50,21 @@ function OfferGroup({
 }
 
 export function WhereToWatch({ film }: { film: FilmDetail }) {
-  const locale = useDateLocale();
+  const { today } = useDateLocale();
   return (
     <>
       <SectionTitle title="Where to watch" />
       <Card style={tw`py-1`}>
         {film.watch_offers.length === 0 && (
           <DetailRow
-            icon="tv-outline"
+            icon="home-outline"
             label="Not available to watch at home in your country yet"
           />
         )}
-        {OFFER_GROUPS.map(({ kind, label }) => (
-          <OfferGroup
-            key={kind}
-            label={label}
-            offers={film.watch_offers.filter(offer => offer.kind === kind)}
-          />
+        {GROUPS.map(group => (
+          <OfferGroup key={group} film={film} group={group} />
         ))}
-        {film.digital_date !== null && (
-          <DetailRow
-            icon="calendar-outline"
-            color="digital"
-            label="Digital release"
-            value={formatDate(film.digital_date, locale)}
-          />
-        )}
+        <DateRows dates={listLocalDates(film, 'watch', today)} />
       </Card>
     </>
   );

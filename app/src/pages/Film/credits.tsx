@@ -1,33 +1,43 @@
-import type { Credit, FilmDetail } from '@forereel/core';
-import uniqBy from 'lodash/uniqBy';
+import type { FilmDetail } from '@forereel/core';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { groupCreditsByPerson, renderCreditRow } from '@/components/creditRows';
 import { FollowRow } from '@/components/FollowRow';
 import { SectionTitle } from '@/components/SectionTitle';
+import type { StackParams } from '@/constants/routes';
 import { createFollow } from '@/store/writes';
-import { formatRoles } from '@/text/people';
 
-/** Merges the credits of a person with several roles into one entry. */
-export function groupCreditsByPerson(credits: Credit[]) {
-  return uniqBy(credits, 'person_id').map(credit => ({
-    ...credit,
-    roles: credits
-      .filter(other => other.person_id === credit.person_id)
-      .map(other => other.role),
-  }));
+const SECTION_TITLES = { cast: 'Cast', crew: 'Crew' };
+
+function SeeAllTitle(params: StackParams['Credits']) {
+  const navigation = useNavigation();
+  return (
+    <SectionTitle
+      title={SECTION_TITLES[params.section]}
+      action={{
+        label: 'See all',
+        'aria-label': `See all ${params.section}`,
+        color: 'secondary',
+        onPress: () =>
+          navigation.dispatch(StackActions.push('Credits', params)),
+      }}
+    />
+  );
 }
 
-export function renderCreditRows(title: string, credits: Credit[]) {
-  if (credits.length === 0) return null;
+/** Returns the leading cast or the key crew, under a title that leads to the rest. */
+export function renderKeyCredits(film: FilmDetail, section: 'cast' | 'crew') {
+  const people = groupCreditsByPerson(film[section]);
+  if (people.length === 0) return null;
+  const keyPeople = people.filter(({ credits }) =>
+    credits.some(credit => credit.is_key),
+  );
   return [
-    <SectionTitle key="title" title={title} />,
-    groupCreditsByPerson(credits).map(
-      ({ person_id, name, photo_url, character, roles }) => (
-        <FollowRow
-          key={person_id}
-          target={createFollow('person', person_id, name, photo_url)}
-          caption={character ?? formatRoles(roles)}
-        />
-      ),
+    keyPeople.length < people.length ? (
+      <SeeAllTitle key="title" id={film.id} section={section} />
+    ) : (
+      <SectionTitle key="title" title={SECTION_TITLES[section]} />
     ),
+    keyPeople.map(renderCreditRow),
   ];
 }
 
@@ -43,6 +53,7 @@ export function renderStudioRows(studios: FilmDetail['studios']) {
         key={id}
         target={createFollow('studio', id, name, logo_url)}
         caption=""
+        isQuiet
       />
     )),
   ];

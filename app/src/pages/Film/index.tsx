@@ -1,22 +1,21 @@
 import { filmSummarySchema } from '@forereel/core';
-import tw from 'twrnc';
-import { ActionBar, actionBarButtonStyle } from '@/components/ActionBar';
+import { actionBarButtonStyle } from '@/components/ActionBar';
+import { DetailPage } from '@/components/DetailPage';
+import { ExpandableText } from '@/components/ExpandableText';
 import { FilmFlagButton } from '@/components/FilmFlagButton';
-import { List } from '@/components/List';
 import { PageHeader } from '@/components/PageHeader';
 import { QueryFallback } from '@/components/QueryFallback';
-import { ShareButton } from '@/components/ShareButton';
-import { StatusBanner } from '@/components/StatusBanner';
-import { Text } from '@/components/Text';
 import type { PageProps } from '@/constants/routes';
 import { api } from '@/store/api';
 import { createFilmFollow } from '@/store/writes';
-import { renderCreditRows, renderStudioRows } from './credits';
+import { renderKeyCredits, renderStudioRows } from './credits';
 import { DateHistory } from './DateHistory';
 import { FilmBackdrop } from './FilmBackdrop';
 import { FilmHero, FilmSkeleton } from './FilmHero';
 import { FollowedPeople } from './FollowedPeople';
+import { PastDates } from './PastDates';
 import { ReleaseCard } from './ReleaseCard';
+import { Trailer } from './Trailer';
 import { UpcomingReminders } from './UpcomingReminders';
 import { WhereToWatch } from './WhereToWatch';
 
@@ -38,38 +37,39 @@ export function FilmPage({ route }: PageProps<'Film'>) {
   return (
     <>
       <FilmBackdrop film={film} />
-      <PageHeader>
-        <ShareButton target={target} />
-      </PageHeader>
-      <StatusBanner fetchedAt={film.fetched_at} />
-      <List>
+      <DetailPage
+        target={target}
+        fetchedAt={film.fetched_at}
+        actions={
+          <>
+            <FilmFlagButton
+              film={summary}
+              flag="saved"
+              style={actionBarButtonStyle}
+            />
+            <FilmFlagButton
+              film={summary}
+              flag="hidden"
+              style={actionBarButtonStyle}
+            />
+          </>
+        }
+      >
         <FilmHero film={film} />
         <ReleaseCard film={film} />
-        {film.synopsis !== null && (
-          <Text color="secondary" style={tw`px-4 pt-3`}>
-            {film.synopsis}
-          </Text>
+        {film.synopsis !== null && <ExpandableText text={film.synopsis} />}
+        {film.trailer_url !== null && (
+          <Trailer film={film} url={film.trailer_url} />
         )}
         <FollowedPeople film={film} />
-        <WhereToWatch film={film} />
+        {film.status !== 'cancelled' && <WhereToWatch film={film} />}
         <UpcomingReminders film={film} />
-        {renderCreditRows('Cast', film.cast)}
-        {renderCreditRows('Crew', film.crew)}
+        <PastDates film={film} />
+        {renderKeyCredits(film, 'cast')}
+        {renderKeyCredits(film, 'crew')}
         {renderStudioRows(film.studios)}
         <DateHistory film={film} />
-      </List>
-      <ActionBar target={target}>
-        <FilmFlagButton
-          film={summary}
-          flag="saved"
-          style={actionBarButtonStyle}
-        />
-        <FilmFlagButton
-          film={summary}
-          flag="hidden"
-          style={actionBarButtonStyle}
-        />
-      </ActionBar>
+      </DetailPage>
     </>
   );
 }

@@ -7,10 +7,13 @@ import {
 import { View } from 'react-native';
 import tw from 'twrnc';
 import { Avatar } from '@/components/Avatar';
+import { IconLabel } from '@/components/IconLabel';
 import { PosterGridSkeleton } from '@/components/PosterGrid';
 import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { radius } from '@/constants/theme';
+import { useFollow } from '@/hooks/useFollow';
+import { formatFollowOptions } from '@/text/follows';
 
 const AVATAR_SIZE = 104;
 
@@ -21,6 +24,8 @@ export function ProfileHero({
   profile: PersonDetail | StudioDetail;
   target: Follow;
 }) {
+  const { follow } = useFollow(target);
+  const followOptions = follow ? formatFollowOptions(follow) : '';
   const caption =
     'professions' in profile
       ? joinLabels(
@@ -39,16 +44,27 @@ export function ProfileHero({
         size={AVATAR_SIZE}
         type={target.target_type}
       />
-      <Text
-        role="heading"
-        variant="pageTitle"
-        style={tw`mt-2 max-w-full text-center`}
-      >
+      <Text role="heading" variant="pageTitle" style={tw`mt-2 text-center`}>
         {profile.name}
       </Text>
       <Text color="secondary" style={tw`text-center`}>
         {caption}
       </Text>
+      {followOptions !== '' && (
+        <IconLabel
+          icon="options-outline"
+          color="secondary"
+          label={joinLabels('Following', followOptions)}
+        />
+      )}
+    </View>
+  );
+}
+
+export function FilmographySkeleton() {
+  return (
+    <View style={tw`pt-12`}>
+      <PosterGridSkeleton rowCount={1} />
     </View>
   );
 }
@@ -57,7 +73,7 @@ export function ProfileSkeleton() {
   return (
     <>
       <Skeleton>
-        <View style={tw`items-center gap-3 pb-10`}>
+        <View style={tw`items-center gap-3`}>
           <SkeletonBlock
             width={AVATAR_SIZE}
             height={AVATAR_SIZE}
@@ -67,7 +83,7 @@ export function ProfileSkeleton() {
           <SkeletonBlock width="70%" height={14} />
         </View>
       </Skeleton>
-      <PosterGridSkeleton rowCount={1} />
+      <FilmographySkeleton />
     </>
   );
 }

@@ -1,0 +1,6 @@
+declare module '*.css';
+
+declare module '*.ttf' {
+  const assetId: number;
+  export default assetId;
+}
