@@ -6,13 +6,13 @@ import { useStoreDispatch } from '@/hooks/useStore';
 import { optionsFollowChanged } from '@/store/slices/overlays';
 import { submitWrite } from '@/store/submitWrite';
 import { Button } from './Button';
+import { closeSheet } from './openSheets';
 import { OptionRow } from './OptionRow';
-import { Sheet, useCloseSheet } from './Sheet';
+import { Sheet } from './Sheet';
 import { Text } from './Text';
 
 export function FollowOptionsSheet({ follow }: { follow: Follow }) {
   const dispatch = useStoreDispatch();
-  const closeSheet = useCloseSheet();
   const [selectedRoles, setSelectedRoles] = useState(follow.roles ?? []);
   const [alerts, setAlerts] = useState(follow.alerts);
 

@@ -3,6 +3,7 @@ import type { StackParams } from '@/constants/routes';
 import { useStoreSelector } from '@/hooks/useStore';
 import { AlertsPage } from '@/pages/Alerts';
 import { CountrySetupPage } from '@/pages/CountrySetup';
+import { CreditsPage } from '@/pages/Credits';
 import { FilmPage } from '@/pages/Film';
 import { ListImportPage } from '@/pages/ListImport';
 import { PaywallPage } from '@/pages/Paywall';
@@ -33,6 +34,7 @@ export function RootNavigator() {
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="Film" component={FilmPage} />
+          <Stack.Screen name="Credits" component={CreditsPage} />
           <Stack.Screen name="Person" component={ProfilePage} />
           <Stack.Screen name="Studio" component={ProfilePage} />
           <Stack.Screen name="Alerts" component={AlertsPage} />
