@@ -12,6 +12,12 @@ export async function unregisterDevice(db: Database, sessionHash: Buffer) {
     .execute();
 }
 
+export async function removeDevices(db: Database, devices: Device[]) {
+  if (devices.length === 0) return;
+  const tokens = devices.map(device => device.push_token);
+  await db.deleteFrom('devices').where(eb => eb('push_token', '=', eb.fn.any(eb.val(tokens)))).execute();
+}
+
 async function assertBelowDeviceLimit(
   transaction: Database,
   userId: string,

@@ -6,17 +6,15 @@ import {
   listReminders,
 } from '../support/films';
 import { setUpServer } from '../support/fixtures';
-import { startMockGateway } from '../support/gateway';
-import type { TestUser } from '../support/server';
+import { type MockGateway, startMockGateway } from '../support/gateway';
+import { POLL_OPTIONS, type TestUser } from '../support/server';
 import { startServerProcess } from '../support/serverProcess';
-
-export const POLL_OPTIONS = { timeout: 60_000 };
 
 /** Gives each test a film, its follower and a push gateway, for server processes to work on. */
 export async function setUpProcesses() {
   // Prepares and inspects the database that the processes share.
   const server = await setUpServer({ LOG_LEVEL: 'silent' });
-  let gateway: Awaited<ReturnType<typeof startMockGateway>>;
+  let gateway: MockGateway;
   let user: TestUser;
 
   beforeEach(async () => {
@@ -60,11 +58,11 @@ export async function setUpProcesses() {
     startProcess,
     announceFilm,
     async startProcessInMidBatch() {
-      gateway.mode = 'hanging';
+      const resumeGateway = gateway.pause();
       const child = await startProcess();
       await announceFilm();
       await vi.waitUntil(() => gateway.requests.length > 0, POLL_OPTIONS);
-      return child;
+      return { ...child, resumeGateway };
     },
     async expectAnnouncementSent() {
       await expect

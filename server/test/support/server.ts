@@ -22,6 +22,9 @@ import { createTemporaryDatabase } from './postgres';
 
 export const START_TIME = '2027-01-08T12:00:00.000Z';
 
+/** For `expect.poll` and `vi.waitUntil`, with room for a busy machine. */
+export const POLL_OPTIONS = { timeout: 60_000 };
+
 export const BASE_ENVIRONMENT = {
   PUBLIC_URL: 'https://api.forereel.example',
   SMTP_URL: 'smtp://mail.forereel.invalid',

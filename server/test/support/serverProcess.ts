@@ -8,7 +8,7 @@ import { BASE_ENVIRONMENT } from './server';
 const MAIN_PATH = fileURLToPath(new URL('../../src/main.ts', import.meta.url));
 const STARTUP_TIMEOUT_MS = 120_000;
 
-async function isHealthy(url: string) {
+export async function isHealthy(url: string) {
   try {
     return (await fetch(`${url}/health`)).ok;
   } catch {

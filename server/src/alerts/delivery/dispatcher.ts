@@ -1,5 +1,6 @@
 import type { PushResult, ServerContext } from '../../context';
 import { countPush } from '../../metrics/instruments';
+import { removeDevices } from '../devices';
 import { claimDueReminders, type Lease } from './claim';
 import { recordOutcomes, runWithLease } from './lease';
 import { listOutcomes } from './outcomes';
@@ -52,6 +53,7 @@ export function createDispatcher({
           clock.now(),
         );
         await recordOutcomes(db, lease.id, outcomes);
+        await removeDevices(db, pushes.filter((_, index) => results[index] === 'invalid_token').map(push => push.message.device));
       });
     } catch (error) {
       logger.error({ err: error }, 'Push results were not recorded');

@@ -5,11 +5,13 @@ import {
   BASE_CATALOGUE,
   createDateRow,
   createFollower,
+  createSaleRow,
   deliverAlerts,
   importDate,
 } from '../support/films';
 import { setUpServer } from '../support/fixtures';
 import { getDay, START_TIME, type TestUser } from '../support/server';
+import { announceFilms } from './support';
 
 const server = await setUpServer();
 let user: TestUser;
@@ -21,19 +23,6 @@ beforeEach(async () => {
   });
   user = await createFollower(server);
 });
-
-function announceFilms(count: number) {
-  const ids = times(count, index => `f${index}`);
-  return server.importRows({
-    films: ids.map(id => ({ id, title: id })),
-    credits: ids.map(film_id => ({
-      film_id,
-      person_id: 'director',
-      role: 'director',
-    })),
-    release_dates: ids.map(film_id => createDateRow('2027-09-03', { film_id })),
-  });
-}
 
 describe('timing', () => {
   test.each([
@@ -72,7 +61,7 @@ describe('timing', () => {
     ['08:00', false],
   ])('news at %s has isSilent %j', async (time, isSilent) => {
     server.setTime(`${getDay(1)}T${time}:00Z`);
-    await announceFilms(1);
+    await announceFilms(server, 1);
     await server.runJobs();
     expect(server.pushes).toMatchObject([{ isSilent }]);
   });
@@ -80,22 +69,40 @@ describe('timing', () => {
 
 describe('grouping', () => {
   test('three alerts due together are three pushes', async () => {
-    await announceFilms(3);
+    await announceFilms(server, 3);
     await server.runJobs();
     expect(server.pushes).toHaveLength(3);
   });
 
   test('four alerts due together are one push', async () => {
-    await announceFilms(4);
+    await announceFilms(server, 4);
     await server.runJobs();
     expect(server.pushes).toMatchObject([
       { title: '4 updates on your films', filmId: null },
     ]);
   });
 
+  test('ticket alerts never join a digest', async () => {
+    await announceFilms(server, 4);
+    await processFilmChanges(server.context);
+    await server.importRows({
+      ticket_sales: times(4, index =>
+        createSaleRow(START_TIME, { film_id: `f${index}` }),
+      ),
+    });
+    await server.runJobs();
+    expect(server.pushes.map(push => push.filmId).sort()).toEqual([
+      'f0',
+      'f1',
+      'f2',
+      'f3',
+      null,
+    ]);
+  });
+
   test('concurrent senders give each user exactly one digest', async () => {
     for (let index = 1; index < 40; index += 1) await createFollower(server);
-    await announceFilms(40);
+    await announceFilms(server, 40);
     await processFilmChanges(server.context);
     await Promise.all(times(3, () => server.runJobs()));
     expect(server.pushes.map(push => push.title)).toEqual(
@@ -104,50 +111,44 @@ describe('grouping', () => {
   });
 });
 
-describe('devices', () => {
-  async function listPushedTokens() {
-    await announceFilms(1);
-    await server.runJobs();
-    return server.pushes.map(push => push.device.push_token).sort();
+describe('an expired reminder', () => {
+  async function listInboxKindsAt(time: string) {
+    server.setTime(time);
+    return (await deliverAlerts(server, user)).map(alert => alert.kind);
   }
 
-  test('each device of a user gets the push', async () => {
-    await user.send('PUT', '/devices', {
-      push_token: 'tablet',
-      platform: 'android',
-    });
-    expect(await listPushedTokens()).toEqual(['tablet', `token-${user.id}`]);
+  test('is in the inbox when it is the latest that was missed', async () => {
+    expect(await listInboxKindsAt(`${getDay(7)}T09:00:00Z`)).toEqual(['d0']);
   });
 
-  test('a token leaves its account when another registers it', async () => {
-    const otherUser = await server.createUser();
-    await otherUser.send('PUT', '/devices', {
-      push_token: `token-${user.id}`,
-      platform: 'ios',
-    });
-    expect(await listPushedTokens()).toEqual([]);
+  test('gives way to a later one that is still true', async () => {
+    expect(await listInboxKindsAt(`${getDay(5)}T10:00:00Z`)).toEqual(['d0']);
+    expect(server.pushes).toHaveLength(1);
   });
 
-  test.each(['/auth/session', '/devices'])(
-    'DELETE %s removes the token',
-    async url => {
-      await user.send('DELETE', url);
-      expect(await listPushedTokens()).toEqual([]);
-    },
-  );
+  test('stays in the inbox when only its push failed', async () => {
+    server.context.pushSender = {
+      send: async messages => messages.map(() => 'gateway_error'),
+    };
+    await listInboxKindsAt(`${getDay(4)}T09:00:00Z`);
+    expect(await listInboxKindsAt(`${getDay(7)}T09:00:00Z`)).toEqual([
+      'd0',
+      'd1',
+    ]);
+  });
 });
 
 describe('the inbox', () => {
   test('has news on a server without a push sender', async () => {
     server.context.pushSender = undefined;
-    await announceFilms(1);
+    await announceFilms(server, 1);
     expect(await deliverAlerts(server, user)).toMatchObject([
       { kind: 'announced', is_read: false },
     ]);
   });
 
   test('pages through every alert once', async () => {
-    await announceFilms(35);
+    await announceFilms(server, 35);
     const firstItems = await deliverAlerts(server, user);
     const lastPage = await user.get(`/alerts?offset=${firstItems.length}`);
     expect(
@@ -157,14 +158,14 @@ describe('the inbox', () => {
   });
 
   test('marks one alert as read', async () => {
-    await announceFilms(2);
+    await announceFilms(server, 2);
     const [{ id }] = await deliverAlerts(server, user);
     await user.send('POST', '/alerts/read', { id });
     expect((await user.get('/alerts')).unread_count).toBe(1);
   });
 
   test('marking all as read leaves a later alert unread', async () => {
-    await announceFilms(1);
+    await announceFilms(server, 1);
     await server.runJobs();
     server.setTime(`${getDay(4)}T09:00:00Z`);
     await user.send('POST', '/alerts/read', { until: START_TIME });
