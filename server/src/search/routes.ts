@@ -5,13 +5,12 @@ import {
 } from '@forereel/core';
 import type { ServerContext } from '../context';
 import type { Api } from '../http/types';
-import { DictionaryCache } from './dictionary/cache';
+import { getSearchIndex } from './indexing/searchIndex';
 import { searchCatalogue } from './search';
 import { getSuggestions } from './suggestions/suggestions';
 
 export function registerSearchRoutes(api: Api, context: ServerContext) {
-  const dictionaryCache = new DictionaryCache(context.db);
-  api.addHook('onListen', () => dictionaryCache.refresh());
+  api.addHook('onListen', () => getSearchIndex(context.db).getLatestSegments());
 
   api.get(
     '/search',
@@ -22,10 +21,7 @@ export function registerSearchRoutes(api: Api, context: ServerContext) {
         response: { 200: searchResultsSchema },
       },
     },
-    ({ viewer, query }) =>
-      dictionaryCache.runWithLatest(dictionaries =>
-        searchCatalogue(context, dictionaries, viewer, query),
-      ),
+    ({ viewer, query }) => searchCatalogue(context, viewer, query),
   );
 
   api.get(

@@ -1,22 +1,25 @@
 import type { SearchGroup, SearchQuery, SearchResults } from '@forereel/core';
-import { type Expression, type RawBuilder, sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import mapValues from 'lodash/mapValues.js';
+import sortBy from 'lodash/sortBy.js';
 import type { ServerContext } from '../context';
 import {
-  type FilmSummaryRow,
-  selectFilmSummary,
-  toFilmSummary,
-} from '../films/summaries';
+  compileQuery,
+  type Placeholders,
+  queryBuilder,
+} from '../database/compiledQuery';
+import { selectFilmSummaries, toFilmSummary } from '../films/summary';
 import { toPage } from '../http/pagination';
 import type { Viewer } from '../http/types';
 import {
-  PERSON,
-  type PersonRow,
-  type ProfileRow,
-  STUDIO,
+  selectPersonSummaries,
+  selectStudioSummaries,
+  toPersonSummary,
+  toStudioSummary,
 } from '../profiles/summaries';
-import type { Dictionaries } from './dictionary/cache';
-import { planSearch } from './query/plan';
-import { splitWords } from './text/words';
+import { getSearchIndex, LATEST_REVISION } from './indexing/searchIndex';
+import type { Segment } from './indexing/segment';
+import { findMatches } from './query/findMatches';
 
 const GROUPS = {
   people: { type: 'person', previewSize: 5 },
@@ -25,73 +28,126 @@ const GROUPS = {
 } as const;
 const PAGE_SIZE = 20;
 const MAX_RESULTS = 1000;
-const MAX_QUERY_WORDS = 16;
-const MAX_QUERY_TYPOS = 3;
+
+type SummaryParameters = Record<SearchGroup, string[]> &
+  Pick<Viewer, 'country' | 'today'>;
+
+const loadSummaries = compileQuery(
+  ({
+    people,
+    studios,
+    films,
+    country,
+    today,
+  }: Placeholders<SummaryParameters>) =>
+    queryBuilder.selectNoFrom(({ fn }) => [
+      LATEST_REVISION.select('token').as('token'),
+      jsonArrayFrom(
+        selectPersonSummaries(today).where('people.id', '=', fn.any(people)),
+      ).as('people'),
+      jsonArrayFrom(
+        selectStudioSummaries(today).where('studios.id', '=', fn.any(studios)),
+      ).as('studios'),
+      jsonArrayFrom(
+        selectFilmSummaries(country).where('films.id', '=', fn.any(films)),
+      ).as('films'),
+    ]),
+);
+
+function findPages(segments: Segment[], { q, group, offset }: SearchQuery) {
+  const getPageSize = (name: SearchGroup) =>
+    group ? PAGE_SIZE : GROUPS[name].previewSize;
+  const isRequested = (name: SearchGroup) => (group ?? name) === name;
+  // The best match of each group decides which guesses are kept, so every page needs them.
+  const getCount = (name: SearchGroup) =>
+    isRequested(name)
+      ? Math.min(offset + getPageSize(name) + 1, MAX_RESULTS)
+      : 1;
+  const matches = findMatches(segments, q, {
+    person: getCount('people'),
+    studio: getCount('studios'),
+    film: getCount('films'),
+  });
+  const getPage = (name: SearchGroup) =>
+    toPage(
+      matches
+        .filter(match => isRequested(name) && match.type === GROUPS[name].type)
+        .slice(offset),
+      offset,
+      getPageSize(name),
+    );
+  return {
+    people: getPage('people'),
+    studios: getPage('studios'),
+    films: getPage('films'),
+  };
+}
+
+function sortByIds<Row extends { id: string }>(
+  ids: string[],
+  rows: Row[] = [],
+) {
+  return rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+}
+
+async function searchSegments(
+  { db, config }: ServerContext,
+  segments: Segment[],
+  viewer: Viewer,
+  query: SearchQuery,
+) {
+  const pages = findPages(segments, query);
+  const ids = mapValues(pages, page => page.items.map(match => match.id));
+  const [top] = sortBy(
+    Object.values(pages).flatMap(page => page.items),
+    'isGuess',
+    'score',
+  );
+  const [rows] = await loadSummaries(db, {
+    country: viewer.country,
+    today: viewer.today,
+    ...ids,
+  });
+  const results: SearchResults = {
+    top:
+      top && query.offset === 0
+        ? { target_type: top.type, target_id: top.id }
+        : null,
+    people: sortByIds(ids.people, rows?.people).map(row =>
+      toPersonSummary(config, viewer, row),
+    ),
+    studios: sortByIds(ids.studios, rows?.studios).map(row =>
+      toStudioSummary(config, viewer, row),
+    ),
+    films: sortByIds(ids.films, rows?.films).map(row =>
+      toFilmSummary(config, viewer, row),
+    ),
+    next_offsets: mapValues(pages, page => page.next_offset),
+  };
+  return { results, latestToken: rows?.token };
+}
 
 export async function searchCatalogue(
   context: ServerContext,
-  dictionaries: Dictionaries,
   viewer: Viewer,
   query: SearchQuery,
-  maxTypoCount = 1,
-): Promise<SearchResults> {
-  const { db, config } = context;
-  const { offset } = query;
-  const words = splitWords(query.q).slice(0, MAX_QUERY_WORDS);
-
-  async function findPage<Row>(
-    group: SearchGroup,
-    selectSummary: (
-      id: Expression<unknown>,
-      viewer: Viewer,
-    ) => RawBuilder<unknown>,
-  ) {
-    const { type, previewSize } = GROUPS[group];
-    const isRequested = (query.group ?? group) === group;
-    const tiers = isRequested
-      ? planSearch(type, words, dictionaries[type], maxTypoCount)
-      : [];
-    if (tiers.length === 0) {
-      return { items: [], next_offset: null, hasMatch: false };
-    }
-
-    const pageSize = query.group ? PAGE_SIZE : previewSize;
-    const resultLimit = Math.min(offset + pageSize + 1, MAX_RESULTS);
-    // The first match is always selected, to tell a page past the end from no match at all.
-    const { rows } = await sql<Row>`
-      select summary.*
-      from find_matches(${type}, ${JSON.stringify(tiers)}, ${resultLimit}) with ordinality as found (id, rank)
-      cross join lateral ${selectSummary(sql`found.id`, viewer)} summary
-      where found.rank > ${offset} or found.rank = 1
-      order by found.rank
-    `.execute(db);
-    const page = toPage(offset > 0 ? rows.slice(1) : rows, offset, pageSize);
-    return { ...page, hasMatch: rows.length > 0 };
-  }
-
-  const [people, studios, films] = await Promise.all([
-    findPage<PersonRow>('people', PERSON.selectSummary),
-    findPage<ProfileRow>('studios', STUDIO.selectSummary),
-    findPage<FilmSummaryRow>('films', selectFilmSummary),
-  ]);
-  const hasMatch = people.hasMatch || studios.hasMatch || films.hasMatch;
-  if (!hasMatch && maxTypoCount < MAX_QUERY_TYPOS) {
-    return searchCatalogue(
+) {
+  const index = getSearchIndex(context.db);
+  // The index is nearly always current, so the statement that reads the summaries also checks that.
+  const { token, segments } = index.current;
+  const { results, latestToken } = await searchSegments(
+    context,
+    segments,
+    viewer,
+    query,
+  );
+  if (latestToken === token) return results;
+  return (
+    await searchSegments(
       context,
-      dictionaries,
+      await index.getLatestSegments(),
       viewer,
       query,
-      maxTypoCount + 1,
-    );
-  }
-  return {
-    people: people.items.map(row => PERSON.toSummary(config, viewer, row)),
-    studios: studios.items.map(row => STUDIO.toSummary(config, viewer, row)),
-    films: films.items.map(row => toFilmSummary(config, row)),
-    next_offsets: {
-      people: people.next_offset,
-      studios: studios.next_offset,
-      films: films.next_offset,
-    },
-  };
+    )
+  ).results;
 }

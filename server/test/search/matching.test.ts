@@ -103,7 +103,7 @@ test('finds a film by its original title', async () => {
 test.each([
   'xqzvk',
   'hqnt',
-  'tilda xqzvk',
+  'new xqzvk movie',
   '%%',
   '__',
   '\\\\',

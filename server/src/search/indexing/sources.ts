@@ -1,17 +1,8 @@
 import type { TargetType } from '@forereel/core';
 import { type RawBuilder, sql } from 'kysely';
 
-export interface SourceRow {
-  target_id: string;
-  /** Empty when the row was removed from the catalogue. */
-  names: string[];
-  year?: number | null;
-  popularity: number;
-  roles?: string[] | null;
-  known_for_film_id?: string | null;
-}
-
-const MAX_ROLE_COUNT = 3;
+const MAX_PROFESSION_COUNT = 3;
+const MIN_PROFESSION_SHARE = 0.1;
 
 /** Keeps sums and products of imported values within the range of a double. */
 const FILM_POPULARITY = sql`greatest(1e-9, least(entry.popularity, 1e15))`;
@@ -22,60 +13,94 @@ const ESTIMATED_VOTES = sql`(
   * power(2, (least(coalesce(film.year, 2000), 2040) - 2020) / 10::float8)
 )`;
 
+const BILLING_WEIGHT = sql`4 / (4 + greatest(coalesce(credit."order", 4), 0)::float8)`;
+
 /** The share of a film's popularity that a credit earns. */
-const CREDIT_WEIGHT = sql`case credit.role
+const POPULARITY_WEIGHT = sql`case credit.role
   when 'director' then 1
-  when 'actor' then 4 / (4 + greatest(coalesce(credit."order", 4), 0)::float8)
+  when 'actor' then ${BILLING_WEIGHT}
   when 'writer' then 0.4
-  when 'producer' then 0.4
+  when 'producer' then 0.2
   when 'other' then 0.1
 end`;
 
-const FILM_SOURCE = sql<SourceRow>`
+/** Cameos and producing take less time than directing, so a director may have more of them. */
+const PROFESSION_WEIGHT = sql`case credit.role
+  when 'director' then 1.5
+  when 'actor' then least(1, 2 * ${BILLING_WEIGHT})
+  when 'producer' then 0.4
+  else 1
+end`;
+
+/** Rounds to steps of 5%, so that a few new votes do not change the entries of a film's whole crew. */
+function roundPopularity(sum: RawBuilder<unknown>) {
+  return sql`exp(round(ln(${sum}) * 20) / 20)`;
+}
+
+const FILM_SOURCE = sql`
   select
-    changed.film_id as target_id, film.year,
-    array_remove(array[film.title, film.original_title], null) as names,
+    changed.film_id as target_id, film.year, null::text[] as professions, null as known_for_film_id,
+    array_remove(array[film.title, nullif(film.original_title, film.title)] || film.aliases, null) as names,
     coalesce(film.popularity, sqrt(coalesce(film.rating_votes, 0) + ${ESTIMATED_VOTES}) / 10) as popularity
   from changed_films changed
   left join films film on film.id = changed.film_id
 `;
 
-// One grouped join, not a subquery per person, so that a large import can use hash joins.
-const PERSON_SOURCE = sql<SourceRow>`
-  select
-    career.person_id as target_id, array_remove(array[person.name], null) as names,
-    coalesce(person.popularity, career.popularity, 0) as popularity, career.known_for_film_id,
-    array(
-      select role::text from unnest(career.roles) as credited (role) where role is not null
-      group by credited.role order by count(*) desc, credited.role limit ${sql.lit(MAX_ROLE_COUNT)}
-    ) as roles
-  from (
+// Grouped joins, not a subquery per person, so that a large import can use hash joins.
+const PERSON_SOURCE = sql`
+  with changed as (
+    select person_id from changed_people
+    union
+    select person_id from changed_films join credits using (film_id)
+  ),
+  by_profession as (
     select
-      person_id, sum(popularity order by popularity) as popularity, array_agg(role) as roles,
+      person_id, coalesce(job, credit.role::text) collate "C" as profession, sum(${PROFESSION_WEIGHT}) as weight,
+      max(sum(${PROFESSION_WEIGHT})) over (partition by person_id) as top_weight
+    from changed
+    join (
+      select person_id, role, "order", unnest(case when role = 'other' and jobs <> '{}' then jobs else '{null}' end) as job
+      from credits where minor_kind is null
+    ) credit using (person_id)
+    group by 1, 2
+  ),
+  professions as (
+    select person_id, (array_agg(profession order by weight desc, profession))[:${sql.lit(MAX_PROFESSION_COUNT)}] as professions
+    from by_profession where weight >= top_weight * ${sql.lit(MIN_PROFESSION_SHARE)}
+    group by person_id
+  ),
+  careers as (
+    select
+      person_id, sum(popularity) as popularity,
       (array_agg(film_id order by votes desc nulls last, popularity desc, film_id))[1] as known_for_film_id
     from (
       select
-        person_id, credit.film_id, credit.role,
-        ${FILM_POPULARITY} * ${CREDIT_WEIGHT} as popularity, film.rating_votes * ${CREDIT_WEIGHT} as votes
-      from (
-        select person_id from changed_people
-        union
-        select person_id from changed_films join credits using (film_id)
-      ) changed
-      left join credits credit using (person_id)
-      left join films film on film.id = credit.film_id
-      left join search_entries entry on entry.target_type = 'film' and entry.target_id = credit.film_id
+        person_id, credit.film_id,
+        ${FILM_POPULARITY} * ${POPULARITY_WEIGHT} as popularity, film.rating_votes * ${POPULARITY_WEIGHT} as votes
+      from changed
+      join credits credit using (person_id)
+      join films film on film.id = credit.film_id
+      join search_entries entry on entry.target_type = 'film' and entry.target_id = film.id
+      where credit.minor_kind is null
     ) weighted
     group by person_id
-  ) career
-  left join people person on person.id = career.person_id
+  )
+  select
+    person_id as target_id, null::integer as year, professions.professions, known_for_film_id,
+    array_remove(person.name || person.aliases, null) as names,
+    coalesce(person.popularity, ${roundPopularity(sql`careers.popularity`)}, 0) as popularity
+  from changed
+  left join professions using (person_id)
+  left join careers using (person_id)
+  left join people person on person.id = person_id
 `;
 
-const STUDIO_SOURCE = sql<SourceRow>`
+const STUDIO_SOURCE = sql`
   select
-    changed.studio_id as target_id, array_remove(array[studio.name], null) as names,
+    changed.studio_id as target_id, null::integer as year, null::text[] as professions, null as known_for_film_id,
+    array_remove(studio.name || studio.aliases, null) as names,
     coalesce(studio.popularity, (
-      select sum(${FILM_POPULARITY}) from film_studios
+      select ${roundPopularity(sql`sum(${FILM_POPULARITY})`)} from film_studios
       join search_entries entry on entry.target_type = 'film' and entry.target_id = film_id
       where studio_id = changed.studio_id
     ), 0) as popularity
@@ -88,7 +113,7 @@ const STUDIO_SOURCE = sql<SourceRow>`
 `;
 
 /** The entries that an import may have changed. Films come first: the others sum their popularity. */
-export const SOURCES: { type: TargetType; query: RawBuilder<SourceRow> }[] = [
+export const SOURCES: { type: TargetType; query: RawBuilder<unknown> }[] = [
   { type: 'film', query: FILM_SOURCE },
   { type: 'person', query: PERSON_SOURCE },
   { type: 'studio', query: STUDIO_SOURCE },

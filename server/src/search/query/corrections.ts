@@ -1,86 +1,139 @@
-import uniq from 'lodash/uniq.js';
-import type { Dictionary } from '../dictionary/dictionary';
-import { findCorrections } from './typos';
+import { getSubtreeEnd, ROOT_NODE, type Trie } from '../indexing/trie';
 import {
-  getTexts,
-  type QueryWord,
-  toCanonicalVariant,
-  type Variant,
-} from './variants';
+  getOmissionCost,
+  getReplacementCost,
+  SWAP_COST,
+  TYPO_COST,
+} from '../text/editCosts';
+import { MAX_WORD_LENGTH } from '../text/words';
 
-const MAX_VARIANTS = 40;
-
-interface CorrectedVariant extends Variant {
-  typoCount: number;
-  /** The product of the entry counts of the corrected words. */
-  likelihood: number;
+/** Trie nodes, from `start` to before `end`, that match a query word equally well. */
+export interface WordRange {
+  start: number;
+  end: number;
+  editCost: number;
+  isPrefix: boolean;
 }
 
-function countPostings(dictionary: Dictionary, { text, isPrefix }: QueryWord) {
-  const { ofWord, ofCompletions } = dictionary.countPostings(text);
-  return isPrefix ? ofWord + ofCompletions : ofWord;
+/** Costs are in units of the natural logarithm of popularity. */
+export const PREFIX_COST = 1.5;
+
+const ROW_SIZE = MAX_WORD_LENGTH + 1;
+/** The edit distance between each prefix of the visited node's word and each prefix of the query word. */
+const distances = new Int32Array(ROW_SIZE * ROW_SIZE);
+
+/** Nearly every short prefix is within two typos, so the first letters get a smaller allowance. */
+function getAllowedCost(depth: number, maxCost: number) {
+  return Math.min(maxCost, Math.max(TYPO_COST, depth + 1));
 }
 
-function compareLikelihood(a: CorrectedVariant, b: CorrectedVariant) {
-  return a.typoCount - b.typoCount || b.likelihood - a.likelihood;
-}
-
-/** Returns, for each word of `variant`, its indexed spellings and corrections. */
-function listWordOptions(
-  variant: Variant,
-  dictionary: Dictionary,
-  maxTypoCount: number,
+/**
+ * Returns, in node order, the words within `maxCost` of `word`, and those that have a prefix within
+ * `maxPrefixCost` of it.
+ */
+export function findSimilarWords(
+  trie: Trie,
+  word: string,
+  maxCost: number,
+  maxPrefixCost: number,
 ) {
-  const queryText = getTexts(variant).join('');
-  const canonicalWords = toCanonicalVariant(variant).words;
-  const words = variant.words.map((typed, index) => ({
-    text: typed.text,
-    spellings: uniq([typed, canonicalWords[index] ?? typed]).filter(
-      word => countPostings(dictionary, word) > 0,
-    ),
-  }));
-  const unknownWords = words.filter(({ spellings }) => spellings.length === 0);
+  const { length } = word;
+  const letters = Int32Array.from({ length }, (_, index) =>
+    word.charCodeAt(index),
+  );
+  const omissionCosts = letters.map((letter, index) =>
+    getOmissionCost(letter, letters[index - 1] ?? 0),
+  );
+  const ranges: WordRange[] = [];
 
-  return words.map(typed => {
-    // Every other unknown word uses up a typo.
-    const typoBudget =
-      maxTypoCount - unknownWords.filter(other => other !== typed).length;
-    return [
-      ...typed.spellings.map(word => ({ word, typoCount: 0, likelihood: 1 })),
-      ...findCorrections(dictionary, typed.text, queryText, typoBudget).map(
-        ({ word, typoCount }) => ({
-          word,
-          typoCount,
-          likelihood: countPostings(dictionary, word),
-        }),
-      ),
-    ];
-  });
-}
-
-/** Returns the likeliest corrections of `variant`, fewest typos first, by a beam search over its words. */
-export function getCorrectedVariants(
-  variant: Variant,
-  dictionary: Dictionary,
-  maxTypoCount: number,
-) {
-  let beam: CorrectedVariant[] = [
-    { year: variant.year, words: [], typoCount: 0, likelihood: 1 },
-  ];
-  for (const options of listWordOptions(variant, dictionary, maxTypoCount)) {
-    const extended: CorrectedVariant[] = [];
-    for (const partial of beam) {
-      for (const option of options) {
-        if (partial.typoCount + option.typoCount > maxTypoCount) continue;
-        extended.push({
-          year: partial.year,
-          words: [...partial.words, option.word],
-          typoCount: partial.typoCount + option.typoCount,
-          likelihood: partial.likelihood * option.likelihood,
-        });
-      }
+  function addRange(
+    start: number,
+    end: number,
+    editCost: number,
+    isPrefix: boolean,
+  ) {
+    if (editCost > (isPrefix ? maxPrefixCost : maxCost) || start === end) {
+      return;
     }
-    beam = extended.sort(compareLikelihood).slice(0, MAX_VARIANTS);
+    const last = ranges.at(-1);
+    if (
+      last?.end === start &&
+      last.editCost === editCost &&
+      last.isPrefix === isPrefix
+    ) {
+      last.end = end;
+    } else ranges.push({ start, end, editCost, isPrefix });
   }
-  return beam.filter(corrected => corrected.typoCount > 0);
+
+  /** Fills the row of `depth`, and returns the lowest distance that a longer word can have. */
+  function fillRow(depth: number, letter: number, previousLetter: number) {
+    const row = depth * ROW_SIZE;
+    const omissionCost = getOmissionCost(letter, previousLetter);
+    let diagonal = distances[row - ROW_SIZE] ?? 0;
+    let distance = (distances[row] = diagonal + omissionCost);
+    let lowest = distance;
+    for (let index = 0; index < length; index++) {
+      const above = distances[row - ROW_SIZE + index + 1] ?? 0;
+      const queryLetter = letters[index] ?? 0;
+      distance = Math.min(
+        diagonal + getReplacementCost(letter, queryLetter),
+        above + omissionCost,
+        distance + (omissionCosts[index] ?? 0),
+      );
+      if (index > 0 && queryLetter === letter) {
+        lowest = Math.min(
+          lowest,
+          (distances[row - ROW_SIZE + index - 1] ?? 0) + SWAP_COST,
+        );
+      } else if (
+        index > 0 &&
+        queryLetter === previousLetter &&
+        letters[index - 1] === letter
+      ) {
+        distance = Math.min(
+          distance,
+          (distances[row - 2 * ROW_SIZE + index - 1] ?? 0) + SWAP_COST,
+        );
+      }
+      distances[row + index + 1] = distance;
+      lowest = Math.min(lowest, distance);
+      diagonal = above;
+    }
+    return lowest;
+  }
+
+  function visitChildren(
+    parent: number,
+    depth: number,
+    parentPrefixCost: number,
+  ) {
+    const parentEnd = getSubtreeEnd(trie, parent);
+    const previousLetter = trie.letters[parent] ?? 0;
+    const allowedCost = getAllowedCost(depth, maxCost);
+    for (
+      let node = parent + 1;
+      node < parentEnd;
+      node = getSubtreeEnd(trie, node)
+    ) {
+      const letter = trie.letters[node] ?? 0;
+      // Skips the thousands of initials of later Unicode blocks.
+      if (depth === 1 && letter >> 8 > word.charCodeAt(0) >> 8) break;
+      const end = getSubtreeEnd(trie, node);
+      if (fillRow(depth, letter, previousLetter) > allowedCost) {
+        addRange(node, end, parentPrefixCost, true);
+        continue;
+      }
+      const cost = distances[depth * ROW_SIZE + length] ?? 0;
+      const isPrefix =
+        parentPrefixCost <= maxPrefixCost && parentPrefixCost < cost;
+      addRange(node, node + 1, isPrefix ? parentPrefixCost : cost, isPrefix);
+      visitChildren(node, depth + 1, Math.min(parentPrefixCost, cost));
+    }
+  }
+
+  omissionCosts.forEach((cost, index) => {
+    distances[index + 1] = (distances[index] ?? 0) + cost;
+  });
+  visitChildren(ROOT_NODE, 1, maxCost + 1);
+  return ranges;
 }

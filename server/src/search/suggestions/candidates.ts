@@ -1,19 +1,19 @@
-import { type RawBuilder, sql } from 'kysely';
-import type { Viewer } from '../../http/types';
-import {
-  type ProfileType,
-  selectUpcomingCandidates,
-} from '../../profiles/summaries';
+import { type Expression, type RawBuilder, sql } from 'kysely';
+import type { ProfileType } from '../../profiles/summaries';
 
 // These bound the work for a user with many follows, or one who follows a large studio.
 const MAX_FOLLOWS = 20;
 const MAX_FILMS_PER_FOLLOW = 10;
 
-/** A subquery of (target_id, works_with, score), where a higher score is a better suggestion. */
-export type Candidates = RawBuilder<unknown>;
+/** A higher score is a better suggestion. */
+export type Candidates = RawBuilder<{
+  target_id: string;
+  works_with: string | null;
+  score: number;
+}>;
 
-/** Counts the credits of each target on the latest films of the viewer's latest follows. */
-function selectSharedFilmCounts(type: ProfileType, viewer: Viewer) {
+/** Counts the credits of each target on the latest films of the user's latest follows. */
+function selectSharedFilmCounts(type: ProfileType, userId: Expression<string>) {
   const filmLimit = sql.lit(MAX_FILMS_PER_FOLLOW);
   return sql`(
     select
@@ -25,12 +25,12 @@ function selectSharedFilmCounts(type: ProfileType, viewer: Viewer) {
         else (select name from studios where id = target_id)
       end as name
       from follows
-      where user_id = ${viewer.userId} and target_type <> 'film'
+      where user_id = ${userId} and target_type <> 'film'
       order by created_at desc, target_id limit ${sql.lit(MAX_FOLLOWS)}
     ) followed
     cross join lateral (
       (select film_id from credits join films film on film.id = film_id
-       where followed.target_type = 'person' and person_id = followed.target_id
+       where followed.target_type = 'person' and person_id = followed.target_id and minor_kind is null
        group by film_id, film.year order by film.year desc, film_id limit ${filmLimit})
       union all
       (select film_id from film_studios
@@ -39,7 +39,7 @@ function selectSharedFilmCounts(type: ProfileType, viewer: Viewer) {
     ) latest
     cross join lateral (
       select distinct target_id from film_targets
-      where film_id = latest.film_id and target_type = ${sql.lit(type)}
+      where film_id = latest.film_id and target_type = ${sql.lit(type)} and minor_kind is null
     ) target
     group by target.target_id
   )`;
@@ -47,14 +47,14 @@ function selectSharedFilmCounts(type: ProfileType, viewer: Viewer) {
 
 export function selectCollaborators(
   type: ProfileType,
-  viewer: Viewer,
+  userId: Expression<string>,
 ): Candidates {
   return sql`(
     select target_id, works_with, film_count * (
       select sqrt(popularity) from search_entries
       where target_type = ${sql.lit(type)} and target_id = shared.target_id
     ) as score
-    from ${selectSharedFilmCounts(type, viewer)} shared
+    from ${selectSharedFilmCounts(type, userId)} shared
   )`;
 }
 
@@ -62,17 +62,5 @@ export function selectPopular(type: ProfileType): Candidates {
   return sql`(
     select target_id, null::text as works_with, popularity as score
     from search_entries where target_type = ${sql.lit(type)}
-  )`;
-}
-
-/** Narrows `candidates` to those that may have an upcoming film. */
-export function filterActive(
-  candidates: Candidates,
-  type: ProfileType,
-  { today }: Viewer,
-): Candidates {
-  return sql`(
-    select * from ${candidates} unfiltered
-    where target_id in (select target_id from ${selectUpcomingCandidates(type, today)} active)
   )`;
 }
