@@ -71,7 +71,11 @@ export async function refreshSearchIndex(transaction: Database) {
 }
 
 async function hasRevision(db: Database) {
-  const revisions = await db.selectFrom('search_revisions').select('revision').limit(1).execute();
+  const revisions = await db
+    .selectFrom('search_revisions')
+    .select('revision')
+    .limit(1)
+    .execute();
   return revisions.length > 0;
 }
 
@@ -79,7 +83,10 @@ async function hasRevision(db: Database) {
  * Derives every entry from the catalogue again, and returns their count. Servers then reload.
  * With `isMissingOnly` it does so only if search_revisions is empty, which is how a migration asks for it.
  */
-export async function rebuildSearchIndex(db: Database, { isMissingOnly = false } = {}) {
+export async function rebuildSearchIndex(
+  db: Database,
+  { isMissingOnly = false } = {},
+) {
   if (isMissingOnly && (await hasRevision(db))) return 0;
   return db.transaction().execute(async transaction => {
     await sql`set local statement_timeout = 0; set local lock_timeout = 0; set local work_mem = '128MB'`.execute(

@@ -10,6 +10,8 @@ import { type TextInput, View } from 'react-native';
 import tw from 'twrnc';
 import { EmptyState } from '@/components/EmptyState';
 import { FilterChips } from '@/components/FilterChips';
+import { SearchField } from '@/components/SearchField';
+import { SEARCH_PLACEHOLDER } from '@/components/searchPill';
 import { TabHeader } from '@/components/TabHeader';
 import type { TabParams } from '@/constants/routes';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
@@ -18,7 +20,6 @@ import { selectIsOffline } from '@/store/slices/device';
 import { searchRecorded } from '@/store/slices/settings';
 import { syncWithServer } from '@/store/sync';
 import { Results } from './Results';
-import { SearchField } from './SearchField';
 import { Suggestions } from './Suggestions';
 
 const DEBOUNCE_MS = 300;
@@ -71,6 +72,8 @@ export function SearchPage() {
       <View style={tw`gap-2 pb-1`}>
         <SearchField
           ref={inputRef}
+          label="Search people, studios and films"
+          placeholder={SEARCH_PLACEHOLDER}
           value={text}
           onChangeText={setText}
           onSubmit={recordSearch}

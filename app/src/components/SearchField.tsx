@@ -1,21 +1,25 @@
 import { MAX_QUERY_LENGTH } from '@forereel/core';
 import type { Ref } from 'react';
 import { TextInput, View } from 'react-native';
-import { Icon } from '@/components/Icon';
-import { IconButton } from '@/components/IconButton';
-import { SEARCH_PLACEHOLDER, searchPillStyle } from '@/components/searchPill';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { searchPillStyle } from './searchPill';
 import { inputTextStyle, palette } from '@/constants/theme';
 
 interface Props {
-  ref: Ref<TextInput>;
+  ref?: Ref<TextInput>;
+  label: string;
+  placeholder: string;
   value: string;
   onChangeText(text: string): void;
-  onSubmit(): void;
+  onSubmit?(): void;
   onClear(): void;
 }
 
 export function SearchField({
   ref,
+  label,
+  placeholder,
   value,
   onChangeText,
   onSubmit,
@@ -27,8 +31,8 @@ export function SearchField({
       <TextInput
         ref={ref}
         role="searchbox"
-        aria-label="Search people, studios and films"
-        placeholder={SEARCH_PLACEHOLDER}
+        aria-label={label}
+        placeholder={placeholder}
         placeholderTextColor={palette.muted}
         keyboardAppearance="dark"
         enterKeyHint="search"
