@@ -1,4 +1,4 @@
-import type { ReminderKind } from '@forereel/core';
+import type { CountdownKind, ReminderKind } from '@forereel/core';
 import { EVENT_STYLES } from './events';
 
 const COUNTDOWN_STYLE = { icon: 'alarm', color: 'accentText' } as const;
@@ -16,3 +16,10 @@ export const ALERT_STYLES = {
   digital: EVENT_STYLES.digital,
   streaming: { icon: 'play-circle', color: 'digital' },
 } as const satisfies Record<ReminderKind, object>;
+
+export const COUNTDOWN_LABELS: Record<CountdownKind, string> = {
+  d30: '30 days before',
+  d7: 'A week before',
+  d1: 'The day before',
+  d0: 'Opening day',
+};

@@ -28,6 +28,7 @@ const reminderSchema = z.object({
   kind: reminderKindSchema,
   fire_at: timestampSchema,
   status: reminderStatusSchema,
+  release_date: partialDateSchema.nullable().describe('The day that a countdown runs to; null for other kinds'),
   title: z.string(),
   body: z.string(),
   is_silent: z.boolean(),
@@ -35,6 +36,7 @@ const reminderSchema = z.object({
 
 export const remindersQuerySchema = z.object({
   status: reminderStatusSchema.optional(),
+  current: z.stringbool().optional().describe('true keeps only what a phone should schedule or still show: unread, unexpired, not replaced, and at most a day old'),
   limit: z.coerce.number().int().min(1).max(100_000).optional(),
 });
 

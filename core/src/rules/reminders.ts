@@ -1,4 +1,5 @@
 import type { ReminderKind } from '../api/alerts';
+import type { OfferKind } from '../api/catalogue';
 
 export const DEFAULT_REMINDER_TIME = '09:00';
 
@@ -13,6 +14,9 @@ export const COUNTDOWN_KINDS = Object.keys(COUNTDOWN_DAYS) as CountdownKind[];
 export function isCountdownKind(kind: ReminderKind): kind is CountdownKind {
   return kind in COUNTDOWN_DAYS;
 }
+
+/** The offers that cost nothing beyond having the service. */
+export const STREAMING_OFFER_KINDS: OfferKind[] = ['stream', 'free'];
 
 /** Android channel ids. From Android 8 the channel, not the message, decides the sound. */
 export const NOTIFICATION_CHANNELS = {

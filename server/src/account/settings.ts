@@ -1,12 +1,11 @@
-import { DEFAULT_REMINDER_TIME, type SettingsUpdate } from '@forereel/core';
-import { sql } from 'kysely';
+import { DEFAULT_REMINDER_TIME, REMINDER_DAYS, type Settings, type SettingsUpdate } from '@forereel/core';
 import { runUserWrite } from '../alerts/userWrites';
 import type { Database } from '../database/connection';
 import { ApiError } from '../http/errors';
 import type { Viewer } from '../http/types';
 import { selectReminderTime } from '../users/tier';
 
-export function getSettings(db: Database, { userId, now }: Viewer) {
+export function getSettings(db: Database, { userId }: Viewer) {
   return db
     .selectFrom('settings')
     .select([
@@ -18,10 +17,18 @@ export function getSettings(db: Database, { userId, now }: Viewer) {
       'reminder_days',
       'us_reminders',
       'services',
-      selectReminderTime(now).as('reminder_time'),
+      selectReminderTime().as('reminder_time'),
     ])
     .where('user_id', '=', userId)
     .executeTakeFirstOrThrow();
+}
+
+/** A change of alerts.release that comes without reminder_days switches the countdowns too. */
+function getReminderDays(stored: Settings, { alerts, reminder_days }: SettingsUpdate) {
+  if (reminder_days) return REMINDER_DAYS.filter(days => reminder_days.includes(days));
+  const isOn = alerts?.release ?? stored.alerts.release;
+  if (isOn === stored.alerts.release) return stored.reminder_days;
+  return isOn ? REMINDER_DAYS : [];
 }
 
 export function updateSettings(
@@ -40,13 +47,16 @@ export function updateSettings(
     );
   }
   return runUserWrite(db, viewer, async transaction => {
+    const stored = await getSettings(transaction, viewer);
     await transaction
       .updateTable('settings')
       .set({
         // A country sent without its source was chosen by hand; a phone must not overwrite it.
         ...(update.country && { has_country: true, country_source: 'manual' }),
         ...update,
-        alerts: sql`alerts || ${JSON.stringify(update.alerts ?? {})}::jsonb`,
+        alerts: { ...stored.alerts, ...update.alerts },
+        reminder_days: getReminderDays(stored, update),
+        services: [...new Set(update.services ?? stored.services)],
       })
       .where('user_id', '=', viewer.userId)
       .execute();

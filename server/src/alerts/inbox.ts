@@ -1,69 +1,101 @@
-import {
-  type AlertsPage,
-  type AlertsQuery,
-  COUNTDOWN_KINDS,
-  type MarkAlertsRead,
-} from '@forereel/core';
+import { type Alert, type AlertsPage, type AlertsQuery, COUNTDOWN_KINDS, type MarkAlertsRead, type ReminderKind } from '@forereel/core';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
+import { compileQuery, type Placeholders, queryBuilder, type SqlValue } from '../database/compiledQuery';
 import type { Database } from '../database/connection';
 import { toPage } from '../http/pagination';
 import type { Viewer } from '../http/types';
-import { selectFileName } from '../media/queries';
 import { getMediaUrl } from '../media/urls';
 import { toLocalDay } from '../time/zones';
-import { ALERT_SOURCE_COLUMNS } from './notifications';
-import { type AlertSource, formatAlert } from './text';
+import { formatAlert, IS_REPLACED, selectAlertRows } from './alertRows';
+import { listSalesOfOpening, selectCurrentFilm, toCurrentFilm } from './currentFilm';
+import { getKindRules } from './kinds';
 
 const PAGE_SIZE = 30;
 
-interface InboxRow extends AlertSource {
-  id: string;
-  film_id: string;
-  fire_at: Date;
-  is_read: boolean;
-  poster_file: string | null;
-  unread_count: number;
+interface InboxParameters extends Pick<Viewer, 'userId' | 'country' | 'now'> {
+  omittedKinds: ReminderKind[];
+  offset: number;
 }
 
 /** An alert is in the inbox from the moment it is due, whatever becomes of its push. */
-function isInInbox({ userId, now }: Viewer) {
-  return sql<boolean>`user_id = ${userId} and fire_at <= ${now}
-    and (status in ('sent', 'failed') or (status = 'pending' and expires_at > ${now}))`;
+function isInInbox({ userId, now }: { userId: SqlValue<string>; now: SqlValue<Date> }) {
+  return sql<boolean>`user_id = ${userId} and fire_at <= ${now} and status <> 'cancelled'`;
 }
 
-export async function listAlerts(
-  { db, config }: ServerContext,
-  viewer: Viewer,
-  query: AlertsQuery,
-): Promise<AlertsPage> {
-  const { rows } = await sql<InboxRow>`
-    select
-      reminder.id, reminder.film_id, reminder.fire_at, reminder.is_read, reminder.unread_count,
-      ${selectFileName('reminder.poster_url')} as poster_file,
-      ${ALERT_SOURCE_COLUMNS}
-    from (
-      select reminders.*, films.poster_url, count(*) filter (where not is_read) over ()::int as unread_count
-      from reminders join films on films.id = film_id
-      where ${isInInbox(viewer)} and kind <> all(${query.countdowns ? [] : COUNTDOWN_KINDS}::reminder_kind[])
-      order by fire_at desc, reminders.id
-      limit ${PAGE_SIZE + 1} offset ${query.offset}
-    ) reminder
-    order by reminder.fire_at desc, reminder.id
-  `.execute(db);
+const loadInboxRows = compileQuery((parameters: Placeholders<InboxParameters>) => {
+  const isListed = sql<boolean>`${isInInbox(parameters)} and kind <> all(${parameters.omittedKinds})`;
+  return selectAlertRows()
+    .select(({ ref, selectFrom }) => [
+      'is_read',
+      IS_REPLACED.as('is_replaced'),
+      selectCurrentFilm(ref('reminders.film_id'), parameters.country).as('film'),
+      selectFrom('films')
+        .innerJoin('media_files', 'path', 'poster_url')
+        .select('file_name')
+        .whereRef('films.id', '=', 'reminders.film_id')
+        .as('poster_file'),
+      queryBuilder
+        .selectFrom('reminders')
+        .select(sql<number>`count(*)::int`.as('count'))
+        .where(isListed)
+        .where('is_read', '=', false)
+        .as('unread_count'),
+    ])
+    .where(isListed)
+    .orderBy('fire_at', 'desc')
+    .orderBy('sequence_number', 'desc')
+    .limit(sql.lit(PAGE_SIZE + 1))
+    .offset(parameters.offset);
+});
 
-  const alerts = rows.map(row => {
-    const date = toLocalDay(row.fire_at, viewer.timezone);
+type InboxRow = Awaited<ReturnType<typeof loadInboxRows>>[number];
+
+/** Compares the alert with the catalogue, which also gives a sale's current chain and link. */
+function checkAlert(
+  { details, film: filmRow, is_replaced }: InboxRow,
+  { country, today, now }: Viewer,
+): Pick<Alert, 'state' | 'ticket_url'> & Pick<InboxRow, 'details'> {
+  if (is_replaced) return { state: 'replaced', ticket_url: null, details };
+  const film = toCurrentFilm(filmRow, country, today);
+  if (!getKindRules(details).isTrue(details, film, now)) {
+    return { state: 'outdated', ticket_url: null, details };
+  }
+  if (!('chain' in details)) return { state: 'current', ticket_url: null, details };
+  const sales = listSalesOfOpening(film, details);
+  const sale = sales.find(({ on_sale_at }) => on_sale_at <= now) ?? sales[0];
+  return {
+    state: 'current',
+    ticket_url: sale?.ticket_url ?? null,
+    details: { ...details, chain: details.chain && (sale?.chain ?? '') },
+  };
+}
+
+export async function listAlerts({ db, config }: ServerContext, viewer: Viewer, query: AlertsQuery): Promise<AlertsPage> {
+  const { userId, country, timezone, now } = viewer;
+  const rows = await loadInboxRows(db, {
+    userId,
+    country,
+    now,
+    omittedKinds: query.countdowns ? [] : COUNTDOWN_KINDS,
+    offset: query.offset,
+  });
+  const alerts = rows.map((row): Alert => {
+    const date = toLocalDay(row.fire_at, timezone);
+    const { state, ticket_url, details } = checkAlert(row, viewer);
+    const { label, predicate, detail } = formatAlert({ ...row, details }, { country, timezone, today: date });
     return {
       id: row.id,
       film_id: row.film_id,
-      kind: row.kind,
+      kind: details.kind,
       fire_at: row.fire_at.toISOString(),
       date,
       is_read: row.is_read,
-      state: 'current' as const,
-      ...formatAlert(row, { country: viewer.country, today: date }),
-      ticket_url: row.details.ticket_url ?? null,
+      state,
+      label,
+      headline: `${row.film_title} ${predicate}`,
+      detail,
+      ticket_url,
       film_title: row.film_title,
       poster_thumbnail_url: getMediaUrl(config, 'thumbnail', row.poster_file),
     };

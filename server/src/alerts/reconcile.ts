@@ -1,11 +1,17 @@
 import { sql } from 'kysely';
+import { compileQuery, type Placeholders } from '../database/compiledQuery';
 import type { Database } from '../database/connection';
 import { LOCK_KEYS } from '../database/locks';
 import { applyPlans } from './planning/applyPlans';
-import { loadCohorts, type ReconcileScope } from './planning/loadCohorts';
+import { type Cohort, selectCohorts } from './planning/cohorts';
+import { selectPairsOfFilms, type UserRange } from './planning/pairs';
 import { planCohort } from './planning/plan';
 import type { ChangeSource } from './planning/types';
-import { IS_UNSENT } from './unsent';
+
+export interface ReconcileScope {
+  userIds: string[];
+  filmIds: string[];
+}
 
 /** Excludes other writers of these users, and import commits, until the transaction ends. */
 export async function lockUsers(transaction: Database, userIds: string[]) {
@@ -19,31 +25,27 @@ export async function lockUsers(transaction: Database, userIds: string[]) {
   return rows;
 }
 
-export async function planReminders(
-  transaction: Database,
-  scope: ReconcileScope,
-  source: ChangeSource,
-  now: Date,
-) {
-  const cohorts = await loadCohorts(transaction, scope, now);
+export function planCohorts(cohorts: Cohort[], source: ChangeSource, now: Date) {
   return cohorts.flatMap(cohort => planCohort(cohort, source, now) ?? []);
 }
 
-/** Makes the stored reminders in `scope` equal the expected ones. Requires `lockUsers`. */
-export async function reconcileReminders(
-  transaction: Database,
-  scope: ReconcileScope,
-  source: ChangeSource,
-  now: Date,
-) {
-  if (source === 'catalogue') {
-    // Waits for date news in mid-delivery: whether it was sent decides the next alert.
-    await sql`
-      select from reminders
-      where user_id = any(${scope.userIds}::uuid[]) and kind in ('announced', 'date_changed') and ${IS_UNSENT}
-      for update
-    `.execute(transaction);
+// A range of ids is one index probe per target, where a list would be one per user.
+const loadCohortsOfFilms = compileQuery((scope: Placeholders<UserRange & { filmIds: string[] }>) =>
+  selectCohorts(selectPairsOfFilms(scope.filmIds, scope)),
+);
+
+export async function planFilmChanges(transaction: Database, { userIds, filmIds }: ReconcileScope, now: Date) {
+  const [first, ...others] = userIds.toSorted();
+  if (!first) return [];
+  const cohorts = await loadCohortsOfFilms(transaction, { filmIds, first, last: others.at(-1) ?? first });
+  const scopeUserIds = new Set(userIds);
+  for (const cohort of cohorts) {
+    cohort.user_ids = cohort.user_ids.filter(id => scopeUserIds.has(id));
   }
-  const plans = await planReminders(transaction, scope, source, now);
-  if (plans.length > 0) await applyPlans(transaction, plans);
+  return planCohorts(cohorts, 'catalogue', now);
+}
+
+/** Applies the queued changes of the films in `scope` to its users. Requires `lockUsers`. */
+export async function reconcileFilmChanges(transaction: Database, scope: ReconcileScope, now: Date) {
+  await applyPlans(transaction, await planFilmChanges(transaction, scope, now), now);
 }

@@ -1,45 +1,40 @@
+import { STREAMING_OFFER_KINDS } from '@forereel/core';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 import { acquireLock } from '../database/locks';
 
-/** Identifies the ticket sale aliased as `sale` by its opening time in epoch seconds. */
-export const SALE_EVENT_KEY = sql`date_part('epoch', sale.on_sale_at)::bigint::text`;
-
-/** A sale that opens less than this long after a known one is a correction of it. */
-const SALE_CORRECTION_WINDOW = sql`interval '60 days'`;
-
-/** Queues the temporary table changed_films for the reconciler. */
+/** Queues those of the temporary table changed_films that can have news for someone. */
 export async function queueFilmChanges(transaction: Database) {
   await sql`
     with next as (select nextval('catalogue_versions')::int as version),
-    events as (
-      select film_id, country, 'tickets'::reminder_kind as kind, ${SALE_EVENT_KEY} as event_key
-      from ticket_sales sale
-      where not exists (
-        select from catalogue_events seen
-        where (seen.film_id, seen.country) = (sale.film_id, sale.country)
-          and case when seen.kind = 'tickets' then to_timestamp(seen.event_key::bigint) end
-            > sale.on_sale_at - ${SALE_CORRECTION_WINDOW}
-      )
-      union all
-      select film_id, country, 'rerelease', to_char(start_date, 'YYYY-MM-DD') from re_releases
-      union all
-      select film_id, country, 'streaming', service_name from watch_offers where kind = 'stream'
+    offers as (
+      select distinct film_id, country, service_name from watch_offers join changed_films using (film_id)
+      where kind in (${sql.join(STREAMING_OFFER_KINDS.map(sql.lit))})
     ),
-    first_seen as (
-      insert into catalogue_events (film_id, country, kind, event_key, version)
-      select film_id, country, kind, event_key, version
-      from events join changed_films using (film_id), next
-      on conflict do nothing
+    added as (
+      insert into streaming_history (film_id, country, service_name, added_version)
+      select film_id, country, service_name, version from offers, next
+      on conflict (film_id, country, service_name) do update
+      set added_version = excluded.added_version, removed_version = null
+      where streaming_history.removed_version is not null
       returning film_id
+    ),
+    removed as (
+      update streaming_history history set removed_version = (select version from next)
+      where film_id in (select film_id from changed_films) and removed_version is null and not exists (
+        select from offers
+        where (film_id, country, service_name) = (history.film_id, history.country, history.service_name)
+      )
     )
     insert into film_changes (film_id, version)
     select film_id, version from next, (
-      select film_id from first_seen
+      select film_id from added
       union
       select film_id from changed_films where film_id in (select film_id from active_film_targets)
       union
-      select film_id from changed_films where film_id in (select film_id from reminders where due_at is not null)
+      select film_id from changed_films where film_id in (select film_id from known_facts)
+      union
+      select film_id from changed_films where film_id in (select film_id from film_states where saved)
     ) affected
   `.execute(transaction);
 }

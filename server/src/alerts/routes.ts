@@ -5,12 +5,14 @@ import {
   markAlertsReadSchema,
   remindersQuerySchema,
   remindersSchema,
+  servicesSchema,
 } from '@forereel/core';
 import type { ServerContext } from '../context';
 import { type Api, EMPTY_RESPONSE } from '../http/types';
 import { registerDevice, unregisterDevice } from './devices';
 import { listAlerts, markAlertsRead } from './inbox';
 import { listReminders } from './reminders';
+import { listStreamingServices } from './services';
 
 export function registerAlertRoutes(api: Api, context: ServerContext) {
   api.get(
@@ -52,6 +54,17 @@ export function registerAlertRoutes(api: Api, context: ServerContext) {
     async ({ viewer, query }) => ({
       items: await listReminders(context.db, viewer, query),
     }),
+  );
+
+  api.get(
+    '/services',
+    {
+      schema: {
+        summary: "The streaming services in the user's country",
+        response: { 200: servicesSchema },
+      },
+    },
+    ({ viewer }) => listStreamingServices(context, viewer.country),
   );
 
   api.put(

@@ -1,11 +1,13 @@
-import type { TargetKey } from '@forereel/core';
-import { sql } from 'kysely';
+import { addDays, CINEMA_RUN_DAYS, type TargetKey } from '@forereel/core';
+import { compileQuery, type Placeholders, queryBuilder } from '../database/compiledQuery';
 import type { Database } from '../database/connection';
 import { createUnauthorizedError } from '../http/errors';
-import { selectActiveTargets, selectLinks } from '../links/queries';
+import { selectMemberships } from '../membership/queries';
 import { toLocalDay } from '../time/zones';
-import { lockUsers, reconcileReminders } from './reconcile';
-import { IS_UNSENT } from './unsent';
+import { applyPlans } from './planning/applyPlans';
+import { selectCohorts } from './planning/cohorts';
+import { selectPairsOfTarget, selectPairsOfUser, type UserScope } from './planning/pairs';
+import { lockUsers, planCohorts, reconcileFilmChanges } from './reconcile';
 
 interface UserWriteScope {
   userId: string;
@@ -14,79 +16,58 @@ interface UserWriteScope {
   target?: TargetKey;
 }
 
-function selectAffectedFilmIds({ userId, now, target }: UserWriteScope) {
-  const activeTargets = selectActiveTargets(toLocalDay(now, 'UTC'));
-  const activeFilms = target
-    ? sql`${activeTargets} target where target_type = ${target.target_type} and target_id = ${target.target_id}`
-    : sql`${selectLinks(activeTargets)} link where user_id = ${userId}`;
-  // A film that is not active can only have reminders that are already due.
-  return sql`array(
-    select film_id::text from ${activeFilms}
-    union
-    select film_id from reminders where user_id = ${userId} and ${IS_UNSENT} and fire_at <= ${now}
-  )`;
-}
+const loadCohortsOfUser = compileQuery((scope: Placeholders<UserScope>) => selectCohorts(selectPairsOfUser(scope)));
 
-/** Starts from the user's follows, since a large import queues far more films than a user has. */
-function selectQueuedFilmIds(userId: string) {
-  return sql`array(
-    select film_id from (
-      select target.film_id::text from follows follow
-      cross join lateral (
-        select film_id from film_targets
-        where target_type = follow.target_type and target_id = follow.target_id offset 0
-      ) target
-      where user_id = ${userId}
-      union
-      select film_id from reminders where user_id = ${userId} and ${IS_UNSENT}
-    ) own
-    where exists (select from film_changes where film_id = own.film_id offset 0)
-  )`;
-}
+const loadCohortsOfTarget = compileQuery((scope: Placeholders<UserScope & TargetKey>) =>
+  selectCohorts(selectPairsOfTarget(scope)),
+);
+
+const loadQueuedFilms = compileQuery(({ userId }: Placeholders<{ userId: string }>) => {
+  const ownFilms = queryBuilder
+    .selectFrom(selectMemberships().as('membership'))
+    .select('film_id')
+    .where('user_id', '=', userId)
+    .union(queryBuilder.selectFrom('film_states').select('film_id').where('user_id', '=', userId))
+    .union(queryBuilder.selectFrom('known_facts').select('film_id').where('user_id', '=', userId));
+  return queryBuilder
+    .selectFrom(ownFilms.as('own'))
+    .select('film_id')
+    .where('film_id', 'in', queryBuilder.selectFrom('film_changes').select('film_id'));
+});
 
 /** Applies queued imports to the user first, so that their news cannot be lost in the write. */
-async function applyQueuedChanges(
-  transaction: Database,
-  { userId, now }: UserWriteScope,
-  reconciledVersion: number,
-) {
+async function applyQueuedChanges(transaction: Database, { userId, now }: UserWriteScope, reconciledVersion: number) {
   const { version } = await transaction
     .selectFrom('film_changes')
     .select(({ fn }) => fn.max<number | null>('version').as('version'))
     .executeTakeFirstOrThrow();
   if (version === null || version <= reconciledVersion) return;
-  await reconcileReminders(
-    transaction,
-    { userIds: [userId], filmIds: selectQueuedFilmIds(userId) },
-    'catalogue',
-    now,
-  );
-  await transaction
-    .updateTable('settings')
-    .set({ reconciled_version: version })
-    .where('user_id', '=', userId)
-    .execute();
+  const films = await loadQueuedFilms(transaction, { userId });
+  await reconcileFilmChanges(transaction, { userIds: [userId], filmIds: films.map(film => film.film_id) }, now);
+  await transaction.updateTable('settings').set({ reconciled_version: version }).where('user_id', '=', userId).execute();
 }
 
-/** Runs `write` under the user's lock and reconciles their reminders in the same transaction. */
+function loadAffectedCohorts(transaction: Database, { userId, now, target }: UserWriteScope) {
+  // The extra day covers the time zones behind UTC.
+  const firstDay = addDays(toLocalDay(now, 'UTC'), -CINEMA_RUN_DAYS - 1);
+  const scope = { userId, now, firstDay };
+  return target ? loadCohortsOfTarget(transaction, { ...target, ...scope }) : loadCohortsOfUser(transaction, scope);
+}
+
+/** Runs `write` under the user's lock and reconciles their alerts in the same transaction. */
 export function runUserWrite<Result>(
   db: Database,
   scope: UserWriteScope,
   write: (transaction: Database) => Promise<Result>,
 ) {
   return db.transaction().execute(async transaction => {
-    const userIds = [scope.userId];
-    const [user] = await lockUsers(transaction, userIds);
+    const [user] = await lockUsers(transaction, [scope.userId]);
     if (!user) throw createUnauthorizedError();
     await applyQueuedChanges(transaction, scope, user.reconciled_version);
 
     const result = await write(transaction);
-    await reconcileReminders(
-      transaction,
-      { userIds, filmIds: selectAffectedFilmIds(scope) },
-      'user',
-      scope.now,
-    );
+    const cohorts = await loadAffectedCohorts(transaction, scope);
+    await applyPlans(transaction, planCohorts(cohorts, 'user', scope.now), scope.now);
     return result;
   });
 }

@@ -1,13 +1,11 @@
 import { type Account, getCountryName, type Settings } from '@forereel/core';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { CalendarSubscriptionSheet } from '@/components/CalendarSubscriptionSheet';
 import { EVENT_STYLES } from '@/constants/events';
 import { useStoreSelector } from '@/hooks/useStore';
 import { useUpdateSettings } from '@/hooks/useUpdateSettings';
 import { selectIsPro } from '@/store/selectors';
-import { ReminderTimeRow } from './ReminderTimeRow';
-import { LinkRow, Section, SwitchRow } from './rows';
+import { Section, SwitchRow } from './rows';
+import { ServicesRow } from './ServicesRow';
 
 const MAX_NAMED_COUNTRIES = 4;
 
@@ -32,7 +30,6 @@ export function AlertsSection({
   const navigation = useNavigation();
   const isPro = useStoreSelector(selectIsPro);
   const { updateSettings } = useUpdateSettings();
-  const [isCalendarSheetOpen, setIsCalendarSheetOpen] = useState(false);
 
   const getToggleProps = (toggle: keyof Settings['alerts']) => ({
     isOn: settings.alerts[toggle],
@@ -47,9 +44,13 @@ export function AlertsSection({
     <Section title="Alerts">
       <SwitchRow
         {...EVENT_STYLES.theatrical}
-        label="Releases"
-        note="New and moved dates, then 30, 7 and 1 days before and on the day"
-        {...getToggleProps('release')}
+        label="Release dates"
+        note="When a date is announced, moved or withdrawn"
+        isOn={settings.alerts.release}
+        onChange={release =>
+          // Sent alone, this toggle would also switch the countdowns.
+          updateSettings({ alerts: { release }, reminder_days: settings.reminder_days })
+        }
       />
       <SwitchRow
         {...EVENT_STYLES.tickets}
@@ -66,21 +67,10 @@ export function AlertsSection({
       <SwitchRow
         {...EVENT_STYLES.digital}
         label="Digital and streaming"
-        note={isPro ? 'When you can watch at home' : 'With Forereel Pro'}
+        note={isPro ? 'Digital dates, and when you can watch at home' : 'With Forereel Pro'}
         {...(isPro ? getToggleProps('digital') : lockedToggleProps)}
       />
-      <ReminderTimeRow settings={settings} />
-      <LinkRow
-        icon="calendar-outline"
-        label="Add to your calendar"
-        value={account.calendar_url ? 'On' : 'Off'}
-        onPress={() => setIsCalendarSheetOpen(true)}
-      />
-      {isCalendarSheetOpen && (
-        <CalendarSubscriptionSheet
-          onDismiss={() => setIsCalendarSheetOpen(false)}
-        />
-      )}
+      <ServicesRow settings={settings} />
     </Section>
   );
 }

@@ -1,67 +1,110 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { ReminderKind, Settings } from '@forereel/core';
+import { isReleaseAhead } from '@forereel/core';
+import partition from 'lodash/partition.js';
 import { toLocalDay } from '../../time/zones';
-import { planDateNews } from './dateNews';
-import { planEventAlerts } from './events';
-import { isSameEvent } from './identity';
-import { planScheduledReminders } from './scheduled';
-import type { ChangeSource, Cohort } from './types';
+import { toCurrentFilm } from '../currentFilm';
+import { getKindRules, type Recipient } from '../kinds';
+import { compareFacts, condenseNews, NO_FACTS } from '../news/compareFacts';
+import type { AlertDetails, Facts, KnownFacts } from '../types';
+import type { Cohort } from './cohorts';
+import { getSendWindow } from './expiry';
+import { getRecipient } from './recipient';
+import { planDateReminders, planSaleAlerts } from './scheduled';
+import type { ChangeSource, PlanContext, PlannedAlert } from './types';
 
-const TOGGLE_BY_KIND: Record<ReminderKind, keyof Settings['alerts']> = {
-  announced: 'release',
-  date_changed: 'release',
-  d30: 'release',
-  d7: 'release',
-  d1: 'release',
-  d0: 'release',
-  tickets: 'tickets',
-  tickets_soon: 'tickets',
-  rerelease: 'rerelease',
-  digital: 'digital',
-  streaming: 'digital',
-};
+type KeyedAlert = PlannedAlert & { event_key: string };
 
-function isKindEnabled(cohort: Cohort, kind: ReminderKind) {
-  const toggle = TOGGLE_BY_KIND[kind];
-  return (
-    cohort.is_linked &&
-    cohort.alerts[toggle] &&
-    (toggle !== 'digital' || cohort.is_pro)
-  );
+function isSameAlert(a: KeyedAlert, b: KeyedAlert) {
+  return a.details.kind === b.details.kind && a.event_key === b.event_key;
 }
 
-/** Returns the writes that make a cohort's stored reminders equal the expected ones, if any. */
-export function planCohort(cohort: Cohort, source: ChangeSource, now: Date) {
-  const context = {
-    source,
-    now: now.getTime(),
-    today: toLocalDay(now, cohort.timezone),
-  };
-  const { alert, knownDates } = planDateNews(cohort, context);
-  const expected = [
-    ...(alert ? [alert] : []),
-    ...planScheduledReminders(cohort, context),
-    ...planEventAlerts(cohort, context),
-  ].filter(({ kind }) => isKindEnabled(cohort, kind));
+function planNews(details: AlertDetails, { cohort, now, today }: PlanContext): PlannedAlert {
+  const release = 'release' in details ? details.release : null;
+  const lastDate = release && isReleaseAhead(release, today) ? release.date : null;
+  return { details, ...getSendWindow(now, lastDate, cohort.timezone) };
+}
 
-  const cancellations = cohort.unsent.filter(
-    stored => !expected.some(reminder => isSameEvent(reminder, stored)),
+/** Returns the stored facts, without the sales whose alert is in `retracted`. */
+function getKnownFacts({ known, country }: Cohort, retracted: KeyedAlert[]): Partial<Facts> {
+  if (known?.country !== country) return NO_FACTS;
+  const sales = known.sales?.filter(
+    sale => !retracted.some(({ details }) => details.kind === 'tickets' && details.on_sale_at === sale.on_sale_at),
   );
+  return sales ? { ...known, sales } : known;
+}
+
+function getFactsToStore(
+  facts: Facts,
+  cohort: Cohort,
+  { country, isLinked, isChosen }: Recipient,
+  source: ChangeSource,
+): KnownFacts | null {
+  // Whoever unlinks a film that never alerted them can have it announced later.
+  if (!isLinked && source === 'user' && !cohort.has_alerts) return null;
+  const shown = isLinked
+    ? facts
+    : { ...getKnownFacts(cohort, []), ...(isChosen && { services: facts.services }) };
+  if (!cohort.known && isDeepStrictEqual(shown, NO_FACTS)) return null;
+  return { ...shown, country, is_linked: isLinked };
+}
+
+/** Returns the writes that make a cohort's stored alerts equal the expected ones, if any. */
+export function planCohort(cohort: Cohort, source: ChangeSource, now: Date) {
+  const { country } = cohort;
+  const today = toLocalDay(now, cohort.timezone);
+  const film = toCurrentFilm(cohort.film, country, today);
+  const version = cohort.version ?? 0;
+  const context = { cohort, film, version, now, today };
+  const recipient = getRecipient(context);
+  const isEnabled = (details: AlertDetails) => getKindRules(details).isEnabled(details, recipient);
+
+  const [due, future] = partition(
+    cohort.unsent.map(alert => ({ ...alert, fire_at: new Date(alert.fire_at), expires_at: new Date(alert.expires_at) })),
+    alert => alert.fire_at <= now,
+  );
+  // A due alert is in the inbox, so it is never rewritten. Its push is dropped once it is false.
+  const dropped = due
+    .filter(({ details }) => !isEnabled(details) || !getKindRules(details).isTrue(details, film, now))
+    .map(alert => ({
+      ...alert,
+      is_told: alert.is_told || (getKindRules(alert.details).trigger === 'import' && isEnabled(alert.details)),
+    }));
+
+  const { facts, news } = compareFacts(
+    getKnownFacts(cohort, dropped.filter(alert => !alert.is_told)),
+    context,
+  );
+  const toKeyed = (alert: PlannedAlert): KeyedAlert => ({
+    event_key: getKindRules(alert.details).getKey(alert.details, { country, version }),
+    ...alert,
+  });
+  const expected = [
+    ...(source === 'catalogue' ? condenseNews(news.filter(isEnabled), context) : [])
+      .map(details => toKeyed(planNews(details, context))),
+    ...[...planDateReminders(context), ...planSaleAlerts(facts.sales, context)]
+      .filter(({ details }) => isEnabled(details))
+      .map(toKeyed)
+      // A change of time or zone that puts a pending reminder in the past sends it at once.
+      .filter(alert => alert.fire_at > now || future.some(stored => isSameAlert(alert, stored))),
+  ];
+
+  const cancellations = [
+    ...dropped,
+    ...future.filter(stored => !expected.some(alert => isSameAlert(alert, stored))),
+  ];
   const upserts = expected.filter(
-    reminder =>
-      !cohort.unsent.some(stored => isDeepStrictEqual(reminder, stored)),
+    alert => !future.some(stored => isDeepStrictEqual({ ...alert, is_told: false }, stored)),
   );
-  const hasNewDates = !isDeepStrictEqual(knownDates, cohort.known_dates);
-  if (cancellations.length === 0 && upserts.length === 0 && !hasNewDates) {
-    return null;
-  }
+  const known = getFactsToStore(facts, cohort, recipient, source);
+  const hasNewFacts = !isDeepStrictEqual(known, cohort.known);
+  if (cancellations.length === 0 && upserts.length === 0 && !hasNewFacts) return null;
   return {
     user_ids: cohort.user_ids,
     film_id: cohort.film_id,
     cancellations,
     upserts,
-    has_new_dates: hasNewDates,
-    known_dates: knownDates,
+    has_new_facts: hasNewFacts,
+    facts: known,
   };
 }
 

@@ -1,68 +1,49 @@
-import {
-  addDays,
-  COUNTDOWN_DAYS,
-  COUNTDOWN_KINDS,
-  FALLBACK_COUNTRY,
-  isExactDay,
-  type Release,
-  type ReminderKind,
-} from '@forereel/core';
+import { addDays, COUNTDOWN_DAYS, COUNTDOWN_KINDS, type CountdownKind, isExactDay } from '@forereel/core';
+import { addMilliseconds, MINUTE_MS } from '../../time/durations';
 import { toInstant } from '../../time/zones';
+import { listUntoldOpenings } from '../news/sales';
+import type { AlertDetails, Facts } from '../types';
 import { getSendWindow } from './expiry';
-import { isSameEvent } from './identity';
-import type { Cohort, PlanContext, PlannedReminder } from './types';
+import type { PlanContext, PlannedAlert } from './types';
+
+const SALE_NOTICE_MS = 15 * MINUTE_MS;
 
 /** Plans the countdown and digital reminders, which fire at the user's reminder time. */
-export function planScheduledReminders(
-  cohort: Cohort,
-  { now, today }: PlanContext,
-) {
-  const { theatrical_date, is_us_fallback, digital_date } = cohort.film.dates;
-  const reminders: PlannedReminder[] = [];
+export function planDateReminders({ cohort, film, today }: PlanContext) {
+  const { countdown, digital } = film.schedule;
+  const reminders: PlannedAlert[] = [];
 
-  function addReminder(
-    kind: ReminderKind,
-    release: Release,
-    daysBefore: number,
-  ) {
-    const country = release.is_us_fallback ? FALLBACK_COUNTRY : cohort.country;
-    const event = { kind, event_key: `${country}:${release.date}` };
-    const isAwaitingDelivery = cohort.unsent.some(unsent =>
-      isSameEvent(unsent, event),
-    );
-    // Zone conversions are slow, and most films of a large import are old.
-    if (release.date < today && !isAwaitingDelivery) return;
-
-    const day = addDays(release.date, -daysBefore);
-    const fireAt = toInstant(
-      day,
-      cohort.reminder_time,
-      cohort.timezone,
-    ).getTime();
-    if (fireAt > now || isAwaitingDelivery) {
-      reminders.push({
-        ...event,
-        ...getSendWindow(fireAt, day, cohort.timezone),
-        details: { release },
-      });
-    }
+  function addReminder(details: AlertDetails<CountdownKind | 'digital'>, daysBefore: number) {
+    const { date } = details.release;
+    if (!isExactDay(date) || date < today) return;
+    const day = addDays(date, -daysBefore);
+    const fireAt = toInstant(day, cohort.reminder_time, cohort.timezone);
+    reminders.push({ details, ...getSendWindow(fireAt, day, cohort.timezone) });
   }
 
-  if (theatrical_date && isExactDay(theatrical_date)) {
+  if (countdown) {
     for (const kind of COUNTDOWN_KINDS) {
-      addReminder(
-        kind,
-        { date: theatrical_date, type: 'theatrical', is_us_fallback },
-        COUNTDOWN_DAYS[kind],
-      );
+      addReminder({ kind, topic: 'cinema', release: countdown }, COUNTDOWN_DAYS[kind]);
     }
   }
-  if (digital_date && isExactDay(digital_date)) {
-    addReminder(
-      'digital',
-      { date: digital_date, type: 'digital', is_us_fallback: false },
-      0,
-    );
-  }
+  if (digital) addReminder({ kind: 'digital', topic: 'digital', release: digital }, 0);
   return reminders;
+}
+
+/** Plans the alerts of the sales that have yet to open. */
+export function planSaleAlerts(knownSales: Facts['sales'], context: PlanContext) {
+  return listUntoldOpenings(knownSales, context).flatMap((opening): PlannedAlert[] => {
+    const opensAt = new Date(opening.on_sale_at);
+    return [
+      {
+        details: { kind: 'tickets_soon', ...opening },
+        fire_at: addMilliseconds(opensAt, -SALE_NOTICE_MS),
+        expires_at: opensAt,
+      },
+      {
+        details: { kind: 'tickets', ...opening },
+        ...getSendWindow(opensAt, null, context.cohort.timezone),
+      },
+    ];
+  });
 }
