@@ -28,7 +28,9 @@ const reminderSchema = z.object({
   kind: reminderKindSchema,
   fire_at: timestampSchema,
   status: reminderStatusSchema,
-  release_date: partialDateSchema.nullable().describe('The day that a countdown runs to; null for other kinds'),
+  release_date: partialDateSchema
+    .nullable()
+    .describe('The day that a countdown runs to; null for other kinds'),
   title: z.string(),
   body: z.string(),
   is_silent: z.boolean(),
@@ -36,7 +38,12 @@ const reminderSchema = z.object({
 
 export const remindersQuerySchema = z.object({
   status: reminderStatusSchema.optional(),
-  current: z.stringbool().optional().describe('true keeps only what a phone should schedule or still show: unread, unexpired, not replaced, and at most a day old'),
+  current: z
+    .stringbool()
+    .optional()
+    .describe(
+      'true keeps only what a phone should schedule or still show: unread, unexpired, not replaced, and at most a day old',
+    ),
   limit: z.coerce.number().int().min(1).max(100_000).optional(),
 });
 

@@ -1,4 +1,9 @@
-import { DEFAULT_REMINDER_TIME, REMINDER_DAYS, type Settings, type SettingsUpdate } from '@forereel/core';
+import {
+  DEFAULT_REMINDER_TIME,
+  REMINDER_DAYS,
+  type Settings,
+  type SettingsUpdate,
+} from '@forereel/core';
 import { runUserWrite } from '../alerts/userWrites';
 import type { Database } from '../database/connection';
 import { ApiError } from '../http/errors';
@@ -24,11 +29,17 @@ export function getSettings(db: Database, { userId }: Viewer) {
 }
 
 /** A change of alerts.release that comes without reminder_days switches the countdowns too. */
-function getReminderDays(stored: Settings, { alerts, reminder_days }: SettingsUpdate) {
-  if (reminder_days) return REMINDER_DAYS.filter(days => reminder_days.includes(days));
+function getReminderDays(
+  stored: Settings,
+  { alerts, reminder_days }: SettingsUpdate,
+) {
+  if (reminder_days) {
+    return REMINDER_DAYS.filter(days => reminder_days.includes(days));
+  }
   const isOn = alerts?.release ?? stored.alerts.release;
   if (isOn === stored.alerts.release) return stored.reminder_days;
-  return isOn ? REMINDER_DAYS : [];
+  if (!isOn) return [];
+  return stored.reminder_days.length > 0 ? stored.reminder_days : REMINDER_DAYS;
 }
 
 export function updateSettings(

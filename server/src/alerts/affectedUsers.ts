@@ -1,5 +1,9 @@
 import { sql } from 'kysely';
-import { compileQuery, type Placeholders, queryBuilder } from '../database/compiledQuery';
+import {
+  compileQuery,
+  type Placeholders,
+  queryBuilder,
+} from '../database/compiledQuery';
 import type { Database } from '../database/connection';
 import { selectPairsOfFilms, type UserRange } from './planning/pairs';
 import { planFilmChanges } from './reconcile';
@@ -13,13 +17,17 @@ const ALL_USERS = {
 };
 
 const loadScopes = compileQuery((range: Placeholders<UserRange>) => {
-  const queuedFilmIds = sql<string[]>`array(select distinct film_id from film_changes)`;
+  const queuedFilmIds = sql<
+    string[]
+  >`array(select distinct film_id from film_changes)`;
   const numberedPairs = queryBuilder
     .selectFrom(selectPairsOfFilms(queuedFilmIds, range).as('pair'))
     .select([
       'user_id',
       'film_id',
-      sql`rank() over (order by user_id) / ${sql.lit(USER_FILM_PAIRS_PER_BATCH)}`.as('batch_index'),
+      sql`rank() over (order by user_id) / ${sql.lit(USER_FILM_PAIRS_PER_BATCH)}`.as(
+        'batch_index',
+      ),
     ])
     .groupBy(['user_id', 'film_id']);
   return queryBuilder

@@ -1,5 +1,5 @@
 import { formatReason, joinLabels, sortLinks } from '@forereel/core';
-import { expressionBuilder, type InferResult, sql } from 'kysely';
+import { expressionBuilder, type InferResult, type NotNull, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { queryBuilder } from '../database/compiledQuery';
 import type { DB } from '../database/tables';
@@ -14,11 +14,13 @@ export const IS_REPLACED = exists(
   selectFrom('reminders as later')
     .whereRef('later.user_id', '=', 'reminders.user_id')
     .whereRef('later.film_id', '=', 'reminders.film_id')
-    .where('later.kind', 'in', [sql.lit('date_changed'), sql.lit('rerelease')])
-    .where('later.status', '<>', sql.lit('cancelled'))
+    .where('later.kind', 'in', ['date_changed', 'rerelease'])
+    .where('later.status', '<>', 'cancelled')
     .whereRef('later.sequence_number', '>', 'reminders.sequence_number')
     .whereRef('later.fire_at', '>=', 'reminders.fire_at')
-    .where(sql<boolean>`later.details -> 'topic' = reminders.details -> 'topic'`),
+    .where(
+      sql<boolean>`later.details -> 'topic' = reminders.details -> 'topic'`,
+    ),
 );
 
 /** The input of formatAlert for every row of `reminders`. */
@@ -30,13 +32,20 @@ export function selectAlertRows() {
     'reminders.fire_at',
     fn
       .coalesce(
-        selectFrom('films').select('title').whereRef('id', '=', 'reminders.film_id').$asScalar(),
-        selectFrom('removed_films').select('title').whereRef('id', '=', 'reminders.film_id').$asScalar(),
+        selectFrom('films')
+          .select('title')
+          .whereRef('id', '=', 'reminders.film_id')
+          .$asScalar(),
+        selectFrom('removed_films')
+          .select('title')
+          .whereRef('id', '=', 'reminders.film_id')
+          .$asScalar(),
       )
       .as('film_title'),
     jsonArrayFrom(
       selectMemberships()
         .select(TARGET_NAME.as('name'))
+        .$narrowType<{ jobs: NotNull }>()
         .where('follow.user_id', '=', ref('reminders.user_id'))
         .where('target.film_id', '=', ref('reminders.film_id')),
     ).as('memberships'),
@@ -51,9 +60,14 @@ export function selectAlertRows() {
 
 export type AlertRow = InferResult<ReturnType<typeof selectAlertRows>>[number];
 
-export function formatAlert({ details, memberships, is_saved }: AlertRow, locale: AlertLocale) {
+export function formatAlert(
+  { details, memberships, is_saved }: AlertRow,
+  locale: AlertLocale,
+) {
   const { note, ...text } = getKindRules(details).describe(details, locale);
-  const [link] = sortLinks(memberships.filter(membership => membership.is_alerting));
+  const [link] = sortLinks(
+    memberships.filter(membership => membership.is_alerting),
+  );
   const reason = link ? formatReason(link) : is_saved && 'Saved film';
   return { detail: joinLabels(note, reason), ...text };
 }

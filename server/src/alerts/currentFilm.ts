@@ -13,7 +13,10 @@ import { selectScheduleColumns } from '../films/scheduleRows';
 import type { SaleOpening, WithdrawalReason } from './types';
 
 /** The input of toCurrentFilm, which is null for a removed film. */
-export function selectCurrentFilm(filmId: Expression<string>, country: Expression<string>) {
+export function selectCurrentFilm(
+  filmId: Expression<string>,
+  country: Expression<string>,
+) {
   return jsonObjectFrom(
     queryBuilder
       .selectFrom('films')
@@ -37,12 +40,25 @@ export function selectCurrentFilm(filmId: Expression<string>, country: Expressio
 type CurrentFilmRow = ReturnType<typeof selectCurrentFilm>['expressionType'];
 
 /** Returns what the film's page says in `country`, in the terms that alerts use. */
-export function toCurrentFilm(row: CurrentFilmRow, country: string, today: string) {
-  const film = row ?? { year: null, status: null, release_dates: [], re_releases: [], ticket_sales: [], offers: [] };
+export function toCurrentFilm(
+  row: CurrentFilmRow,
+  country: string,
+  today: string,
+) {
+  const film = row ?? {
+    year: null,
+    status: null,
+    release_dates: [],
+    re_releases: [],
+    ticket_sales: [],
+    offers: [],
+  };
   const schedule = resolveSchedule(film, country);
   const { release } = schedule;
   const cinema = release && isCinemaRelease(release) ? release : null;
-  const withdrawalReason: WithdrawalReason = row ? (row.status ?? 'withdrawn') : 'removed';
+  const withdrawalReason: WithdrawalReason = row
+    ? (row.status ?? 'withdrawn')
+    : 'removed';
   return {
     schedule,
     cinema,
@@ -57,14 +73,25 @@ export function toCurrentFilm(row: CurrentFilmRow, country: string, today: strin
 export type CurrentFilm = ReturnType<typeof toCurrentFilm>;
 
 /** A limited date that becomes a theatrical one on the same day is the same date. */
-export function isSameRelease(a: ListedRelease | null, b: ListedRelease | null) {
+export function isSameRelease(
+  a: ListedRelease | null,
+  b: ListedRelease | null,
+) {
   return a?.date === b?.date && a?.country === b?.country;
 }
 
 /** Lists the current sales that `opening` stands for, those of its chain first. */
-export function listSalesOfOpening({ sales }: CurrentFilm, opening: SaleOpening) {
-  const isOtherChain = (sale: { chain: string }) => Number(sale.chain !== opening.chain);
+export function listSalesOfOpening(
+  { sales }: CurrentFilm,
+  opening: SaleOpening,
+) {
+  const isOtherChain = (sale: { chain: string }) =>
+    Number(sale.chain !== opening.chain);
   return sales
-    .filter(sale => opening.formats.includes(sale.format) || sale.on_sale_at.toISOString() === opening.on_sale_at)
+    .filter(
+      sale =>
+        opening.formats.includes(sale.format) ||
+        sale.on_sale_at.toISOString() === opening.on_sale_at,
+    )
     .sort((a, b) => isOtherChain(a) - isOtherChain(b));
 }

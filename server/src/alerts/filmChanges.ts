@@ -4,7 +4,11 @@ import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { runWithLock } from '../database/locks';
 import { countQueuedAlerts, listAffectedScopes } from './affectedUsers';
-import { lockUsers, reconcileFilmChanges, type ReconcileScope } from './reconcile';
+import {
+  lockUsers,
+  reconcileFilmChanges,
+  type ReconcileScope,
+} from './reconcile';
 
 const CONCURRENT_BATCHES = 3;
 

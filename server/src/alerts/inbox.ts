@@ -1,14 +1,30 @@
-import { type Alert, type AlertsPage, type AlertsQuery, COUNTDOWN_KINDS, type MarkAlertsRead, type ReminderKind } from '@forereel/core';
+import {
+  type Alert,
+  type AlertsPage,
+  type AlertsQuery,
+  COUNTDOWN_KINDS,
+  type MarkAlertsRead,
+  type ReminderKind,
+} from '@forereel/core';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
-import { compileQuery, type Placeholders, queryBuilder, type SqlValue } from '../database/compiledQuery';
+import {
+  compileQuery,
+  type Placeholders,
+  queryBuilder,
+  type SqlValue,
+} from '../database/compiledQuery';
 import type { Database } from '../database/connection';
 import { toPage } from '../http/pagination';
 import type { Viewer } from '../http/types';
 import { getMediaUrl } from '../media/urls';
 import { toLocalDay } from '../time/zones';
 import { formatAlert, IS_REPLACED, selectAlertRows } from './alertRows';
-import { listSalesOfOpening, selectCurrentFilm, toCurrentFilm } from './currentFilm';
+import {
+  listSalesOfOpening,
+  selectCurrentFilm,
+  toCurrentFilm,
+} from './currentFilm';
 import { getKindRules } from './kinds';
 
 const PAGE_SIZE = 30;
@@ -19,35 +35,45 @@ interface InboxParameters extends Pick<Viewer, 'userId' | 'country' | 'now'> {
 }
 
 /** An alert is in the inbox from the moment it is due, whatever becomes of its push. */
-function isInInbox({ userId, now }: { userId: SqlValue<string>; now: SqlValue<Date> }) {
+function isInInbox({
+  userId,
+  now,
+}: {
+  userId: SqlValue<string>;
+  now: SqlValue<Date>;
+}) {
   return sql<boolean>`user_id = ${userId} and fire_at <= ${now} and status <> 'cancelled'`;
 }
 
-const loadInboxRows = compileQuery((parameters: Placeholders<InboxParameters>) => {
-  const isListed = sql<boolean>`${isInInbox(parameters)} and kind <> all(${parameters.omittedKinds})`;
-  return selectAlertRows()
-    .select(({ ref, selectFrom }) => [
-      'is_read',
-      IS_REPLACED.as('is_replaced'),
-      selectCurrentFilm(ref('reminders.film_id'), parameters.country).as('film'),
-      selectFrom('films')
-        .innerJoin('media_files', 'path', 'poster_url')
-        .select('file_name')
-        .whereRef('films.id', '=', 'reminders.film_id')
-        .as('poster_file'),
-      queryBuilder
-        .selectFrom('reminders')
-        .select(sql<number>`count(*)::int`.as('count'))
-        .where(isListed)
-        .where('is_read', '=', false)
-        .as('unread_count'),
-    ])
-    .where(isListed)
-    .orderBy('fire_at', 'desc')
-    .orderBy('sequence_number', 'desc')
-    .limit(sql.lit(PAGE_SIZE + 1))
-    .offset(parameters.offset);
-});
+const loadInboxRows = compileQuery(
+  (parameters: Placeholders<InboxParameters>) => {
+    const isListed = sql<boolean>`${isInInbox(parameters)} and kind <> all(${parameters.omittedKinds})`;
+    return selectAlertRows()
+      .select(({ ref, selectFrom }) => [
+        'is_read',
+        IS_REPLACED.as('is_replaced'),
+        selectCurrentFilm(ref('reminders.film_id'), parameters.country).as(
+          'film',
+        ),
+        selectFrom('films')
+          .innerJoin('media_files', 'path', 'poster_url')
+          .select('file_name')
+          .whereRef('films.id', '=', 'reminders.film_id')
+          .as('poster_file'),
+        queryBuilder
+          .selectFrom('reminders')
+          .select(sql<number>`count(*)::int`.as('count'))
+          .where(isListed)
+          .where('is_read', '=', false)
+          .as('unread_count'),
+      ])
+      .where(isListed)
+      .orderBy('fire_at', 'desc')
+      .orderBy('sequence_number', 'desc')
+      .limit(sql.lit(PAGE_SIZE + 1))
+      .offset(parameters.offset);
+  },
+);
 
 type InboxRow = Awaited<ReturnType<typeof loadInboxRows>>[number];
 
@@ -61,7 +87,9 @@ function checkAlert(
   if (!getKindRules(details).isTrue(details, film, now)) {
     return { state: 'outdated', ticket_url: null, details };
   }
-  if (!('chain' in details)) return { state: 'current', ticket_url: null, details };
+  if (!('chain' in details)) {
+    return { state: 'current', ticket_url: null, details };
+  }
   const sales = listSalesOfOpening(film, details);
   const sale = sales.find(({ on_sale_at }) => on_sale_at <= now) ?? sales[0];
   return {
@@ -71,7 +99,11 @@ function checkAlert(
   };
 }
 
-export async function listAlerts({ db, config }: ServerContext, viewer: Viewer, query: AlertsQuery): Promise<AlertsPage> {
+export async function listAlerts(
+  { db, config }: ServerContext,
+  viewer: Viewer,
+  query: AlertsQuery,
+): Promise<AlertsPage> {
   const { userId, country, timezone, now } = viewer;
   const rows = await loadInboxRows(db, {
     userId,
@@ -83,7 +115,10 @@ export async function listAlerts({ db, config }: ServerContext, viewer: Viewer, 
   const alerts = rows.map((row): Alert => {
     const date = toLocalDay(row.fire_at, timezone);
     const { state, ticket_url, details } = checkAlert(row, viewer);
-    const { label, predicate, detail } = formatAlert({ ...row, details }, { country, timezone, today: date });
+    const { label, predicate, detail } = formatAlert(
+      { ...row, details },
+      { country, timezone, today: date },
+    );
     return {
       id: row.id,
       film_id: row.film_id,

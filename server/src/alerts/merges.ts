@@ -99,7 +99,12 @@ const SILENCE_MERGED_LINKS = sql`
 
 /** Carries alerts and known facts to the new ids. Requires `stageMergedLinks`, and follows still on the old ids. */
 export async function carryAlertsAcrossMerges(transaction: Database) {
-  for (const statement of [MOVE_STREAMING_HISTORY, MOVE_REMINDERS, MOVE_KNOWN_FACTS, SILENCE_MERGED_LINKS]) {
+  for (const statement of [
+    MOVE_STREAMING_HISTORY,
+    MOVE_REMINDERS,
+    MOVE_KNOWN_FACTS,
+    SILENCE_MERGED_LINKS,
+  ]) {
     await statement.execute(transaction);
   }
 }

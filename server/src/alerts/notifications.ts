@@ -45,7 +45,11 @@ const loadRowsByKey = compileQuery(({ keys }: Placeholders<{ keys: string }>) =>
 );
 
 /** Returns the notifications of the reminders with these `keys`, by reminder id. */
-export async function loadNotifications(db: Database, keys: ReminderKey[], now: Date) {
+export async function loadNotifications(
+  db: Database,
+  keys: ReminderKey[],
+  now: Date,
+) {
   const rows = await loadRowsByKey(db, { keys: JSON.stringify(keys) });
   return new Map(rows.map(row => [row.id, formatNotification(row, row, now)]));
 }

@@ -25,19 +25,32 @@ export async function lockUsers(transaction: Database, userIds: string[]) {
   return rows;
 }
 
-export function planCohorts(cohorts: Cohort[], source: ChangeSource, now: Date) {
+export function planCohorts(
+  cohorts: Cohort[],
+  source: ChangeSource,
+  now: Date,
+) {
   return cohorts.flatMap(cohort => planCohort(cohort, source, now) ?? []);
 }
 
 // A range of ids is one index probe per target, where a list would be one per user.
-const loadCohortsOfFilms = compileQuery((scope: Placeholders<UserRange & { filmIds: string[] }>) =>
-  selectCohorts(selectPairsOfFilms(scope.filmIds, scope)),
+const loadCohortsOfFilms = compileQuery(
+  (scope: Placeholders<UserRange & { filmIds: string[] }>) =>
+    selectCohorts(selectPairsOfFilms(scope.filmIds, scope)),
 );
 
-export async function planFilmChanges(transaction: Database, { userIds, filmIds }: ReconcileScope, now: Date) {
+export async function planFilmChanges(
+  transaction: Database,
+  { userIds, filmIds }: ReconcileScope,
+  now: Date,
+) {
   const [first, ...others] = userIds.toSorted();
   if (!first) return [];
-  const cohorts = await loadCohortsOfFilms(transaction, { filmIds, first, last: others.at(-1) ?? first });
+  const cohorts = await loadCohortsOfFilms(transaction, {
+    filmIds,
+    first,
+    last: others.at(-1) ?? first,
+  });
   const scopeUserIds = new Set(userIds);
   for (const cohort of cohorts) {
     cohort.user_ids = cohort.user_ids.filter(id => scopeUserIds.has(id));
@@ -46,6 +59,14 @@ export async function planFilmChanges(transaction: Database, { userIds, filmIds 
 }
 
 /** Applies the queued changes of the films in `scope` to its users. Requires `lockUsers`. */
-export async function reconcileFilmChanges(transaction: Database, scope: ReconcileScope, now: Date) {
-  await applyPlans(transaction, await planFilmChanges(transaction, scope, now), now);
+export async function reconcileFilmChanges(
+  transaction: Database,
+  scope: ReconcileScope,
+  now: Date,
+) {
+  await applyPlans(
+    transaction,
+    await planFilmChanges(transaction, scope, now),
+    now,
+  );
 }

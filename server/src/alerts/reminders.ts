@@ -1,11 +1,19 @@
-import { isCountdownKind, type Reminder, type RemindersQuery } from '@forereel/core';
+import {
+  isCountdownKind,
+  type Reminder,
+  type RemindersQuery,
+} from '@forereel/core';
 import type { Database } from '../database/connection';
 import type { Viewer } from '../http/types';
 import { addMilliseconds, DAY_MS } from '../time/durations';
 import { IS_REPLACED, selectAlertRows } from './alertRows';
 import { formatNotification } from './notifications';
 
-export async function listReminders(db: Database, viewer: Viewer, query: RemindersQuery): Promise<Reminder[]> {
+export async function listReminders(
+  db: Database,
+  viewer: Viewer,
+  query: RemindersQuery,
+): Promise<Reminder[]> {
   let selection = selectAlertRows()
     .select('status')
     .where('user_id', '=', viewer.userId)
@@ -25,7 +33,10 @@ export async function listReminders(db: Database, viewer: Viewer, query: Reminde
   return rows.map(row => {
     const { id, film_id, details, status, fire_at } = row;
     const { title, body, isSilent } = formatNotification(row, viewer, fire_at);
-    const release = 'release' in details && isCountdownKind(details.kind) ? details.release : null;
+    const release =
+      'release' in details && isCountdownKind(details.kind)
+        ? details.release
+        : null;
     return {
       id,
       film_id,

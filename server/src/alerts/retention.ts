@@ -1,7 +1,10 @@
 import type { Database } from '../database/connection';
 
 /** Deletes the user's rows from the alert tables, which have no foreign key to users. */
-export async function deleteAlertRecords(transaction: Database, userId: string) {
+export async function deleteAlertRecords(
+  transaction: Database,
+  userId: string,
+) {
   for (const table of ['reminders', 'known_facts'] as const) {
     await transaction.deleteFrom(table).where('user_id', '=', userId).execute();
   }
@@ -16,11 +19,29 @@ export async function pruneAlertState(db: Database) {
     .deleteFrom('known_facts as known')
     .where(({ and, not, exists, selectFrom }) =>
       and([
-        not(exists(selectFrom('active_film_targets').whereRef('film_id', '=', 'known.film_id'))),
-        not(exists(selectFrom('film_changes').whereRef('film_id', '=', 'known.film_id'))),
         not(
           exists(
-            selectFrom('reminders').whereRef('user_id', '=', 'known.user_id').whereRef('film_id', '=', 'known.film_id'),
+            selectFrom('active_film_targets').whereRef(
+              'film_id',
+              '=',
+              'known.film_id',
+            ),
+          ),
+        ),
+        not(
+          exists(
+            selectFrom('film_changes').whereRef(
+              'film_id',
+              '=',
+              'known.film_id',
+            ),
+          ),
+        ),
+        not(
+          exists(
+            selectFrom('reminders')
+              .whereRef('user_id', '=', 'known.user_id')
+              .whereRef('film_id', '=', 'known.film_id'),
           ),
         ),
       ]),
@@ -30,8 +51,16 @@ export async function pruneAlertState(db: Database) {
     .deleteFrom('removed_films as removed')
     .where(({ and, not, exists, selectFrom }) =>
       and([
-        not(exists(selectFrom('known_facts').whereRef('film_id', '=', 'removed.id'))),
-        not(exists(selectFrom('reminders').whereRef('film_id', '=', 'removed.id'))),
+        not(
+          exists(
+            selectFrom('known_facts').whereRef('film_id', '=', 'removed.id'),
+          ),
+        ),
+        not(
+          exists(
+            selectFrom('reminders').whereRef('film_id', '=', 'removed.id'),
+          ),
+        ),
       ]),
     )
     .execute();

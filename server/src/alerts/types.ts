@@ -1,4 +1,8 @@
-import type { CountdownKind, ListedRelease, ReminderKind } from '@forereel/core';
+import type {
+  CountdownKind,
+  ListedRelease,
+  ReminderKind,
+} from '@forereel/core';
 
 export type DateTopic = 'cinema' | 'digital';
 

@@ -1,13 +1,9 @@
-import { addDays, getLastDay, isExactDay } from '@forereel/core';
+import { addDays, isExactDay } from '@forereel/core';
+import uniqBy from 'lodash/uniqBy.js';
 
-const HOUR_MS = 3_600_000;
-const COUNTDOWN_DAYS = { d30: 30, d7: 7, d1: 1, d0: 0 };
-const TOGGLES = {
-  tickets: 'tickets',
-  rerelease: 'rerelease',
-  digital: 'digital',
-  streaming: 'digital',
-};
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+const TOGGLES = { cinema: 'release', digital: 'digital', rerelease: 'rerelease', tickets: 'tickets' };
 
 export const UTC_OFFSET_HOURS = {
   UTC: 0,
@@ -15,24 +11,25 @@ export const UTC_OFFSET_HOURS = {
   'Pacific/Honolulu': -10,
 };
 
-/** The alert rules for one user and one film, without SQL, cohorts or queues. */
+/** Who hears of what, and when reminders fire, for one user and one film. */
 export class AlertModel {
-  settings = { country: 'GB', timezone: 'UTC', reminder_time: '09:00' };
+  settings = {
+    country: 'GB',
+    timezone: 'UTC',
+    reminder_time: '09:00',
+    reminder_days: [30, 7, 1, 0],
+    us_reminders: true,
+    services: [],
+  };
   toggles = { release: true, tickets: true, rerelease: true, digital: true };
   proUntil = 0;
-  follows = new Set();
-  isHidden = false;
+  /** The follows that send alerts. */
+  follows = new Set(['director']);
+  flags = { saved: false, hidden: false };
 
-  targets = new Set(['film']);
-  dates = {};
-  saleTimes = {};
-  seenEvents = new Set();
-
-  known = null;
-  news = [];
-  pending = [];
-  sentKeys = new Set();
-  sentKinds = [];
+  /** The film's targets, without those that have only a minor credit. */
+  targets = new Set(['film', 'director', 'actor', 'studio']);
+  isRemoved = false;
 
   constructor(now) {
     this.now = now;
@@ -43,137 +40,53 @@ export class AlertModel {
   }
 
   get isLinked() {
-    return !this.isHidden && [...this.follows].some(id => this.targets.has(id));
+    return !this.flags.hidden && [...this.follows].some(id => this.targets.has(id));
+  }
+
+  get isChosen() {
+    return !this.flags.hidden && (this.flags.saved || this.follows.has('film'));
+  }
+
+  get hasDigitalAlerts() {
+    return this.isPro && this.toggles.digital;
   }
 
   get offsetMs() {
     return UTC_OFFSET_HOURS[this.settings.timezone] * HOUR_MS;
   }
 
-  isAhead(date) {
-    return (
-      Boolean(date) &&
-      getLastDay(date) >=
-        new Date(this.now + this.offsetMs).toISOString().slice(0, 10)
-    );
+  get today() {
+    return new Date(this.now + this.offsetMs).toISOString().slice(0, 10);
   }
 
-  isEnabled(kind) {
-    const toggle = TOGGLES[kind] ?? 'release';
-    return (
-      this.isLinked &&
-      this.toggles[toggle] &&
-      (toggle !== 'digital' || this.isPro)
-    );
+  /** Lists the subjects whose news the user gets, each with its country. */
+  listSubscriptions() {
+    return Object.keys(TOGGLES)
+      .filter(subject => this.isLinked && this.toggles[TOGGLES[subject]] && (subject !== 'digital' || this.isPro))
+      .map(subject => `${subject} ${this.settings.country}`);
   }
 
-  getListedDate(dates) {
-    const { country } = this.settings;
-    const keys = [
-      `${country} theatrical`,
-      `${country} digital`,
-      'US theatrical',
-    ];
-    const key = keys.find(candidate => dates[candidate]);
-    return { key, date: dates[key] };
-  }
+  /** Lists the pending reminders as [kind, epoch milliseconds], given the film's page. */
+  listPending({ theatrical_date, is_us_fallback, digital_date, ticket_sales = [] }) {
+    const { reminder_time, reminder_days, us_reminders } = this.settings;
+    const pending = [];
+    const addReminder = (kind, date, days) => {
+      if (!date || !isExactDay(date)) return;
+      pending.push([kind, Date.parse(`${addDays(date, -days)}T${reminder_time}:00Z`) - this.offsetMs]);
+    };
 
-  addNews(kind, country = this.settings.country) {
-    if (country === this.settings.country && this.isEnabled(kind)) {
-      this.news.push({ kind, country });
+    if (this.isLinked && (us_reminders || !is_us_fallback)) {
+      for (const days of reminder_days) addReminder(`d${days}`, theatrical_date, days);
     }
-  }
-
-  /** Returns whether the event is seen for the first time. */
-  recordEvent(...key) {
-    return this.seenEvents.size < this.seenEvents.add(key.join()).size;
-  }
-
-  rememberDates() {
-    if (!this.isLinked) return;
-    if (this.known || this.isAhead(this.getListedDate(this.dates).date)) {
-      this.known = { country: this.settings.country, dates: { ...this.dates } };
-    }
-  }
-
-  handleImport() {
-    const current = this.getListedDate(this.dates);
-    if (!this.known && this.isAhead(current.date)) this.addNews('announced');
-    if (this.known?.country === this.settings.country) {
-      const previous = this.getListedDate(this.known.dates);
-      const hasChanged =
-        previous.key !== current.key || previous.date !== current.date;
-      if (
-        hasChanged &&
-        (this.isAhead(previous.date) || this.isAhead(current.date))
-      ) {
-        this.addNews('date_changed');
+    if (this.hasDigitalAlerts && (this.isLinked || this.isChosen)) addReminder('digital', digital_date, 0);
+    if (this.isLinked && this.toggles.tickets) {
+      const sales = ticket_sales.toSorted((a, b) => a.on_sale.at.localeCompare(b.on_sale.at));
+      for (const { on_sale } of uniqBy(sales, 'format')) {
+        const opensAt = Date.parse(on_sale.at);
+        pending.push(['tickets', opensAt]);
+        if (this.isChosen) pending.push(['tickets_soon', opensAt - 15 * MINUTE_MS]);
       }
     }
-    this.reschedule();
-  }
-
-  listScheduled() {
-    const { country, reminder_time } = this.settings;
-    const toEpochMs = (day, time) =>
-      Date.parse(`${day}T${time}:00Z`) - this.offsetMs;
-    const theatricalKey = this.dates[`${country} theatrical`]
-      ? `${country} theatrical`
-      : 'US theatrical';
-    const scheduled = Object.entries({ ...COUNTDOWN_DAYS, digital: 0 }).flatMap(
-      ([kind, days]) => {
-        const dateKey =
-          kind === 'digital' ? `${country} digital` : theatricalKey;
-        const date = this.dates[dateKey];
-        if (!date || !isExactDay(date)) return [];
-        const fireAt = toEpochMs(addDays(date, -days), reminder_time);
-        const expiresAt = Math.max(
-          toEpochMs(addDays(date, 1 - days), '00:00'),
-          fireAt + 6 * HOUR_MS,
-        );
-        return [{ kind, key: `${kind} ${dateKey} ${date}`, fireAt, expiresAt }];
-      },
-    );
-    const saleTime = this.saleTimes[country];
-    if (saleTime) {
-      scheduled.push({
-        kind: 'tickets',
-        key: `tickets ${country}`,
-        fireAt: saleTime,
-        expiresAt: Infinity,
-      });
-    }
-    return scheduled;
-  }
-
-  reschedule() {
-    const isStillTrue = ({ kind, country }) =>
-      this.isEnabled(kind) && country === this.settings.country;
-    const isAnnouncementWithdrawn =
-      this.news.some(({ kind }) => kind === 'announced') &&
-      !(this.isLinked && this.isAhead(this.getListedDate(this.dates).date));
-    if (isAnnouncementWithdrawn) this.known = null;
-    this.news = this.news.filter(isStillTrue);
-    this.rememberDates();
-
-    const pendingKeys = this.pending.map(({ key }) => key);
-    this.pending = this.listScheduled().filter(
-      ({ kind, key, fireAt }) =>
-        this.isEnabled(kind) &&
-        !this.sentKeys.has(key) &&
-        (fireAt > this.now || pendingKeys.includes(key)),
-    );
-  }
-
-  deliver() {
-    if (!this.isPro) this.settings.reminder_time = '09:00';
-    this.reschedule();
-    for (const { kind, key, fireAt, expiresAt } of this.pending) {
-      if (fireAt > this.now || expiresAt <= this.now) continue;
-      this.sentKeys.add(key);
-      this.sentKinds.push(kind);
-    }
-    this.pending = this.pending.filter(({ fireAt }) => fireAt > this.now);
-    this.sentKinds.push(...this.news.splice(0).map(({ kind }) => kind));
+    return pending.filter(([, fireAt]) => fireAt > this.now);
   }
 }

@@ -1,196 +1,97 @@
+import { reminderKindSchema } from '@forereel/core';
 import fc from 'fast-check';
+import intersection from 'lodash/intersection.js';
 import { expect, test } from 'vitest';
 import { HOUR_MS } from '../../src/time/durations';
-import {
-  BASE_CATALOGUE,
-  createFollower,
-  createSaleRow,
-  importDate,
-  listReminders,
-} from '../support/films';
+import { BASE_CATALOGUE, createFollower, listReminders } from '../support/films';
 import { setUpServer } from '../support/fixtures';
-import { getDay, START_TIME, type TestUser } from '../support/server';
-import { AlertModel, UTC_OFFSET_HOURS } from './model';
+import { START_TIME, type TestUser } from '../support/server';
+import { InboxReader } from './inboxReader';
+import { AlertModel } from './model';
+import { CATALOGUE_CHANGES, DATES, STEP, USER_CHANGES } from './modelSteps';
+import { stopGateway } from './support';
 
-const TARGET_TYPES = {
-  director: 'person',
-  actor: 'person',
-  studio: 'studio',
-  film: 'film',
-};
+const NEWS_KINDS = ['announced', 'date_changed', 'rerelease', 'streaming'];
 
 const server = await setUpServer();
+const coveredKinds = new Set();
 let user: TestUser;
 let model: AlertModel;
+let reader: InboxReader;
 
-/** Each change is applied to the server and to the model. */
-const catalogueChanges = {
-  async setDate({ country, releaseType, date }) {
-    await importDate(server, date, { country, type: releaseType });
-    model.dates[`${country} ${releaseType}`] = date;
-  },
-  async setCredit({ personId, isOn }) {
-    await server.importRows({
-      credits: [
-        {
-          film_id: 'film',
-          person_id: personId,
-          role: personId,
-          remove: isOn ? '' : 'yes',
-        },
-      ],
-    });
-    model.targets[isOn ? 'add' : 'delete'](personId);
-  },
-  async setStudio({ isOn }) {
-    await server.importRows({
-      films: [{ id: 'film', studio_ids: isOn ? 'studio' : '' }],
-    });
-    model.targets[isOn ? 'add' : 'delete']('studio');
-  },
-  async addSale({ country, hours, isOn }) {
-    if (!model.recordEvent('tickets', country)) return;
-    model.saleTimes[country] = isOn ? model.now : model.now + hours * HOUR_MS;
-    await server.importRows({
-      ticket_sales: [
-        createSaleRow(new Date(model.saleTimes[country]).toISOString(), {
-          country,
-        }),
-      ],
-    });
-    if (isOn) model.addNews('tickets', country);
-  },
-  async addReRelease({ country, day }) {
-    await server.importRows({
-      re_releases: [{ film_id: 'film', country, start_date: day }],
-    });
-    if (model.recordEvent('rerelease', country, day) && model.isAhead(day)) {
-      model.addNews('rerelease', country);
-    }
-  },
-  async setOffer({ country, isOn }) {
-    await server.importRows({
-      watch_offers: [
-        {
-          film_id: 'film',
-          country,
-          service_name: 'Lumen',
-          kind: 'stream',
-          remove: isOn ? '' : 'yes',
-        },
-      ],
-    });
-    if (isOn && model.recordEvent('streaming', country)) {
-      model.addNews('streaming', country);
-    }
-  },
-};
-
-async function updateSettings(update: object) {
-  await user.send('PUT', '/settings', update);
-  Object.assign(model.settings, update);
+async function listInbox(offset = 0) {
+  const { items, next_offset } = await user.get(`/alerts?offset=${offset}`);
+  return next_offset ? [...items, ...(await listInbox(next_offset))] : items;
 }
 
-const userChanges = {
-  async setFollow({ targetId, isOn }) {
-    await user[isOn ? 'follow' : 'unfollow'](TARGET_TYPES[targetId], targetId);
-    model.follows[isOn ? 'add' : 'delete'](targetId);
-    if (isOn && targetId === 'film') model.isHidden = false;
-  },
-  async setVisible({ isOn }) {
-    await user.send('PUT', '/film-state/film', { hidden: !isOn });
-    model.isHidden = !isOn;
-  },
-  async setToggle({ toggle, isOn }) {
-    await user.send('PUT', '/settings', { alerts: { [toggle]: isOn } });
-    model.toggles[toggle] = isOn;
-  },
-  async buyProAndSetTime({ hours, time }) {
-    model.proUntil = Math.max(model.proUntil, model.now + 3 * hours * HOUR_MS);
-    await user.buyPro(new Date(model.proUntil).toISOString());
-    await updateSettings({ reminder_time: time });
-  },
-  setCountry: ({ userCountry }) => updateSettings({ country: userCountry }),
-  setTimezone: ({ timezone }) => updateSettings({ timezone }),
-};
+function expectAlertAllowed({ kind, headline, state }, page, hasImported) {
+  expect(state, headline).toBe('current');
+  if (NEWS_KINDS.includes(kind)) expect(hasImported, headline).toBe(true);
+  if (/digital|streaming/.test(`${kind} ${headline}`)) expect(model.hasDigitalAlerts, headline).toBe(true);
+  else expect(model.isLinked, headline).toBe(true);
+  if (kind !== 'streaming') return;
+  const { services } = model.settings;
+  const names = page.watch_offers.map(offer => offer.service_name);
+  expect(headline).toBe(`Night Ferry is now on ${services.length > 0 ? intersection(names, services) : names}`);
+}
 
-const days = [-2, 1, 2, 3, 8, 9, 31].map(getDay);
-const country = fc.constantFrom('GB', 'GB', 'GB', 'US', 'FR');
-const step = fc.record({
-  catalogueChange: fc.constantFrom(
-    undefined,
-    'setDate',
-    'setDate',
-    'setDate',
-    ...Object.keys(catalogueChanges),
-  ),
-  userChange: fc.constantFrom(
-    undefined,
-    'buyProAndSetTime',
-    ...Object.keys(userChanges),
-  ),
-  country,
-  userCountry: country,
-  releaseType: fc.constantFrom('theatrical', 'theatrical', 'digital'),
-  date: fc.constantFrom(...days, '2027-02', ''),
-  day: fc.constantFrom(...days),
-  personId: fc.constantFrom('director', 'actor'),
-  targetId: fc.constantFrom(...Object.keys(TARGET_TYPES)),
-  toggle: fc.constantFrom('release', 'tickets', 'rerelease', 'digital'),
-  timezone: fc.constantFrom(...Object.keys(UTC_OFFSET_HOURS)),
-  time: fc.constantFrom('06:00', '20:30', '23:45'),
-  isOn: fc.constantFrom(true, true, false),
-  hours: fc.constantFrom(1, 5, 13, 22, 50),
-});
-
-async function deliverAndCompare() {
+/** Runs the jobs and checks the result. `subscriptions` are those from before the user's change. */
+async function deliverAndCheck(subscriptions: string[], hasImported = false) {
+  const pushCount = server.pushes.length;
   await server.runJobs();
-  model.deliver();
-  const pending = await listReminders(user, 'pending');
-  const sent = await listReminders(user, 'sent');
-  expect(
-    pending.map(({ kind, fire_at }) => [kind, Date.parse(fire_at)]).sort(),
-  ).toEqual(model.pending.map(({ kind, fireAt }) => [kind, fireAt]).sort());
-  expect(sent.map(({ kind }) => kind).sort()).toEqual(
-    model.sentKinds.toSorted(),
+  if (!model.isPro) model.settings.reminder_time = '09:00';
+  const page = model.isRemoved ? {} : await user.get('/films/film');
+  const inbox = await listInbox();
+
+  if (model.isLinked) reader.setCountry(model.settings.country);
+  for (const alert of reader.readInbox(inbox)) {
+    expectAlertAllowed(alert, page, hasImported);
+    coveredKinds.add(alert.kind);
+  }
+  for (const subscription of intersection(subscriptions, model.listSubscriptions())) {
+    reader.expectAgreement(subscription.split(' ')[0], page, model.today);
+  }
+  if (model.isLinked) reader.readPage(page);
+
+  const ticketUrls = [null, ...(page.ticket_sales ?? []).map(sale => sale.ticket_url)];
+  for (const { ticket_url } of inbox) expect(ticketUrls).toContain(ticket_url);
+  for (const { id, title } of server.pushes.slice(pushCount)) {
+    expect(inbox.find(alert => alert.id === id).state, title).toBe('current');
+  }
+  expect(new Set(server.pushes.map(push => push.id)).size).toBe(server.pushes.length);
+  expect((await listReminders(user, 'pending')).map(({ kind, fire_at }) => [kind, Date.parse(fire_at)]).sort()).toEqual(
+    model.listPending(page).sort(),
   );
 }
 
-test(
-  'stored reminders match the model after any history',
-  { timeout: 600_000 },
-  async () => {
-    const coveredKinds = new Set();
-    const property = fc.asyncProperty(
-      fc.array(step, { minLength: 12, maxLength: 20 }),
-      async steps => {
-        await server.reset();
-        await server.importRows(BASE_CATALOGUE);
-        user = await createFollower(server, { timezone: 'UTC' });
-        model = new AlertModel(Date.parse(START_TIME));
-        model.targets = new Set(Object.keys(TARGET_TYPES));
-        model.follows.add('director');
+async function runStep(values) {
+  const restoreGateway = values.isGatewayDown ? stopGateway(server) : null;
+  let rows = BASE_CATALOGUE;
+  if (model.isRemoved) Object.assign(model, { isRemoved: false, targets: new AlertModel().targets });
+  else rows = CATALOGUE_CHANGES[values.catalogueChange]?.(model, values);
+  if (rows) await server.importRows(rows);
 
-        for (const values of steps) {
-          await catalogueChanges[values.catalogueChange]?.(values);
-          model.handleImport();
-          // The user's change arrives before the job has processed the import.
-          await userChanges[values.userChange]?.(values);
-          await deliverAndCompare();
+  // The user's change arrives before the job has processed the import.
+  const subscriptions = model.listSubscriptions();
+  if (!model.isRemoved) await USER_CHANGES[values.userChange]?.(user, model, values);
+  await deliverAndCheck(subscriptions, rows !== undefined);
 
-          model.now += values.hours * HOUR_MS;
-          server.setTime(model.now);
-          await deliverAndCompare();
-        }
-        model.sentKinds.forEach(kind => coveredKinds.add(kind));
-      },
-    );
+  model.now += values.hours * HOUR_MS;
+  server.setTime(model.now);
+  await deliverAndCheck(model.listSubscriptions());
+  restoreGateway?.();
+}
 
-    await fc.assert(property, {
-      seed: 2027,
-      numRuns: 25,
-      endOnFailure: true,
-    });
-    expect(coveredKinds.size).toBe(10);
-  },
-);
+test('after any history the inbox agrees with the page, and nothing is said twice', { timeout: 600_000 }, async () => {
+  const property = fc.asyncProperty(fc.array(STEP, { minLength: 12, maxLength: 20 }), async steps => {
+    await server.reset();
+    await server.importRows(BASE_CATALOGUE);
+    user = await createFollower(server, { timezone: 'UTC' });
+    model = new AlertModel(Date.parse(START_TIME));
+    reader = new InboxReader(DATES);
+    for (const values of steps) await runStep(values);
+  });
+
+  await fc.assert(property, { seed: 2027, numRuns: 25, endOnFailure: true });
+  expect(coveredKinds).toEqual(new Set(reminderKindSchema.options));
+});

@@ -2,12 +2,14 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import {
   BASE_CATALOGUE,
   createFollower,
+  deliverAlerts,
   importDate,
   listPendingKinds,
   listReminders,
 } from '../support/films';
 import { setUpServer } from '../support/fixtures';
 import { getDay, type TestUser } from '../support/server';
+import { listPushTitles } from './support';
 
 const server = await setUpServer();
 
@@ -49,6 +51,30 @@ describe('countdown reminders', () => {
     },
   );
 
+  test('each carry their news in the title', async () => {
+    await importDate(server, getDay(40));
+    await createFollower(server);
+    for (const dayOffset of [10, 33, 39, 40]) {
+      server.setTime(`${getDay(dayOffset)}T09:00:00Z`);
+      await server.runJobs();
+    }
+    expect(listPushTitles(server)).toEqual([
+      'Night Ferry opens in 30 days',
+      'Night Ferry opens in 7 days',
+      'Night Ferry opens tomorrow',
+      'Night Ferry opens today',
+    ]);
+  });
+
+  test('missed in an outage are not pushed, and the latest is in the inbox', async () => {
+    await importDate(server, getDay(2));
+    const user = await createFollower(server);
+    server.setTime(`${getDay(3)}T12:00:00Z`);
+    await server.importRows({ films: [{ id: 'film', runtime_min: 95 }] });
+    expect(await deliverAlerts(server, user)).toMatchObject([{ kind: 'd0', date: getDay(2), is_read: false }]);
+    expect(server.pushes).toEqual([]);
+  });
+
   test('say "in the US" on a US date', async () => {
     await importDate(server, getDay(2), { country: 'US' });
     await createFollower(server);
@@ -56,8 +82,8 @@ describe('countdown reminders', () => {
     await server.runJobs();
     expect(server.pushes).toMatchObject([
       {
-        title: 'Night Ferry opens Sun 10 Jan in the US',
-        body: expect.stringContaining('Opens tomorrow in the US'),
+        title: 'Night Ferry opens tomorrow in the US',
+        body: expect.stringContaining('Sun 10 Jan · No local date yet'),
       },
     ]);
   });
@@ -102,7 +128,7 @@ describe('countdown reminders', () => {
     await server.importRows({ films: [{ id: 'film', remove: 'yes' }] });
     server.setTime(`${getDay(1)}T09:00:00Z`);
     await server.runJobs();
-    expect(server.pushes).toEqual([]);
+    expect(listPushTitles(server)).toEqual(['Night Ferry is no longer listed']);
   });
 
   test('follow a change of time zone', async () => {

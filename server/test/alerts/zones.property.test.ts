@@ -33,7 +33,7 @@ test.each([
   vi.stubEnv('TZ', hostZone);
   // A fresh module has no conversions memoized under another host zone.
   vi.resetModules();
-  const { planScheduledReminders } =
+  const { planDateReminders } =
     await import('../../src/alerts/planning/scheduled');
 
   const property = fc.asyncProperty(
@@ -48,18 +48,17 @@ test.each([
     async ([timezone, changeDay], dayOffset, hour, minute) => {
       const date = addDays(changeDay, dayOffset);
       const time = `${hour}:${minute}`;
-      const cohort = {
-        timezone,
-        reminder_time: time,
-        unsent: [],
-        film: { dates: { theatrical_date: date } },
+      const context = {
+        cohort: { timezone, reminder_time: time },
+        film: { schedule: { countdown: { date } } },
+        today: '2027-01-01',
       };
       const { rows } = await sql<{ fire_at: Date }>`
           select (${date}::date - days + ${time}::time) at time zone ${timezone} as fire_at
           from unnest(array[30, 7, 1, 0]) as days
         `.execute(server.context.db);
 
-      const reminders = planScheduledReminders(cohort, { now: 0 });
+      const reminders = planDateReminders(context);
       expect(reminders.map(reminder => new Date(reminder.fire_at))).toEqual(
         rows.map(row => row.fire_at),
       );

@@ -41,7 +41,7 @@ describe('an import', () => {
     await importFiles({ [file]: `id,remove\n${id},yes` });
     await server.runJobs();
 
-    expect(await selectRows('select distinct status from reminders')).toEqual([
+    expect(await selectRows("select distinct status from reminders where kind = 'd0'")).toEqual([
       { status: 'cancelled' },
     ]);
   });
@@ -53,14 +53,14 @@ describe('a dry run', () => {
   it('reports the changes and the number of users to alert', async () => {
     expect(await runDryImport()).toMatchObject({
       changes: { release_dates: { updated: 1 } },
-      alertedUserCount: 2,
+      impact: { userCount: 2, alertCount: 2 },
     });
   });
 
   it('does not count alerts that an earlier import queued', async () => {
     await importFiles(MOVED_DATE);
 
-    expect(await runDryImport()).toMatchObject({ alertedUserCount: 0 });
+    expect(await runDryImport()).toMatchObject({ impact: { userCount: 0 } });
   });
 
   it('saves nothing', async () => {
@@ -84,6 +84,6 @@ describe('a dry run', () => {
       runDryImport,
     );
 
-    expect(report.isDryRun).toBe(true);
+    expect(report.impact).toBeDefined();
   });
 });

@@ -49,7 +49,10 @@ export function AlertsSection({
         isOn={settings.alerts.release}
         onChange={release =>
           // Sent alone, this toggle would also switch the countdowns.
-          updateSettings({ alerts: { release }, reminder_days: settings.reminder_days })
+          updateSettings({
+            alerts: { release },
+            reminder_days: settings.reminder_days,
+          })
         }
       />
       <SwitchRow
@@ -67,7 +70,11 @@ export function AlertsSection({
       <SwitchRow
         {...EVENT_STYLES.digital}
         label="Digital and streaming"
-        note={isPro ? 'Digital dates, and when you can watch at home' : 'With Forereel Pro'}
+        note={
+          isPro
+            ? 'Digital dates, and when you can watch at home'
+            : 'With Forereel Pro'
+        }
         {...(isPro ? getToggleProps('digital') : lockedToggleProps)}
       />
       <ServicesRow settings={settings} />

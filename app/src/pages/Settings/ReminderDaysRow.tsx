@@ -10,7 +10,9 @@ import { LinkRow } from './rows';
 export function ReminderDaysRow({ days }: { days: number[] }) {
   const { updateSettings } = useUpdateSettings();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const selectedKinds = COUNTDOWN_KINDS.filter(kind => days.includes(COUNTDOWN_DAYS[kind]));
+  const selectedKinds = COUNTDOWN_KINDS.filter(kind =>
+    days.includes(COUNTDOWN_DAYS[kind]),
+  );
 
   return (
     <>
@@ -29,7 +31,11 @@ export function ReminderDaysRow({ days }: { days: number[] }) {
               role="checkbox"
               label={COUNTDOWN_LABELS[kind]}
               isChecked={selectedKinds.includes(kind)}
-              onPress={() => updateSettings({ reminder_days: xor(days, [COUNTDOWN_DAYS[kind]]) })}
+              onPress={() =>
+                updateSettings({
+                  reminder_days: xor(days, [COUNTDOWN_DAYS[kind]]),
+                })
+              }
             />
           ))}
         </Sheet>

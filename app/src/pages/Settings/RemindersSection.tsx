@@ -6,7 +6,13 @@ import { ReminderDaysRow } from './ReminderDaysRow';
 import { ReminderTimeRow } from './ReminderTimeRow';
 import { LinkRow, Section, SwitchRow } from './rows';
 
-export function RemindersSection({ account, settings }: { account: Account; settings: Settings }) {
+export function RemindersSection({
+  account,
+  settings,
+}: {
+  account: Account;
+  settings: Settings;
+}) {
   const { updateSettings } = useUpdateSettings();
   const [isCalendarSheetOpen, setIsCalendarSheetOpen] = useState(false);
 
@@ -30,7 +36,9 @@ export function RemindersSection({ account, settings }: { account: Account; sett
         onPress={() => setIsCalendarSheetOpen(true)}
       />
       {isCalendarSheetOpen && (
-        <CalendarSubscriptionSheet onDismiss={() => setIsCalendarSheetOpen(false)} />
+        <CalendarSubscriptionSheet
+          onDismiss={() => setIsCalendarSheetOpen(false)}
+        />
       )}
     </Section>
   );

@@ -20,7 +20,10 @@ export function ServicesRow({ settings }: { settings: Settings }) {
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <ServicesSheet settings={settings} onDismiss={() => setIsSheetOpen(false)} />
+        <ServicesSheet
+          settings={settings}
+          onDismiss={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

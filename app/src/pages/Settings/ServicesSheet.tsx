@@ -13,7 +13,11 @@ import { layout } from '@/constants/theme';
 import { useUpdateSettings } from '@/hooks/useUpdateSettings';
 import { useGetStreamingServicesQuery } from '@/store/streamingServices';
 
-function ServiceOptions({ settings: { services, country } }: { settings: Settings }) {
+function ServiceOptions({
+  settings: { services, country },
+}: {
+  settings: Settings;
+}) {
   const query = useGetStreamingServicesQuery();
   const { updateSettings } = useUpdateSettings();
   // Earlier picks stay on top, including those that the country does not have.
@@ -31,7 +35,10 @@ function ServiceOptions({ settings: { services, country } }: { settings: Setting
       />
     );
   }
-  const names = union(initialServices, query.data.items.map(service => service.name));
+  const names = union(
+    initialServices,
+    query.data.items.map(service => service.name),
+  );
   if (names.length === 0) {
     return (
       <EmptyState
@@ -62,11 +69,18 @@ function ServiceOptions({ settings: { services, country } }: { settings: Setting
   );
 }
 
-export function ServicesSheet({ settings, onDismiss }: { settings: Settings; onDismiss(): void }) {
+export function ServicesSheet({
+  settings,
+  onDismiss,
+}: {
+  settings: Settings;
+  onDismiss(): void;
+}) {
   return (
     <Sheet title="My services" onDismiss={onDismiss}>
       <Text color="muted" style={tw`px-4 pb-2`}>
-        They come first in Where to watch and filter your saved films. With Pro, you hear when a film arrives on one.
+        They come first in Where to watch and filter your saved films. With Pro,
+        you hear when a film arrives on one.
       </Text>
       <ServiceOptions settings={settings} />
     </Sheet>

@@ -6,10 +6,19 @@ import { compareSales } from './sales';
 import { compareServices } from './streaming';
 import type { Comparison } from './types';
 
-export const NO_FACTS: Facts = { cinema: null, digital: null, re_releases: [], sales: [], services: [] };
+export const NO_FACTS: Facts = {
+  cinema: null,
+  digital: null,
+  re_releases: [],
+  sales: [],
+  services: [],
+};
 
 const COMPARATORS: {
-  [Name in keyof Facts]: (known: Facts[Name], context: PlanContext) => Comparison<Facts[Name]>;
+  [Name in keyof Facts]: (
+    known: Facts[Name],
+    context: PlanContext,
+  ) => Comparison<Facts[Name]>;
 } = {
   cinema: (known, context) => compareDates('cinema', known, context),
   digital: (known, context) => compareDates('digital', known, context),
@@ -23,7 +32,10 @@ export function compareFacts(known: Partial<Facts>, context: PlanContext) {
   const news: AlertDetails[] = [];
 
   function compareFact<Name extends keyof Facts>(name: Name) {
-    const comparison = COMPARATORS[name](known[name] ?? NO_FACTS[name], context);
+    const comparison = COMPARATORS[name](
+      known[name] ?? NO_FACTS[name],
+      context,
+    );
     if (name in known) news.push(...comparison.news);
     return comparison.fact;
   }
@@ -42,5 +54,7 @@ export function compareFacts(known: Partial<Facts>, context: PlanContext) {
 export function condenseNews(news: AlertDetails[], { film }: PlanContext) {
   if (film.withdrawalReason !== 'withdrawn') return news.slice(0, 1);
   const announcement = news.find(({ kind }) => kind === 'announced');
-  return news.filter(details => details.kind !== 'announced' || details === announcement);
+  return news.filter(
+    details => details.kind !== 'announced' || details === announcement,
+  );
 }

@@ -5,24 +5,39 @@ import type { DateTopic, KnownDate } from '../types';
 import type { Comparison } from './types';
 
 /** Whether a foreign date has left the page only because a date of the other topic outranks it. */
-function isOutranked(topic: DateTopic, country: string, { film, cohort }: PlanContext) {
-  const isAlwaysShown = country === cohort.country || (topic === 'cinema' && country === FALLBACK_COUNTRY);
+function isOutranked(
+  topic: DateTopic,
+  country: string,
+  { film, cohort }: PlanContext,
+) {
+  const isAlwaysShown =
+    country === cohort.country ||
+    (topic === 'cinema' && country === FALLBACK_COUNTRY);
   return !isAlwaysShown && film.schedule.release !== null;
 }
 
 /** Compares a cinema date with a cinema date, or a digital one with a digital one. */
-export function compareDates(topic: DateTopic, known: KnownDate, context: PlanContext): Comparison<KnownDate> {
+export function compareDates(
+  topic: DateTopic,
+  known: KnownDate,
+  context: PlanContext,
+): Comparison<KnownDate> {
   const { film, today } = context;
   const release = film[topic];
   const previous = known === 'withdrawn' ? null : known;
-  const isNews = isReleaseAhead(release, today) || isReleaseAhead(previous, today);
+  const isNews =
+    isReleaseAhead(release, today) || isReleaseAhead(previous, today);
 
   if (!release) {
-    if (!previous || isOutranked(topic, previous.country, context)) return { fact: known, news: [] };
+    if (!previous || isOutranked(topic, previous.country, context)) {
+      return { fact: known, news: [] };
+    }
     const reason = film.withdrawalReason;
     return {
       fact: 'withdrawn',
-      news: isNews ? [{ kind: 'date_changed', topic, release, previous, reason }] : [],
+      news: isNews
+        ? [{ kind: 'date_changed', topic, release, previous, reason }]
+        : [],
     };
   }
   // A past date is not worth storing for every follower of every old film.
@@ -30,6 +45,10 @@ export function compareDates(topic: DateTopic, known: KnownDate, context: PlanCo
   if (isSameRelease(previous, release)) return { fact: release, news: [] };
   return {
     fact: release,
-    news: [known ? { kind: 'date_changed', topic, release, previous } : { kind: 'announced', topic, release }],
+    news: [
+      known
+        ? { kind: 'date_changed', topic, release, previous }
+        : { kind: 'announced', topic, release },
+    ],
   };
 }

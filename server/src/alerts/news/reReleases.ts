@@ -12,14 +12,18 @@ type KnownRun = Facts['re_releases'][number];
 function matchRuns(known: KnownRun[], current: ReRelease[], today: string) {
   const criteria: ((previous: ReRelease, release: ReRelease) => boolean)[] = [
     (previous, release) => previous.date === release.date,
-    (previous, release) => isReleaseAhead(previous, today) && previous.label === release.label,
-    (previous, release) => isReleaseAhead(previous, today) && isReleaseAhead(release, today),
+    (previous, release) =>
+      isReleaseAhead(previous, today) && previous.label === release.label,
+    (previous, release) =>
+      isReleaseAhead(previous, today) && isReleaseAhead(release, today),
   ];
   const matches = new Map<ReRelease, KnownRun>();
   const unmatched = new Set(known);
   for (const isMatch of criteria) {
     for (const run of unmatched) {
-      const release = current.find(candidate => !matches.has(candidate) && isMatch(run.release, candidate));
+      const release = current.find(
+        candidate => !matches.has(candidate) && isMatch(run.release, candidate),
+      );
       if (!release) continue;
       matches.set(release, run);
       unmatched.delete(run);
@@ -28,21 +32,35 @@ function matchRuns(known: KnownRun[], current: ReRelease[], today: string) {
   return { matches, unmatched };
 }
 
-export function compareReReleases(known: KnownRun[], { film, today, version }: PlanContext): Comparison<KnownRun[]> {
-  const current = film.schedule.reReleases.map(({ date, label }) => ({ date, label }));
+export function compareReReleases(
+  known: KnownRun[],
+  { film, today, version }: PlanContext,
+): Comparison<KnownRun[]> {
+  const current = film.schedule.reReleases.map(({ date, label }) => ({
+    date,
+    label,
+  }));
   const { matches, unmatched } = matchRuns(known, current, today);
   const runs: KnownRun[] = [];
   const news: AlertDetails[] = [];
 
   for (const { topic, release: previous } of unmatched) {
     if (!isReleaseAhead(previous, today)) continue;
-    news.push({ kind: 'rerelease', topic, release: null, previous, reason: film.withdrawalReason });
+    news.push({
+      kind: 'rerelease',
+      topic,
+      release: null,
+      previous,
+      reason: film.withdrawalReason,
+    });
   }
   for (const release of current) {
     const match = matches.get(release);
     const topic = match?.topic ?? `rerelease:${version}:${release.date}`;
     const previous = match?.release ?? null;
-    const isNews = previous ? previous.date !== release.date : isReleaseAhead(release, today);
+    const isNews = previous
+      ? previous.date !== release.date
+      : isReleaseAhead(release, today);
     runs.push({ topic, release });
     if (isNews) news.push({ kind: 'rerelease', topic, release, previous });
   }

@@ -6,12 +6,17 @@ import type { Comparison } from './types';
 type KnownSale = Facts['sales'][number];
 
 /** A sale keeps its identity when its time moves within the run, or when its format is renamed. */
-function findKnownSale(known: KnownSale[], sale: ScheduledSale, sales: ScheduledSale[]) {
+function findKnownSale(
+  known: KnownSale[],
+  sale: ScheduledSale,
+  sales: ScheduledSale[],
+) {
   const openingTime = sale.on_sale_at.toISOString();
   return known.find(({ format, on_sale_at, last_day }) =>
     format === sale.format
       ? openingTime.slice(0, 10) <= last_day
-      : on_sale_at === openingTime && sales.every(other => other.format !== format),
+      : on_sale_at === openingTime &&
+        sales.every(other => other.format !== format),
   );
 }
 
@@ -20,7 +25,10 @@ function listOpenedSales(known: KnownSale[], now: Date) {
 }
 
 /** Lists the openings that the user has not been shown. Formats that open together share one. */
-export function listUntoldOpenings(known: KnownSale[], { film, now }: PlanContext) {
+export function listUntoldOpenings(
+  known: KnownSale[],
+  { film, now }: PlanContext,
+) {
   const opened = listOpenedSales(known, now);
   const openings: SaleOpening[] = [];
   for (const sale of listFirstSales(film.sales)) {
@@ -37,7 +45,10 @@ export function listUntoldOpenings(known: KnownSale[], { film, now }: PlanContex
   return openings;
 }
 
-export function compareSales(known: KnownSale[], context: PlanContext): Comparison<KnownSale[]> {
+export function compareSales(
+  known: KnownSale[],
+  context: PlanContext,
+): Comparison<KnownSale[]> {
   const { film, now } = context;
   // An opened sale stays known after its removal, so that its return is not news.
   const opened = listOpenedSales(known, now).map(sale => ({ ...sale }));
@@ -46,7 +57,13 @@ export function compareSales(known: KnownSale[], context: PlanContext): Comparis
     const { format, last_day } = sale;
     const match = findKnownSale(opened, sale, film.sales);
     if (match) Object.assign(match, { format, last_day });
-    else added.push({ format, last_day, on_sale_at: sale.on_sale_at.toISOString() });
+    else {
+      added.push({
+        format,
+        last_day,
+        on_sale_at: sale.on_sale_at.toISOString(),
+      });
+    }
   }
   return {
     fact: [...opened, ...added],

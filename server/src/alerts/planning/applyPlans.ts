@@ -3,7 +3,11 @@ import type { Database } from '../../database/connection';
 import type { CohortPlan } from './plan';
 
 /** Writes every plan for each of its users in one statement. An alert in the inbox is never reset. */
-export async function applyPlans(transaction: Database, plans: CohortPlan[], now: Date) {
+export async function applyPlans(
+  transaction: Database,
+  plans: CohortPlan[],
+  now: Date,
+) {
   if (plans.length === 0) return;
   await sql`
     with plan as (

@@ -5,15 +5,38 @@ import { selectIsPro, selectReminderTime } from '../../users/tier';
 import { selectCurrentFilm } from '../currentFilm';
 import type { PairQuery } from './pairs';
 
-const SETTINGS_COLUMNS = ['country', 'timezone', 'reminder_days', 'us_reminders', 'services', 'alerts', 'reconciled_version'] as const;
+const SETTINGS_COLUMNS = [
+  'country',
+  'timezone',
+  'reminder_days',
+  'us_reminders',
+  'services',
+  'alerts',
+  'reconciled_version',
+] as const;
 
-const COHORT_COLUMNS = ['film_id', 'is_linked', 'is_chosen', 'has_alerts', 'is_pro', 'reminder_time', ...SETTINGS_COLUMNS, 'known'] as const;
+const COHORT_COLUMNS = [
+  'film_id',
+  'is_linked',
+  'is_chosen',
+  'has_alerts',
+  'is_pro',
+  'reminder_time',
+  ...SETTINGS_COLUMNS,
+  'known',
+] as const;
 
 /** The user has read the reminder, or a push of it may have arrived. */
 const IS_TOLD = sql<boolean>`(is_read or status in ('sent', 'failed'))`;
 
-function selectReminders(userId: Expression<string>, filmId: Expression<string>) {
-  return queryBuilder.selectFrom('reminders').where('user_id', '=', userId).where('film_id', '=', filmId);
+function selectReminders(
+  userId: Expression<string>,
+  filmId: Expression<string>,
+) {
+  return queryBuilder
+    .selectFrom('reminders')
+    .where('user_id', '=', userId)
+    .where('film_id', '=', filmId);
 }
 
 /** Everything about one user that the plan for one film depends on. */
@@ -32,7 +55,10 @@ function selectPlanInputs(pairs: PairQuery) {
     .innerJoin('settings', 'settings.user_id', 'pair.user_id')
     .select(['pair.user_id', ...SETTINGS_COLUMNS])
     .select(({ and, or, not, exists, ref, selectFrom }) => {
-      const reminders = selectReminders(ref('pair.user_id'), ref('pair.film_id'));
+      const reminders = selectReminders(
+        ref('pair.user_id'),
+        ref('pair.film_id'),
+      );
       const isSaved = exists(
         selectFrom('film_states')
           .whereRef('user_id', '=', 'pair.user_id')
@@ -42,8 +68,12 @@ function selectPlanInputs(pairs: PairQuery) {
       return [
         'pair.film_id',
         'pair.is_linked',
-        or([ref('is_direct'), isSaved]).$castTo<boolean>().as('is_chosen'),
-        and([not(ref('is_linked')), exists(reminders.where(IS_TOLD))]).as('has_alerts'),
+        or([ref('is_direct'), isSaved])
+          .$castTo<boolean>()
+          .as('is_chosen'),
+        and([not(ref('is_linked')), exists(reminders.where(IS_TOLD))]).as(
+          'has_alerts',
+        ),
         selectIsPro().as('is_pro'),
         selectReminderTime().as('reminder_time'),
         selectFrom('known_facts')
@@ -53,7 +83,11 @@ function selectPlanInputs(pairs: PairQuery) {
           .as('known'),
         reminders
           .where('due_at', 'is not', null)
-          .select(sql`sha256(string_agg(record_send((event_key, fire_at, expires_at, details, ${IS_TOLD})), ''))`.as('digest'))
+          .select(
+            sql`sha256(string_agg(record_send((event_key, fire_at, expires_at, details, ${IS_TOLD})), ''))`.as(
+              'digest',
+            ),
+          )
           .as('unsent_digest'),
       ];
     });
@@ -63,19 +97,30 @@ function selectPlanInputs(pairs: PairQuery) {
 export function selectCohorts(pairs: PairQuery) {
   const cohorts = queryBuilder
     .selectFrom(selectPlanInputs(pairs).as('input'))
-    .select([...COHORT_COLUMNS, sql<string[]>`json_agg(user_id)`.as('user_ids')])
+    .select([
+      ...COHORT_COLUMNS,
+      sql<string[]>`json_agg(user_id)`.as('user_ids'),
+    ])
     .groupBy([...COHORT_COLUMNS, 'unsent_digest']);
   return queryBuilder
     .selectFrom(cohorts.as('cohort'))
     .selectAll('cohort')
     .select(({ ref, selectFrom }) => {
-      const changes = selectFrom('film_changes').whereRef('film_id', '=', 'cohort.film_id');
+      const changes = selectFrom('film_changes').whereRef(
+        'film_id',
+        '=',
+        'cohort.film_id',
+      );
       const firstNewVersion = changes
         .select(({ fn }) => fn.min('version').as('version'))
         .whereRef('version', '>', 'cohort.reconciled_version');
       return [
-        selectCurrentFilm(ref('cohort.film_id'), ref('cohort.country')).as('film'),
-        changes.select(({ fn }) => fn.max('version').as('version')).as('version'),
+        selectCurrentFilm(ref('cohort.film_id'), ref('cohort.country')).as(
+          'film',
+        ),
+        changes
+          .select(({ fn }) => fn.max('version').as('version'))
+          .as('version'),
         firstNewVersion.as('first_new_version'),
         jsonArrayFrom(
           selectFrom('streaming_history')
@@ -85,9 +130,18 @@ export function selectCohorts(pairs: PairQuery) {
         ).as('streaming_history'),
         // A cohort's users have identical unsent alerts, so only those of its first user are read.
         jsonArrayFrom(
-          selectReminders(sql`(cohort.user_ids ->> 0)::uuid`, ref('cohort.film_id'))
+          selectReminders(
+            sql`(cohort.user_ids ->> 0)::uuid`,
+            ref('cohort.film_id'),
+          )
             .where('due_at', 'is not', null)
-            .select(['event_key', 'details', 'fire_at', 'expires_at', IS_TOLD.as('is_told')]),
+            .select([
+              'event_key',
+              'details',
+              'fire_at',
+              'expires_at',
+              IS_TOLD.as('is_told'),
+            ]),
         ).as('unsent'),
       ];
     });

@@ -3,7 +3,12 @@ import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
 import { type Placeholders, queryBuilder } from '../../database/compiledQuery';
 import type { DB } from '../../database/tables';
 import { selectResolvedId } from '../../films/mergedIds';
-import { selectActiveMemberships, selectMemberships } from '../../membership/queries';
+import {
+  selectActiveMemberships,
+  selectMemberships,
+} from '../../membership/queries';
+
+type Subquery<Row> = Pick<SelectQueryBuilder<DB, never, Row>, 'as'>;
 
 interface Pair {
   user_id: string;
@@ -13,7 +18,7 @@ interface Pair {
 }
 
 /** The users and films to plan for. A pair may repeat, and is linked if any of its rows is. */
-export type PairQuery = Pick<SelectQueryBuilder<DB, never, Pair>, 'as'>;
+export type PairQuery = Subquery<Pair>;
 
 export interface UserScope {
   userId: string;
@@ -27,9 +32,14 @@ export interface UserRange {
   last: string;
 }
 
-const UNLINKED = [sql.lit<boolean>(false).as('is_linked'), sql.lit<boolean>(false).as('is_direct')] as const;
+const UNLINKED = [
+  sql.lit<boolean>(false).as('is_linked'),
+  sql.lit<boolean>(false).as('is_direct'),
+] as const;
 
-function selectLinkedPairs(memberships: ReturnType<typeof selectMemberships> | ReturnType<typeof selectActiveMemberships>) {
+function selectLinkedPairs(
+  memberships: Subquery<Omit<Pair, 'is_linked'> & { is_alerting: boolean }>,
+) {
   return queryBuilder
     .selectFrom(memberships.as('membership'))
     .select(['user_id', 'film_id', 'is_alerting as is_linked', 'is_direct'])
@@ -37,7 +47,10 @@ function selectLinkedPairs(memberships: ReturnType<typeof selectMemberships> | R
 }
 
 /** The users in a range of ids who are linked to one of the films, have saved it, or were shown it. */
-export function selectPairsOfFilms(filmIds: Expression<string[]>, { first, last }: Placeholders<UserRange>) {
+export function selectPairsOfFilms(
+  filmIds: Expression<string[]>,
+  { first, last }: Placeholders<UserRange>,
+) {
   const isInScope = sql<boolean>`film_id = any(${filmIds}::text[]) and user_id between ${first} and ${last}`;
   return selectLinkedPairs(selectMemberships())
     .where(isInScope)
@@ -48,11 +61,19 @@ export function selectPairsOfFilms(filmIds: Expression<string[]>, { first, last 
         .where(({ ref }) => ref('saved'))
         .where(isInScope),
     )
-    .unionAll(queryBuilder.selectFrom('known_facts').select(['user_id', 'film_id', ...UNLINKED]).where(isInScope));
+    .unionAll(
+      queryBuilder
+        .selectFrom('known_facts')
+        .select(['user_id', 'film_id', ...UNLINKED])
+        .where(isInScope),
+    );
 }
 
 function selectUnsentAlerts(userId: Expression<string>) {
-  return queryBuilder.selectFrom('reminders').where('user_id', '=', userId).where('due_at', 'is not', null);
+  return queryBuilder
+    .selectFrom('reminders')
+    .where('user_id', '=', userId)
+    .where('due_at', 'is not', null);
 }
 
 /** The films, of any age, whose alerts are due and still unsent. */
@@ -67,7 +88,9 @@ function selectDuePairs({ userId, now }: Placeholders<UserScope>) {
         'user_id',
         'film_id',
         exists(links).$castTo<boolean>().as('is_linked'),
-        exists(links.where(link => link.ref('is_direct'))).$castTo<boolean>().as('is_direct'),
+        exists(links.where(link => link.ref('is_direct')))
+          .$castTo<boolean>()
+          .as('is_direct'),
       ];
     });
 }
@@ -80,7 +103,11 @@ export function selectPairsOfUser(scope: Placeholders<UserScope>) {
     .unionAll(
       queryBuilder
         .selectFrom('film_states')
-        .innerJoin('active_film_targets as target', 'target.target_id', 'film_states.film_id')
+        .innerJoin(
+          'active_film_targets as target',
+          'target.target_id',
+          'film_states.film_id',
+        )
         .select(['user_id', 'film_states.film_id', ...UNLINKED])
         .where('user_id', '=', userId)
         .where(({ ref }) => ref('saved'))
@@ -91,7 +118,9 @@ export function selectPairsOfUser(scope: Placeholders<UserScope>) {
 }
 
 /** The films whose alerts a write about one person, studio or film can change. */
-export function selectPairsOfTarget(scope: Placeholders<UserScope & TargetKey>) {
+export function selectPairsOfTarget(
+  scope: Placeholders<UserScope & TargetKey>,
+) {
   const { userId, firstDay, target_type, target_id } = scope;
   const films = queryBuilder
     .selectFrom('active_film_targets')
@@ -101,6 +130,12 @@ export function selectPairsOfTarget(scope: Placeholders<UserScope & TargetKey>) 
   return selectLinkedPairs(selectActiveMemberships(firstDay))
     .where('user_id', '=', userId)
     .where('film_id', 'in', films.select('film_id'))
-    .unionAll(films.select([sql<string>`${userId}::uuid`.as('user_id'), 'film_id', ...UNLINKED]))
+    .unionAll(
+      films.select([
+        sql<string>`${userId}::uuid`.as('user_id'),
+        'film_id',
+        ...UNLINKED,
+      ]),
+    )
     .unionAll(selectDuePairs(scope));
 }

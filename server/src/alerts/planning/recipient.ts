@@ -14,8 +14,12 @@ export function getRecipient({ cohort, film, today }: PlanContext): Recipient {
     us_reminders,
     alerts: { ...alerts, digital: alerts.digital && cohort.is_pro },
     // A removed film has no credits left to link it.
-    isLinked: cohort.film ? cohort.is_linked : (cohort.known?.is_linked ?? false),
+    isLinked: cohort.film
+      ? cohort.is_linked
+      : (cohort.known?.is_linked ?? false),
     isChosen: cohort.is_chosen,
-    isRecentFilm: !firstDates.some(date => date && isOverYearsAfter(today, date, RECENT_FILM_YEARS)),
+    isRecentFilm: !firstDates.some(
+      date => date && isOverYearsAfter(today, date, RECENT_FILM_YEARS),
+    ),
   };
 }

@@ -1,4 +1,10 @@
-import { addDays, COUNTDOWN_DAYS, COUNTDOWN_KINDS, type CountdownKind, isExactDay } from '@forereel/core';
+import {
+  addDays,
+  COUNTDOWN_DAYS,
+  COUNTDOWN_KINDS,
+  type CountdownKind,
+  isExactDay,
+} from '@forereel/core';
 import { addMilliseconds, MINUTE_MS } from '../../time/durations';
 import { toInstant } from '../../time/zones';
 import { listUntoldOpenings } from '../news/sales';
@@ -13,7 +19,10 @@ export function planDateReminders({ cohort, film, today }: PlanContext) {
   const { countdown, digital } = film.schedule;
   const reminders: PlannedAlert[] = [];
 
-  function addReminder(details: AlertDetails<CountdownKind | 'digital'>, daysBefore: number) {
+  function addReminder(
+    details: AlertDetails<CountdownKind | 'digital'>,
+    daysBefore: number,
+  ) {
     const { date } = details.release;
     if (!isExactDay(date) || date < today) return;
     const day = addDays(date, -daysBefore);
@@ -23,27 +32,37 @@ export function planDateReminders({ cohort, film, today }: PlanContext) {
 
   if (countdown) {
     for (const kind of COUNTDOWN_KINDS) {
-      addReminder({ kind, topic: 'cinema', release: countdown }, COUNTDOWN_DAYS[kind]);
+      addReminder(
+        { kind, topic: 'cinema', release: countdown },
+        COUNTDOWN_DAYS[kind],
+      );
     }
   }
-  if (digital) addReminder({ kind: 'digital', topic: 'digital', release: digital }, 0);
+  if (digital) {
+    addReminder({ kind: 'digital', topic: 'digital', release: digital }, 0);
+  }
   return reminders;
 }
 
 /** Plans the alerts of the sales that have yet to open. */
-export function planSaleAlerts(knownSales: Facts['sales'], context: PlanContext) {
-  return listUntoldOpenings(knownSales, context).flatMap((opening): PlannedAlert[] => {
-    const opensAt = new Date(opening.on_sale_at);
-    return [
-      {
-        details: { kind: 'tickets_soon', ...opening },
-        fire_at: addMilliseconds(opensAt, -SALE_NOTICE_MS),
-        expires_at: opensAt,
-      },
-      {
-        details: { kind: 'tickets', ...opening },
-        ...getSendWindow(opensAt, null, context.cohort.timezone),
-      },
-    ];
-  });
+export function planSaleAlerts(
+  knownSales: Facts['sales'],
+  context: PlanContext,
+) {
+  return listUntoldOpenings(knownSales, context).flatMap(
+    (opening): PlannedAlert[] => {
+      const opensAt = new Date(opening.on_sale_at);
+      return [
+        {
+          details: { kind: 'tickets_soon', ...opening },
+          fire_at: addMilliseconds(opensAt, -SALE_NOTICE_MS),
+          expires_at: opensAt,
+        },
+        {
+          details: { kind: 'tickets', ...opening },
+          ...getSendWindow(opensAt, null, context.cohort.timezone),
+        },
+      ];
+    },
+  );
 }

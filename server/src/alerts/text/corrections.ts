@@ -7,7 +7,13 @@ import {
 } from '@forereel/core';
 import upperFirst from 'lodash/upperFirst.js';
 import type { AlertDetails, DateTopic, WithdrawalReason } from '../types';
-import { describeNewDate, formatRelease, formatShift, formatWhen, formatWhere } from './dates';
+import {
+  describeNewDate,
+  formatRelease,
+  formatShift,
+  formatWhen,
+  formatWhere,
+} from './dates';
 import type { AlertText } from './types';
 
 const FILM_WITHDRAWALS: Record<WithdrawalReason, AlertText | null> = {
@@ -16,7 +22,10 @@ const FILM_WITHDRAWALS: Record<WithdrawalReason, AlertText | null> = {
   removed: { label: 'No longer listed', predicate: 'is no longer listed' },
 };
 
-const DATE_NOUNS: Record<DateTopic, string> = { cinema: 'Date', digital: 'Digital date' };
+const DATE_NOUNS: Record<DateTopic, string> = {
+  cinema: 'Date',
+  digital: 'Digital date',
+};
 
 function formatPreviousDate({ date }: { date: string }, locale: DateLocale) {
   return `Was ${formatDate(date, locale, { weekday: false })}`;
@@ -26,7 +35,10 @@ function formatPreviousRelease(release: ListedRelease, locale: DateLocale) {
   return `${formatPreviousDate(release, locale)}${formatWhere(release, locale)}`;
 }
 
-export function describeDateChange(details: AlertDetails<'date_changed'>, locale: DateLocale): AlertText {
+export function describeDateChange(
+  details: AlertDetails<'date_changed'>,
+  locale: DateLocale,
+): AlertText {
   const { topic } = details;
   const noun = DATE_NOUNS[topic];
   if (!details.release) {
@@ -42,7 +54,10 @@ export function describeDateChange(details: AlertDetails<'date_changed'>, locale
   if (!previous) return describeNewDate({ topic, release }, locale);
   const predicate = formatRelease(release, locale);
   const note = formatPreviousRelease(previous, locale);
-  if (previous.country === locale.country && release.country !== locale.country) {
+  if (
+    previous.country === locale.country &&
+    release.country !== locale.country
+  ) {
     return {
       label: `${noun} withdrawn`,
       predicate: `no longer has a local ${topic} date`,
@@ -50,11 +65,13 @@ export function describeDateChange(details: AlertDetails<'date_changed'>, locale
     };
   }
   if (previous.country !== release.country) {
-    const label = release.country === locale.country ? 'Local date' : `${noun} changed`;
+    const label =
+      release.country === locale.country ? 'Local date' : `${noun} changed`;
     return { label, predicate, note };
   }
   if (previous.type !== release.type) {
-    const label = release.type === 'limited' ? 'Limited release only' : 'Wide release';
+    const label =
+      release.type === 'limited' ? 'Limited release only' : 'Wide release';
     return { label, predicate, note };
   }
   if (release.date.startsWith(previous.date)) {
@@ -62,12 +79,17 @@ export function describeDateChange(details: AlertDetails<'date_changed'>, locale
   }
   return {
     label: `${noun} moved`,
-    predicate: isReleaseAhead(release, locale.today) ? `now ${predicate}` : predicate,
+    predicate: isReleaseAhead(release, locale.today)
+      ? `now ${predicate}`
+      : predicate,
     note: joinLabels(note, formatShift(previous.date, release.date)),
   };
 }
 
-export function describeReRelease(details: AlertDetails<'rerelease'>, locale: DateLocale): AlertText {
+export function describeReRelease(
+  details: AlertDetails<'rerelease'>,
+  locale: DateLocale,
+): AlertText {
   if (!details.release) {
     return {
       label: 'Re-release cancelled',
@@ -80,11 +102,19 @@ export function describeReRelease(details: AlertDetails<'rerelease'>, locale: Da
   const { release, previous } = details;
   const when = formatWhen(release.date, locale);
   if (!previous) {
-    return { label: 'Back in cinemas', predicate: `returns ${when}`, note: release.label };
+    return {
+      label: 'Back in cinemas',
+      predicate: `returns ${when}`,
+      note: release.label,
+    };
   }
   return {
     label: 'Re-release moved',
     predicate: `${isReleaseAhead(release, locale.today) ? 'now returns' : 'returned'} ${when}`,
-    note: joinLabels(formatPreviousDate(previous, locale), formatShift(previous.date, release.date), release.label),
+    note: joinLabels(
+      formatPreviousDate(previous, locale),
+      formatShift(previous.date, release.date),
+      release.label,
+    ),
   };
 }

@@ -15,7 +15,8 @@ import {
 import type { AlertDetails, DateTopic } from '../types';
 import type { AlertText } from './types';
 
-const COUNTRY_WITH_ARTICLE = /^(US|United .+|Netherlands|Philippines|.+ (Republic|Islands))$/;
+const COUNTRY_WITH_ARTICLE =
+  /^(US|United .+|Netherlands|Philippines|.+ (Republic|Islands))$/;
 
 const VERBS: Record<ListedRelease['type'], { ahead: string; past: string }> = {
   theatrical: { ahead: 'opens', past: 'opened' },
@@ -58,7 +59,10 @@ export function describeNewDate(
   };
 }
 
-export function describeCountdown(details: AlertDetails<CountdownKind>, locale: DateLocale): AlertText {
+export function describeCountdown(
+  details: AlertDetails<CountdownKind>,
+  locale: DateLocale,
+): AlertText {
   const { release } = details;
   const text = describeNewDate(details, locale);
   const where = formatWhere(release, locale);
@@ -70,7 +74,10 @@ export function describeCountdown(details: AlertDetails<CountdownKind>, locale: 
   return {
     ...text,
     label: `Opens ${countdown}`,
-    notification: { label: formatDate(release.date, locale), predicate: `opens ${countdown}` },
+    notification: {
+      label: formatDate(release.date, locale),
+      predicate: `opens ${countdown}`,
+    },
   };
 }
 
@@ -78,6 +85,9 @@ export function formatShift(previousDate: string, date: string) {
   if (!isExactDay(previousDate) || !isExactDay(date)) return null;
   const shift = countDaysBetween(previousDate, date);
   const dayCount = Math.abs(shift);
-  const distance = dayCount % 7 === 0 ? formatCount(dayCount / 7, 'week') : formatCount(dayCount, 'day');
+  const distance =
+    dayCount % 7 === 0
+      ? formatCount(dayCount / 7, 'week')
+      : formatCount(dayCount, 'day');
   return `${distance} ${shift > 0 ? 'later' : 'earlier'}`;
 }

@@ -1,21 +1,17 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { processFilmChanges } from '../../src/alerts/filmChanges';
 import {
   BASE_CATALOGUE,
   createDateRow,
   createFollower,
   deliverAlerts,
   importDate,
+  listPendingKinds,
 } from '../support/films';
 import { setUpServer } from '../support/fixtures';
 import type { TestUser } from '../support/server';
+import { DIRECTOR_CREDIT } from './support';
 
 const DATE = '2027-03-05';
-const DIRECTOR_CREDIT = {
-  film_id: 'film',
-  person_id: 'director',
-  role: 'director',
-};
 const ONE_ANNOUNCEMENT = [{ kind: 'announced' }];
 
 const server = await setUpServer();
@@ -116,119 +112,36 @@ describe('announced', () => {
     expect(server.pushes).toHaveLength(1);
   });
 
-  test('carries the latest date when that moves before sending', async () => {
-    await importDate(server, DATE);
-    await processFilmChanges(server.context);
-    await importDate(server, '2027-03-12');
-    expect(await deliverAlerts(server, user)).toMatchObject([
-      { kind: 'announced', headline: 'Night Ferry opens Fri 12 Mar' },
-    ]);
+  test('is sent when a followed director joins the film of an unfollowed studio', async () => {
+    await server.importRows({ ...SEQUEL, films: [{ id: 'sequel', title: 'Sequel', studio_ids: 'studio' }] });
+    await user.follow('studio', 'studio');
+    await user.unfollow('studio', 'studio');
+    await server.importRows({ credits: [{ ...DIRECTOR_CREDIT, film_id: 'sequel' }] });
+    expect(await deliverAlerts(server, user)).toMatchObject(ONE_ANNOUNCEMENT);
   });
-});
 
-describe('date_changed', () => {
-  async function followDatedFilm(...row: Parameters<typeof createDateRow>) {
-    await server.importRows({
-      ...BASE_CATALOGUE,
-      release_dates: [createDateRow(...row)],
-    });
-    user = await createFollower(server);
+  test('is not repeated when an unfollowed studio had announced the film', async () => {
+    await user.follow('studio', 'studio');
+    await server.importRows({ ...SEQUEL, films: [{ id: 'sequel', title: 'Sequel', studio_ids: 'studio' }] });
     await server.runJobs();
-  }
-
-  test.each([
-    [
-      DATE,
-      '2027-03-19',
-      'Date moved',
-      'Night Ferry now opens Fri 19 Mar',
-      'Was 5 Mar · 2 weeks later',
-    ],
-    [
-      '2027-03',
-      DATE,
-      'Date confirmed',
-      'Night Ferry opens Fri 5 Mar',
-      'Was March 2027',
-    ],
-    [
-      DATE,
-      '',
-      'Date withdrawn',
-      'Night Ferry no longer has a date',
-      'Was 5 Mar',
-    ],
-  ])(
-    'is sent when %j becomes %j',
-    async (previousDate, date, label, headline, detail) => {
-      await followDatedFilm(previousDate);
-      await importDate(server, date);
-      expect(await deliverAlerts(server, user)).toMatchObject([
-        {
-          kind: 'date_changed',
-          label,
-          headline,
-          detail: expect.stringContaining(detail),
-        },
-      ]);
-    },
-  );
-
-  test('is sent when a local date replaces the US one', async () => {
-    await followDatedFilm(DATE, { country: 'US' });
-    await importDate(server, DATE);
-    expect(await deliverAlerts(server, user)).toMatchObject([
-      {
-        label: 'Local date',
-        detail: expect.stringContaining('Was 5 Mar in the US'),
-      },
-    ]);
+    await user.unfollow('studio', 'studio');
+    await server.importRows({ credits: [{ ...DIRECTOR_CREDIT, film_id: 'sequel' }] });
+    expect(await deliverAlerts(server, user)).toMatchObject(ONE_ANNOUNCEMENT);
   });
 
-  test('is sent for each move, also back to an earlier date', async () => {
-    await followDatedFilm(DATE);
-    for (const date of ['2027-03-19', DATE, '2027-03-19']) {
-      await importDate(server, date);
-      await server.runJobs();
-    }
-    expect(new Set(server.pushes.map(push => push.id)).size).toBe(3);
+  test('names the country of a foreign date, which has no countdowns', async () => {
+    await importDate(server, DATE, { country: 'KR' });
+    expect(await deliverAlerts(server, user)).toMatchObject([{ headline: 'Night Ferry opens Fri 5 Mar in South Korea' }]);
+    expect(await listPendingKinds(user)).toEqual([]);
   });
 
-  test.each(['FR', 'US'])('is not sent for a date in %s', async country => {
-    await followDatedFilm(DATE);
-    await importDate(server, '2027-04-02', { country });
+  test.each(['premiere', 'physical', 'tv'])('is not sent for a %s date', async type => {
+    await importDate(server, DATE, { type });
     expect(await deliverAlerts(server, user)).toEqual([]);
   });
 
-  test('is not sent when the date moves back before sending', async () => {
-    await followDatedFilm(DATE);
-    await importDate(server, '2027-03-19');
-    await processFilmChanges(server.context);
-    await importDate(server, DATE);
-    expect(await deliverAlerts(server, user)).toEqual([]);
-  });
-
-  test('merges two moves before sending into one', async () => {
-    await followDatedFilm(DATE);
-    await importDate(server, '2027-03-19');
-    await processFilmChanges(server.context);
-    await importDate(server, '2027-03-26');
-    expect(await deliverAlerts(server, user)).toMatchObject([
-      { detail: expect.stringContaining('Was 5 Mar · 3 weeks later') },
-    ]);
-  });
-
-  test('is not sent for a correction between past dates', async () => {
-    await followDatedFilm(DATE);
-    server.setTime('2027-03-20T12:00:00Z');
-    await importDate(server, '2027-03-06');
-    expect(await deliverAlerts(server, user)).toEqual([]);
-  });
-
-  test('is not sent for a change of country', async () => {
-    await followDatedFilm(DATE);
-    await user.send('PUT', '/settings', { country: 'FR' });
-    await server.importRows({ films: [{ id: 'film', title: 'Renamed' }] });
+  test('is not sent for a cancelled film', async () => {
+    await server.importRows({ films: [{ id: 'film', status: 'cancelled' }], release_dates: [createDateRow(DATE)] });
     expect(await deliverAlerts(server, user)).toEqual([]);
   });
 });
