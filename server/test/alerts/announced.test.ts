@@ -113,35 +113,53 @@ describe('announced', () => {
   });
 
   test('is sent when a followed director joins the film of an unfollowed studio', async () => {
-    await server.importRows({ ...SEQUEL, films: [{ id: 'sequel', title: 'Sequel', studio_ids: 'studio' }] });
+    await server.importRows({
+      ...SEQUEL,
+      films: [{ id: 'sequel', title: 'Sequel', studio_ids: 'studio' }],
+    });
     await user.follow('studio', 'studio');
     await user.unfollow('studio', 'studio');
-    await server.importRows({ credits: [{ ...DIRECTOR_CREDIT, film_id: 'sequel' }] });
+    await server.importRows({
+      credits: [{ ...DIRECTOR_CREDIT, film_id: 'sequel' }],
+    });
     expect(await deliverAlerts(server, user)).toMatchObject(ONE_ANNOUNCEMENT);
   });
 
   test('is not repeated when an unfollowed studio had announced the film', async () => {
     await user.follow('studio', 'studio');
-    await server.importRows({ ...SEQUEL, films: [{ id: 'sequel', title: 'Sequel', studio_ids: 'studio' }] });
+    await server.importRows({
+      ...SEQUEL,
+      films: [{ id: 'sequel', title: 'Sequel', studio_ids: 'studio' }],
+    });
     await server.runJobs();
     await user.unfollow('studio', 'studio');
-    await server.importRows({ credits: [{ ...DIRECTOR_CREDIT, film_id: 'sequel' }] });
+    await server.importRows({
+      credits: [{ ...DIRECTOR_CREDIT, film_id: 'sequel' }],
+    });
     expect(await deliverAlerts(server, user)).toMatchObject(ONE_ANNOUNCEMENT);
   });
 
   test('names the country of a foreign date, which has no countdowns', async () => {
     await importDate(server, DATE, { country: 'KR' });
-    expect(await deliverAlerts(server, user)).toMatchObject([{ headline: 'Night Ferry opens Fri 5 Mar in South Korea' }]);
+    expect(await deliverAlerts(server, user)).toMatchObject([
+      { headline: 'Night Ferry opens Fri 5 Mar in South Korea' },
+    ]);
     expect(await listPendingKinds(user)).toEqual([]);
   });
 
-  test.each(['premiere', 'physical', 'tv'])('is not sent for a %s date', async type => {
-    await importDate(server, DATE, { type });
-    expect(await deliverAlerts(server, user)).toEqual([]);
-  });
+  test.each(['premiere', 'physical', 'tv'])(
+    'is not sent for a %s date',
+    async type => {
+      await importDate(server, DATE, { type });
+      expect(await deliverAlerts(server, user)).toEqual([]);
+    },
+  );
 
   test('is not sent for a cancelled film', async () => {
-    await server.importRows({ films: [{ id: 'film', status: 'cancelled' }], release_dates: [createDateRow(DATE)] });
+    await server.importRows({
+      films: [{ id: 'film', status: 'cancelled' }],
+      release_dates: [createDateRow(DATE)],
+    });
     expect(await deliverAlerts(server, user)).toEqual([]);
   });
 });

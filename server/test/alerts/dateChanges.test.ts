@@ -1,5 +1,11 @@
 import { describe, expect, test } from 'vitest';
-import { BASE_CATALOGUE, createDateRow, createFollower, deliverAlerts, importDate } from '../support/films';
+import {
+  BASE_CATALOGUE,
+  createDateRow,
+  createFollower,
+  deliverAlerts,
+  importDate,
+} from '../support/films';
 import { setUpServer } from '../support/fixtures';
 import { getDay, type TestUser } from '../support/server';
 import { importAndDeliver, listPushTitles, stopGateway } from './support';
@@ -25,42 +31,76 @@ function changeDate(...row: Parameters<typeof createDateRow>) {
 
 describe('date_changed', () => {
   test.each([
-    [DATE, LATER_DATE, 'Date moved', 'now opens Fri 19 Mar', 'Was 5 Mar · 2 weeks later'],
+    [
+      DATE,
+      LATER_DATE,
+      'Date moved',
+      'now opens Fri 19 Mar',
+      'Was 5 Mar · 2 weeks later',
+    ],
     ['2027-03', DATE, 'Date confirmed', 'opens Fri 5 Mar', 'Was March 2027'],
     [DATE, '', 'Date withdrawn', 'no longer has a cinema date', 'Was 5 Mar'],
-  ])('is sent when %j becomes %j', async (previousDate, date, label, predicate, note) => {
-    await followDatedFilm(createDateRow(previousDate));
-    expect(await changeDate(date)).toMatchObject([
-      { kind: 'date_changed', label, headline: `Night Ferry ${predicate}`, detail: `${note} · Because you follow Dana Director (Director)` },
-    ]);
-  });
+  ])(
+    'is sent when %j becomes %j',
+    async (previousDate, date, label, predicate, note) => {
+      await followDatedFilm(createDateRow(previousDate));
+      expect(await changeDate(date)).toMatchObject([
+        {
+          kind: 'date_changed',
+          label,
+          headline: `Night Ferry ${predicate}`,
+          detail: `${note} · Because you follow Dana Director (Director)`,
+        },
+      ]);
+    },
+  );
 
   test('is a withdrawal, not a move, when a digital date remains', async () => {
     await followDatedFilm(LOCAL_ROW, DIGITAL_ROW);
-    expect(await changeDate('')).toMatchObject([{ label: 'Date withdrawn', detail: expect.not.stringContaining('later') }]);
+    expect(await changeDate('')).toMatchObject([
+      { label: 'Date withdrawn', detail: expect.not.stringContaining('later') },
+    ]);
   });
 
   test('is a withdrawal that names the US date when that remains', async () => {
-    await followDatedFilm(LOCAL_ROW, createDateRow(LATER_DATE, { country: 'US' }));
+    await followDatedFilm(
+      LOCAL_ROW,
+      createDateRow(LATER_DATE, { country: 'US' }),
+    );
     expect(await changeDate('')).toMatchObject([
-      { label: 'Date withdrawn', detail: expect.stringContaining('Was 5 Mar · Opens Fri 19 Mar in the US') },
+      {
+        label: 'Date withdrawn',
+        detail: expect.stringContaining(
+          'Was 5 Mar · Opens Fri 19 Mar in the US',
+        ),
+      },
     ]);
   });
 
   test('is sent when a local date replaces the US one', async () => {
     await followDatedFilm(US_ROW);
-    expect(await changeDate(DATE)).toMatchObject([{ label: 'Local date', detail: expect.stringContaining('Was 5 Mar in the US') }]);
+    expect(await changeDate(DATE)).toMatchObject([
+      {
+        label: 'Local date',
+        detail: expect.stringContaining('Was 5 Mar in the US'),
+      },
+    ]);
   });
 
   test('is not a move when a theatrical date joins a limited one', async () => {
     await followDatedFilm(createDateRow(DATE, { type: 'limited' }));
-    expect(await changeDate(LATER_DATE)).toMatchObject([{ label: 'Wide release', detail: expect.not.stringContaining('later') }]);
+    expect(await changeDate(LATER_DATE)).toMatchObject([
+      { label: 'Wide release', detail: expect.not.stringContaining('later') },
+    ]);
   });
 
   test('is sent for the US date of a film with only a local digital date', async () => {
     await followDatedFilm(US_ROW, DIGITAL_ROW);
     expect(await changeDate(LATER_DATE, { country: 'US' })).toMatchObject([
-      { label: 'Date moved', headline: 'Night Ferry now opens Fri 19 Mar in the US' },
+      {
+        label: 'Date moved',
+        headline: 'Night Ferry now opens Fri 19 Mar in the US',
+      },
     ]);
   });
 
@@ -103,9 +143,14 @@ describe('date_changed', () => {
   });
 
   test('is not sent for a change of country', async () => {
-    await followDatedFilm(LOCAL_ROW, createDateRow(LATER_DATE, { country: 'FR' }));
+    await followDatedFilm(
+      LOCAL_ROW,
+      createDateRow(LATER_DATE, { country: 'FR' }),
+    );
     await user.send('PUT', '/settings', { country: 'FR' });
-    expect(await importAndDeliver(server, user, 'films', { title: 'Renamed' })).toEqual([]);
+    expect(
+      await importAndDeliver(server, user, 'films', { title: 'Renamed' }),
+    ).toEqual([]);
   });
 });
 
@@ -139,7 +184,9 @@ describe('an alert whose date changes without a correction', () => {
     await followDatedFilm();
     await changeDate(DATE);
     await user.send('PUT', '/settings', { alerts: { release: false } });
-    expect(await changeDate(LATER_DATE)).toMatchObject([{ kind: 'announced', state: 'outdated' }]);
+    expect(await changeDate(LATER_DATE)).toMatchObject([
+      { kind: 'announced', state: 'outdated' },
+    ]);
   });
 });
 
@@ -152,7 +199,13 @@ describe.each([
   test('gets one correction, which replaces its announcement', async () => {
     await followDatedFilm();
     await user.buyPro();
-    await importAndDeliver(server, user, 'release_dates', LOCAL_ROW, DIGITAL_ROW);
+    await importAndDeliver(
+      server,
+      user,
+      'release_dates',
+      LOCAL_ROW,
+      DIGITAL_ROW,
+    );
     expect(await changeFilm()).toMatchObject([
       { kind: 'date_changed', headline, state: 'current' },
       { headline: 'Night Ferry opens Fri 5 Mar', state: 'replaced' },

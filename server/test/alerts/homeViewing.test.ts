@@ -1,5 +1,11 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { BASE_CATALOGUE, createDateRow, createFollower, deliverAlerts, listPendingKinds } from '../support/films';
+import {
+  BASE_CATALOGUE,
+  createDateRow,
+  createFollower,
+  deliverAlerts,
+  listPendingKinds,
+} from '../support/films';
 import { setUpServer } from '../support/fixtures';
 import type { TestUser } from '../support/server';
 import { importAndDeliver } from './support';
@@ -19,17 +25,30 @@ async function saveUnlinkedFilm() {
 }
 
 function importOffers(...offers: object[]) {
-  const rows = offers.map(offer => ({ service_name: 'Lumen', kind: 'stream', ...offer }));
+  const rows = offers.map(offer => ({
+    service_name: 'Lumen',
+    kind: 'stream',
+    ...offer,
+  }));
   return importAndDeliver(server, user, 'watch_offers', ...rows);
 }
 
 describe('a digital date', () => {
   const importDigitalDate = (date = '2027-05-07', fields = {}) =>
-    importAndDeliver(server, user, 'release_dates', { type: 'digital', date, ...fields });
+    importAndDeliver(server, user, 'release_dates', {
+      type: 'digital',
+      date,
+      ...fields,
+    });
 
   test('is announced to Pro', async () => {
-    expect(await importDigitalDate('2027-05-07', { country: 'US' })).toMatchObject([
-      { kind: 'announced', headline: 'Night Ferry comes to digital Fri 7 May in the US' },
+    expect(
+      await importDigitalDate('2027-05-07', { country: 'US' }),
+    ).toMatchObject([
+      {
+        kind: 'announced',
+        headline: 'Night Ferry comes to digital Fri 7 May in the US',
+      },
     ]);
   });
 
@@ -49,7 +68,12 @@ describe('a digital date', () => {
   });
 
   test('is corrected without replacing the cinema date', async () => {
-    await importAndDeliver(server, user, 'release_dates', createDateRow('2027-03-05'));
+    await importAndDeliver(
+      server,
+      user,
+      'release_dates',
+      createDateRow('2027-03-05'),
+    );
     await importDigitalDate();
     expect(await importDigitalDate('2027-05-14')).toMatchObject([
       { label: 'Digital date moved', state: 'current' },
@@ -78,30 +102,44 @@ describe('streaming', () => {
   const OTHER_OFFER = { service_name: 'Reelhouse' };
 
   test('is one alert that names the services', async () => {
-    expect(await importOffers({}, { ...OTHER_OFFER, kind: 'free' })).toMatchObject([
-      { kind: 'streaming', headline: 'Night Ferry is now on Lumen and Reelhouse' },
+    expect(
+      await importOffers({}, { ...OTHER_OFFER, kind: 'free' }),
+    ).toMatchObject([
+      {
+        kind: 'streaming',
+        headline: 'Night Ferry is now on Lumen and Reelhouse',
+      },
     ]);
   });
 
   test("waits for one of the user's services, and names only that", async () => {
     await user.send('PUT', '/settings', { services: ['Reelhouse'] });
     expect(await importOffers({})).toEqual([]);
-    expect(await importOffers(OTHER_OFFER)).toMatchObject([{ headline: 'Night Ferry is now on Reelhouse' }]);
+    expect(await importOffers(OTHER_OFFER)).toMatchObject([
+      { headline: 'Night Ferry is now on Reelhouse' },
+    ]);
   });
 
   test.each([
     ['a second service', [OTHER_OFFER]],
     ['a move between services', [OTHER_OFFER, { remove: 'yes' }]],
-  ])('is not sent for %s of a film that streamed at follow time', async (_name, offers) => {
-    await user.unfollow('person', 'director');
-    await importOffers({});
-    await user.follow('person', 'director');
-    expect(await importOffers(...offers)).toEqual([]);
-  });
+  ])(
+    'is not sent for %s of a film that streamed at follow time',
+    async (_name, offers) => {
+      await user.unfollow('person', 'director');
+      await importOffers({});
+      await user.follow('person', 'director');
+      expect(await importOffers(...offers)).toEqual([]);
+    },
+  );
 
   test('is not sent on following while the import is still queued', async () => {
     await user.unfollow('person', 'director');
-    await server.importRows({ watch_offers: [{ film_id: 'film', country: 'GB', kind: 'stream', ...OTHER_OFFER }] });
+    await server.importRows({
+      watch_offers: [
+        { film_id: 'film', country: 'GB', kind: 'stream', ...OTHER_OFFER },
+      ],
+    });
     await user.follow('person', 'director');
     expect(await deliverAlerts(server, user)).toEqual([]);
   });
@@ -117,12 +155,17 @@ describe('streaming', () => {
     expect(await importOffers({})).toEqual([]);
   });
 
-  test.each([{ kind: 'rent' }, { country: 'US' }])('is not sent for an offer with %o', async fields => {
-    expect(await importOffers(fields)).toEqual([]);
-  });
+  test.each([{ kind: 'rent' }, { country: 'US' }])(
+    'is not sent for an offer with %o',
+    async fields => {
+      expect(await importOffers(fields)).toEqual([]);
+    },
+  );
 
   describe('of a film over two years old', () => {
-    beforeEach(() => server.importRows({ films: [{ id: 'film', year: 2024 }] }));
+    beforeEach(() =>
+      server.importRows({ films: [{ id: 'film', year: 2024 }] }),
+    );
 
     test('is not sent for a followed director', async () => {
       expect(await importOffers({})).toEqual([]);
@@ -133,7 +176,9 @@ describe('streaming', () => {
       ['Saved film', saveUnlinkedFilm],
     ])('is sent for a %s', async (detail, chooseFilm) => {
       await chooseFilm();
-      expect(await importOffers({})).toMatchObject([{ kind: 'streaming', detail }]);
+      expect(await importOffers({})).toMatchObject([
+        { kind: 'streaming', detail },
+      ]);
     });
   });
 });
@@ -145,5 +190,8 @@ test("GET /services lists the country's streaming services", async () => {
     { service_name: 'Rental Shop', kind: 'rent' },
     { service_name: 'Stateside', country: 'US' },
   );
-  expect((await user.get('/services')).items).toMatchObject([{ name: 'Commons TV' }, { name: 'Lumen' }]);
+  expect((await user.get('/services')).items).toMatchObject([
+    { name: 'Commons TV' },
+    { name: 'Lumen' },
+  ]);
 });

@@ -21,54 +21,83 @@ export class InboxReader {
     if (country === this.country) return;
     this.country = country;
     // Each maps a statement to whether an alert made it.
-    this.beliefs = { cinema: new Map(), digital: new Map(), rerelease: new Map(), tickets: new Map() };
+    this.beliefs = {
+      cinema: new Map(),
+      digital: new Map(),
+      rerelease: new Map(),
+      tickets: new Map(),
+    };
   }
 
   parseDate(text) {
     const locale = { country: this.country, today: '2027' };
     const date = this.dates.find(candidate =>
-      new RegExp(`\\b${formatDate(candidate, locale, { weekday: false })}\\b`).test(text),
+      new RegExp(
+        `\\b${formatDate(candidate, locale, { weekday: false })}\\b`,
+      ).test(text),
     );
     expect(date, text).toBeDefined();
     return date;
   }
 
   parseRelease(text) {
-    const country = Object.keys(COUNTRY_NAMES).find(code => text.includes(`in ${COUNTRY_NAMES[code]}`));
+    const country = Object.keys(COUNTRY_NAMES).find(code =>
+      text.includes(`in ${COUNTRY_NAMES[code]}`),
+    );
     return `${this.parseDate(text)} ${country ?? this.country}`;
   }
 
   addStatement(subject, statement) {
-    expect(this.beliefs[subject].get(statement), `said twice: ${subject} ${statement}`).not.toBe(true);
-    if (subject === 'cinema' || subject === 'digital') this.beliefs[subject].clear();
+    expect(
+      this.beliefs[subject].get(statement),
+      `said twice: ${subject} ${statement}`,
+    ).not.toBe(true);
+    if (subject === 'cinema' || subject === 'digital') {
+      this.beliefs[subject].clear();
+    }
     this.beliefs[subject].set(statement, true);
   }
 
   removeStatement(subject, statement) {
-    expect(this.beliefs[subject].delete(statement), `corrected but never shown: ${subject} ${statement}`).toBe(true);
+    expect(
+      this.beliefs[subject].delete(statement),
+      `corrected but never shown: ${subject} ${statement}`,
+    ).toBe(true);
   }
 
   readDateNews({ headline, detail }) {
     const subject = headline.includes('digital') ? 'digital' : 'cinema';
     const [note, remainingDate] = detail.split(' · ');
-    if (note.startsWith('Was')) this.removeStatement(subject, this.parseRelease(note));
-    if (headline.includes('no longer has a local')) this.addStatement(subject, this.parseRelease(remainingDate));
-    else if (!headline.includes('no longer')) this.addStatement(subject, this.parseRelease(headline));
+    if (note.startsWith('Was')) {
+      this.removeStatement(subject, this.parseRelease(note));
+    }
+    if (headline.includes('no longer has a local')) {
+      this.addStatement(subject, this.parseRelease(remainingDate));
+    } else if (!headline.includes('no longer')) {
+      this.addStatement(subject, this.parseRelease(headline));
+    }
   }
 
   readAlert(alert) {
     const { kind, headline, detail } = alert;
     if (/cancelled|no longer listed/.test(headline)) {
-      for (const subject of ['cinema', 'digital', 'rerelease']) this.beliefs[subject].clear();
+      for (const subject of ['cinema', 'digital', 'rerelease']) {
+        this.beliefs[subject].clear();
+      }
     } else if (kind === 'announced' || kind === 'date_changed') {
       this.readDateNews(alert);
     } else if (headline.includes('will not return')) {
       this.removeStatement(kind, this.parseDate(headline));
     } else if (kind === 'rerelease') {
-      if (detail.startsWith('Was')) this.removeStatement(kind, this.parseDate(detail));
+      if (detail.startsWith('Was')) {
+        this.removeStatement(kind, this.parseDate(detail));
+      }
       this.addStatement(kind, this.parseDate(headline));
     } else if (kind === 'tickets') {
-      this.addStatement(kind, FORMATS.find(format => headline.includes(format)) ?? '');
+      this.addStatement(
+        kind,
+        FORMATS.find(format => headline.includes(format)) ?? '',
+      );
     }
   }
 
@@ -84,34 +113,56 @@ export class InboxReader {
   }
 
   listPageStatements(subject, page) {
-    const { release = null, digital_date, local_dates = [], ticket_sales = [] } = page;
+    const {
+      release = null,
+      digital_date,
+      local_dates = [],
+      ticket_sales = [],
+    } = page;
     const believed = [...this.beliefs[subject].keys()];
     if (subject === 'rerelease') {
-      return local_dates.filter(({ type }) => type === subject).map(({ date }) => date);
+      return local_dates
+        .filter(({ type }) => type === subject)
+        .map(({ date }) => date);
     }
     // No alert says that a sale has ended.
     if (subject === 'tickets') {
-      return [...believed, ...ticket_sales.filter(sale => sale.is_open).map(sale => sale.format)];
+      return [
+        ...believed,
+        ...ticket_sales.filter(sale => sale.is_open).map(sale => sale.format ?? ''),
+      ];
     }
-    if (subject === 'digital' && digital_date) return [`${digital_date} ${this.country}`];
+    if (subject === 'digital' && digital_date) {
+      return [`${digital_date} ${this.country}`];
+    }
     if (!release) return [];
-    if ((release.type === 'digital') === (subject === 'digital')) return [`${release.date} ${release.country}`];
+    if ((release.type === 'digital') === (subject === 'digital')) {
+      return [`${release.date} ${release.country}`];
+    }
     // The page says nothing about a foreign date that the film is not listed by.
-    const shownCountries = subject === 'cinema' ? [this.country, 'US'] : [this.country];
-    return believed.filter(statement => !shownCountries.includes(statement.slice(-2)));
+    const shownCountries =
+      subject === 'cinema' ? [this.country, 'US'] : [this.country];
+    return believed.filter(
+      statement => !shownCountries.includes(statement.slice(-2)),
+    );
   }
 
   expectAgreement(subject, page, today) {
-    const isAhead = statement => subject === 'tickets' || getLastDay(statement.split(' ')[0]) >= today;
-    expect(new Set([...this.beliefs[subject].keys()].filter(isAhead)), subject).toEqual(
-      new Set(this.listPageStatements(subject, page).filter(isAhead)),
-    );
+    const isAhead = statement =>
+      subject === 'tickets' || getLastDay(statement.split(' ')[0]) >= today;
+    expect(
+      new Set([...this.beliefs[subject].keys()].filter(isAhead)),
+      subject,
+    ).toEqual(new Set(this.listPageStatements(subject, page).filter(isAhead)));
   }
 
   readPage(page) {
     for (const [subject, beliefs] of Object.entries(this.beliefs)) {
       this.beliefs[subject] = new Map(
-        this.listPageStatements(subject, page).map(statement => [statement, beliefs.get(statement) ?? false]),
+        this.listPageStatements(subject, page).map(statement => [
+          statement,
+          beliefs.get(statement) ?? false,
+        ]),
       );
     }
   }

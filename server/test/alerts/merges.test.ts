@@ -1,5 +1,13 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { BASE_CATALOGUE, createDateRow, createFollower, createSaleRow, deliverAlerts, importDate, listReminders } from '../support/films';
+import {
+  BASE_CATALOGUE,
+  createDateRow,
+  createFollower,
+  createSaleRow,
+  deliverAlerts,
+  importDate,
+  listReminders,
+} from '../support/films';
 import { setUpServer } from '../support/fixtures';
 import { START_TIME, type TestUser } from '../support/server';
 import { DIRECTOR_CREDIT } from './support';
@@ -29,7 +37,9 @@ async function listPushesOfImport(rows: object) {
 }
 
 async function listPendingFilmIds() {
-  return (await listReminders(user, 'pending')).map(reminder => reminder.film_id);
+  return (await listReminders(user, 'pending')).map(
+    reminder => reminder.film_id,
+  );
 }
 
 function createEventRows(film_id: string) {
@@ -59,14 +69,19 @@ describe('a film merge', () => {
     });
 
     test('leaves one set of reminders when both films had them', async () => {
-      await listPushesOfImport({ credits: [{ ...DIRECTOR_CREDIT, film_id: 'target' }], release_dates: [TARGET_DATE] });
+      await listPushesOfImport({
+        credits: [{ ...DIRECTOR_CREDIT, film_id: 'target' }],
+        release_dates: [TARGET_DATE],
+      });
       await listPushesOfImport(FILM_MERGE);
       expect(await listPendingFilmIds()).toEqual(Array(4).fill('target'));
     });
 
     test('corrects a date that the new film does not have', async () => {
       await importDate(server, '2027-03-12', { film_id: 'target' });
-      expect(await listPushesOfImport(FILM_MERGE)).toEqual(['The Night Ferry now opens Fri 12 Mar']);
+      expect(await listPushesOfImport(FILM_MERGE)).toEqual([
+        'The Night Ferry now opens Fri 12 Mar',
+      ]);
     });
   });
 
@@ -84,13 +99,21 @@ describe('a film merge', () => {
 
   test('leaves later news to be told', async () => {
     await server.importRows(FILM_MERGE);
-    expect(await listPushesOfImport({ release_dates: [TARGET_DATE] })).toEqual(['The Night Ferry opens Fri 5 Mar']);
+    expect(await listPushesOfImport({ release_dates: [TARGET_DATE] })).toEqual([
+      'The Night Ferry opens Fri 5 Mar',
+    ]);
   });
 });
 
 describe.each([
-  ['a followed person', { people: [{ id: 'director', merged_into: 'outsider' }] }],
-  ['another person into a followed one', { people: [{ id: 'outsider', merged_into: 'director' }] }],
+  [
+    'a followed person',
+    { people: [{ id: 'director', merged_into: 'outsider' }] },
+  ],
+  [
+    'another person into a followed one',
+    { people: [{ id: 'outsider', merged_into: 'director' }] },
+  ],
   ['a followed studio', { studios: [{ id: 'studio', merged_into: 'rival' }] }],
 ])('the merge of %s', (_name, merge) => {
   beforeEach(async () => {
@@ -109,6 +132,11 @@ describe.each([
   });
 
   test("does not hide the same import's news of a film that was linked before", async () => {
-    expect(await listPushesOfImport({ ...merge, release_dates: [createDateRow(DATE)] })).toEqual(['Night Ferry opens Fri 5 Mar']);
+    expect(
+      await listPushesOfImport({
+        ...merge,
+        release_dates: [createDateRow(DATE)],
+      }),
+    ).toEqual(['Night Ferry opens Fri 5 Mar']);
   });
 });

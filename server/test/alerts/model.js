@@ -3,7 +3,12 @@ import uniqBy from 'lodash/uniqBy.js';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
-const TOGGLES = { cinema: 'release', digital: 'digital', rerelease: 'rerelease', tickets: 'tickets' };
+const TOGGLES = {
+  cinema: 'release',
+  digital: 'digital',
+  rerelease: 'rerelease',
+  tickets: 'tickets',
+};
 
 export const UTC_OFFSET_HOURS = {
   UTC: 0,
@@ -40,7 +45,9 @@ export class AlertModel {
   }
 
   get isLinked() {
-    return !this.flags.hidden && [...this.follows].some(id => this.targets.has(id));
+    return (
+      !this.flags.hidden && [...this.follows].some(id => this.targets.has(id))
+    );
   }
 
   get isChosen() {
@@ -62,29 +69,51 @@ export class AlertModel {
   /** Lists the subjects whose news the user gets, each with its country. */
   listSubscriptions() {
     return Object.keys(TOGGLES)
-      .filter(subject => this.isLinked && this.toggles[TOGGLES[subject]] && (subject !== 'digital' || this.isPro))
+      .filter(
+        subject =>
+          this.isLinked &&
+          this.toggles[TOGGLES[subject]] &&
+          (subject !== 'digital' || this.isPro),
+      )
       .map(subject => `${subject} ${this.settings.country}`);
   }
 
   /** Lists the pending reminders as [kind, epoch milliseconds], given the film's page. */
-  listPending({ theatrical_date, is_us_fallback, digital_date, ticket_sales = [] }) {
+  listPending({
+    theatrical_date,
+    is_us_fallback,
+    digital_date,
+    ticket_sales = [],
+  }) {
     const { reminder_time, reminder_days, us_reminders } = this.settings;
     const pending = [];
     const addReminder = (kind, date, days) => {
       if (!date || !isExactDay(date)) return;
-      pending.push([kind, Date.parse(`${addDays(date, -days)}T${reminder_time}:00Z`) - this.offsetMs]);
+      pending.push([
+        kind,
+        Date.parse(`${addDays(date, -days)}T${reminder_time}:00Z`) -
+          this.offsetMs,
+      ]);
     };
 
     if (this.isLinked && (us_reminders || !is_us_fallback)) {
-      for (const days of reminder_days) addReminder(`d${days}`, theatrical_date, days);
+      for (const days of reminder_days) {
+        addReminder(`d${days}`, theatrical_date, days);
+      }
     }
-    if (this.hasDigitalAlerts && (this.isLinked || this.isChosen)) addReminder('digital', digital_date, 0);
+    if (this.hasDigitalAlerts && (this.isLinked || this.isChosen)) {
+      addReminder('digital', digital_date, 0);
+    }
     if (this.isLinked && this.toggles.tickets) {
-      const sales = ticket_sales.toSorted((a, b) => a.on_sale.at.localeCompare(b.on_sale.at));
+      const sales = ticket_sales.toSorted((a, b) =>
+        a.on_sale.at.localeCompare(b.on_sale.at),
+      );
       for (const { on_sale } of uniqBy(sales, 'format')) {
         const opensAt = Date.parse(on_sale.at);
         pending.push(['tickets', opensAt]);
-        if (this.isChosen) pending.push(['tickets_soon', opensAt - 15 * MINUTE_MS]);
+        if (this.isChosen) {
+          pending.push(['tickets_soon', opensAt - 15 * MINUTE_MS]);
+        }
       }
     }
     return pending.filter(([, fireAt]) => fireAt > this.now);

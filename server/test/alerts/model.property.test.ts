@@ -3,7 +3,11 @@ import fc from 'fast-check';
 import intersection from 'lodash/intersection.js';
 import { expect, test } from 'vitest';
 import { HOUR_MS } from '../../src/time/durations';
-import { BASE_CATALOGUE, createFollower, listReminders } from '../support/films';
+import {
+  BASE_CATALOGUE,
+  createFollower,
+  listReminders,
+} from '../support/films';
 import { setUpServer } from '../support/fixtures';
 import { START_TIME, type TestUser } from '../support/server';
 import { InboxReader } from './inboxReader';
@@ -27,12 +31,15 @@ async function listInbox(offset = 0) {
 function expectAlertAllowed({ kind, headline, state }, page, hasImported) {
   expect(state, headline).toBe('current');
   if (NEWS_KINDS.includes(kind)) expect(hasImported, headline).toBe(true);
-  if (/digital|streaming/.test(`${kind} ${headline}`)) expect(model.hasDigitalAlerts, headline).toBe(true);
-  else expect(model.isLinked, headline).toBe(true);
+  if (/digital|streaming/.test(`${kind} ${headline}`)) {
+    expect(model.hasDigitalAlerts, headline).toBe(true);
+  } else expect(model.isLinked, headline).toBe(true);
   if (kind !== 'streaming') return;
   const { services } = model.settings;
   const names = page.watch_offers.map(offer => offer.service_name);
-  expect(headline).toBe(`Night Ferry is now on ${services.length > 0 ? intersection(names, services) : names}`);
+  expect(headline).toBe(
+    `Night Ferry is now on ${services.length > 0 ? intersection(names, services) : names}`,
+  );
 }
 
 /** Runs the jobs and checks the result. `subscriptions` are those from before the user's change. */
@@ -48,32 +55,48 @@ async function deliverAndCheck(subscriptions: string[], hasImported = false) {
     expectAlertAllowed(alert, page, hasImported);
     coveredKinds.add(alert.kind);
   }
-  for (const subscription of intersection(subscriptions, model.listSubscriptions())) {
+  for (const subscription of intersection(
+    subscriptions,
+    model.listSubscriptions(),
+  )) {
     reader.expectAgreement(subscription.split(' ')[0], page, model.today);
   }
   if (model.isLinked) reader.readPage(page);
 
-  const ticketUrls = [null, ...(page.ticket_sales ?? []).map(sale => sale.ticket_url)];
+  const ticketUrls = [
+    null,
+    ...(page.ticket_sales ?? []).map(sale => sale.ticket_url),
+  ];
   for (const { ticket_url } of inbox) expect(ticketUrls).toContain(ticket_url);
   for (const { id, title } of server.pushes.slice(pushCount)) {
     expect(inbox.find(alert => alert.id === id).state, title).toBe('current');
   }
-  expect(new Set(server.pushes.map(push => push.id)).size).toBe(server.pushes.length);
-  expect((await listReminders(user, 'pending')).map(({ kind, fire_at }) => [kind, Date.parse(fire_at)]).sort()).toEqual(
-    model.listPending(page).sort(),
+  expect(new Set(server.pushes.map(push => push.id)).size).toBe(
+    server.pushes.length,
   );
+  expect(
+    (await listReminders(user, 'pending'))
+      .map(({ kind, fire_at }) => [kind, Date.parse(fire_at)])
+      .sort(),
+  ).toEqual(model.listPending(page).sort());
 }
 
 async function runStep(values) {
   const restoreGateway = values.isGatewayDown ? stopGateway(server) : null;
   let rows = BASE_CATALOGUE;
-  if (model.isRemoved) Object.assign(model, { isRemoved: false, targets: new AlertModel().targets });
-  else rows = CATALOGUE_CHANGES[values.catalogueChange]?.(model, values);
+  if (model.isRemoved) {
+    Object.assign(model, {
+      isRemoved: false,
+      targets: new AlertModel().targets,
+    });
+  } else rows = CATALOGUE_CHANGES[values.catalogueChange]?.(model, values);
   if (rows) await server.importRows(rows);
 
   // The user's change arrives before the job has processed the import.
   const subscriptions = model.listSubscriptions();
-  if (!model.isRemoved) await USER_CHANGES[values.userChange]?.(user, model, values);
+  if (!model.isRemoved) {
+    await USER_CHANGES[values.userChange]?.(user, model, values);
+  }
   await deliverAndCheck(subscriptions, rows !== undefined);
 
   model.now += values.hours * HOUR_MS;
@@ -82,16 +105,23 @@ async function runStep(values) {
   restoreGateway?.();
 }
 
-test('after any history the inbox agrees with the page, and nothing is said twice', { timeout: 600_000 }, async () => {
-  const property = fc.asyncProperty(fc.array(STEP, { minLength: 12, maxLength: 20 }), async steps => {
-    await server.reset();
-    await server.importRows(BASE_CATALOGUE);
-    user = await createFollower(server, { timezone: 'UTC' });
-    model = new AlertModel(Date.parse(START_TIME));
-    reader = new InboxReader(DATES);
-    for (const values of steps) await runStep(values);
-  });
+test(
+  'after any history the inbox agrees with the page, and nothing is said twice',
+  { timeout: 600_000 },
+  async () => {
+    const property = fc.asyncProperty(
+      fc.array(STEP, { minLength: 12, maxLength: 20 }),
+      async steps => {
+        await server.reset();
+        await server.importRows(BASE_CATALOGUE);
+        user = await createFollower(server, { timezone: 'UTC' });
+        model = new AlertModel(Date.parse(START_TIME));
+        reader = new InboxReader(DATES);
+        for (const values of steps) await runStep(values);
+      },
+    );
 
-  await fc.assert(property, { seed: 2027, numRuns: 25, endOnFailure: true });
-  expect(coveredKinds).toEqual(new Set(reminderKindSchema.options));
-});
+    await fc.assert(property, { seed: 2027, numRuns: 25, endOnFailure: true });
+    expect(coveredKinds).toEqual(new Set(reminderKindSchema.options));
+  },
+);

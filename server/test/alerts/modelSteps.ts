@@ -4,7 +4,12 @@ import { createDateRow, createSaleRow } from '../support/films';
 import { getDay } from '../support/server';
 import { UTC_OFFSET_HOURS } from './model';
 
-const TARGET_TYPES = { director: 'person', actor: 'person', studio: 'studio', film: 'film' };
+const TARGET_TYPES = {
+  director: 'person',
+  actor: 'person',
+  studio: 'studio',
+  film: 'film',
+};
 
 const DAYS = [-2, 1, 2, 3, 8, 9, 31, 33].map(getDay);
 /** The date in 2001 turns a film's later cinema dates into re-releases. */
@@ -14,32 +19,60 @@ const getRemoveCell = isOn => ({ remove: isOn ? '' : 'yes' });
 
 /** Each updates the model and returns the rows to import. */
 export const CATALOGUE_CHANGES = {
-  setDate: (_, { country, type, date }) => ({ release_dates: [createDateRow(date, { country, type })] }),
+  setDate: (_, { country, type, date }) => ({
+    release_dates: [createDateRow(date, { country, type })],
+  }),
   setTwoDates: (_, { country, type, days }) => ({
     release_dates: days.map(day => createDateRow(day, { country, type })),
   }),
   withdrawDates: (_, { country }) => ({
-    release_dates: ['theatrical', 'limited'].map(type => createDateRow('', { country, type })),
+    release_dates: ['theatrical', 'limited'].map(type =>
+      createDateRow('', { country, type }),
+    ),
   }),
   setCredit(model, { personId, isOn, isMinor }) {
     model.targets[isOn && !isMinor ? 'add' : 'delete'](personId);
     const job = isMinor ? 'Thanks' : '';
-    return { credits: [{ film_id: 'film', person_id: personId, role: personId, job, ...getRemoveCell(isOn) }] };
+    return {
+      credits: [
+        {
+          film_id: 'film',
+          person_id: personId,
+          role: personId,
+          job,
+          ...getRemoveCell(isOn),
+        },
+      ],
+    };
   },
   setStudio(model, { isOn }) {
     model.targets[isOn ? 'add' : 'delete']('studio');
     return { films: [{ id: 'film', studio_ids: isOn ? 'studio' : '' }] };
   },
-  setStatus: (_, { isOn }) => ({ films: [{ id: 'film', status: isOn ? '' : 'cancelled' }] }),
+  setStatus: (_, { isOn }) => ({
+    films: [{ id: 'film', status: isOn ? '' : 'cancelled' }],
+  }),
   removeFilm(model) {
     model.isRemoved = true;
     return { films: [{ id: 'film', remove: 'yes' }] };
   },
   setSale(model, { country, chain, format, saleHours, isOn }) {
     // Each format has a minute of its own, and so an alert of its own.
-    const opensAt = new Date(model.now + saleHours * HOUR_MS + format.length * MINUTE_MS).toISOString();
+    const opensAt = new Date(
+      model.now + saleHours * HOUR_MS + format.length * MINUTE_MS,
+    ).toISOString();
     const ticket_url = `https://example.com/${model.now}`;
-    return { ticket_sales: [createSaleRow(opensAt, { country, chain, format, ticket_url, ...getRemoveCell(isOn) })] };
+    return {
+      ticket_sales: [
+        createSaleRow(opensAt, {
+          country,
+          chain,
+          format,
+          ticket_url,
+          ...getRemoveCell(isOn),
+        }),
+      ],
+    };
   },
   setReRelease: (_, { country, days, isOn }) => ({
     re_releases: DAYS.map(start_date => ({
@@ -49,9 +82,19 @@ export const CATALOGUE_CHANGES = {
       ...getRemoveCell(isOn && start_date === days[0]),
     })),
   }),
-  addReRelease: (_, { country, days }) => ({ re_releases: [{ film_id: 'film', country, start_date: days[0] }] }),
+  addReRelease: (_, { country, days }) => ({
+    re_releases: [{ film_id: 'film', country, start_date: days[0] }],
+  }),
   setOffer: (_, { country, service, isOn }) => ({
-    watch_offers: [{ film_id: 'film', country, service_name: service, kind: 'stream', ...getRemoveCell(isOn) }],
+    watch_offers: [
+      {
+        film_id: 'film',
+        country,
+        service_name: service,
+        kind: 'stream',
+        ...getRemoveCell(isOn),
+      },
+    ],
   }),
 };
 
@@ -74,11 +117,16 @@ export const USER_CHANGES = {
     model.follows[isOn && !isFeedOnly ? 'add' : 'delete'](targetId);
     model.flags.hidden = (await user.get('/library')).hidden.length > 0;
   },
-  setVisible: (user, model, { isOn }) => updateFlags(user, model, { hidden: !isOn }),
-  setSaved: (user, model, { isOn }) => updateFlags(user, model, { saved: isOn }),
+  setVisible: (user, model, { isOn }) =>
+    updateFlags(user, model, { hidden: !isOn }),
+  setSaved: (user, model, { isOn }) =>
+    updateFlags(user, model, { saved: isOn }),
   async setToggle(user, model, { toggle, isOn }) {
     const { reminder_days } = model.settings;
-    await user.send('PUT', '/settings', { alerts: { [toggle]: isOn }, reminder_days });
+    await user.send('PUT', '/settings', {
+      alerts: { [toggle]: isOn },
+      reminder_days,
+    });
     model.toggles[toggle] = isOn;
   },
   async buyProAndSetTime(user, model, { hours, time }) {
@@ -86,7 +134,8 @@ export const USER_CHANGES = {
     await user.buyPro(new Date(model.proUntil).toISOString());
     await updateSettings(user, model, { reminder_time: time });
   },
-  setPreference: (user, model, { preference }) => updateSettings(user, model, preference),
+  setPreference: (user, model, { preference }) =>
+    updateSettings(user, model, preference),
 };
 
 const country = fc.constantFrom('GB', 'GB', 'GB', 'GB', 'US', 'FR');
@@ -98,9 +147,21 @@ export const STEP = fc.record({
     ...Array(3).fill('setSale'),
     undefined,
   ),
-  userChange: fc.constantFrom(...Object.keys(USER_CHANGES), 'buyProAndSetTime', ...Array(3).fill(undefined)),
+  userChange: fc.constantFrom(
+    ...Object.keys(USER_CHANGES),
+    'buyProAndSetTime',
+    ...Array(3).fill(undefined),
+  ),
   country,
-  type: fc.constantFrom('theatrical', 'theatrical', 'theatrical', 'limited', 'digital', 'digital', 'premiere'),
+  type: fc.constantFrom(
+    'theatrical',
+    'theatrical',
+    'theatrical',
+    'limited',
+    'digital',
+    'digital',
+    'premiere',
+  ),
   date: fc.constantFrom(...DATES, ''),
   days: fc.shuffledSubarray(DAYS, { minLength: 2, maxLength: 2 }),
   personId: fc.constantFrom('director', 'actor'),
@@ -113,7 +174,10 @@ export const STEP = fc.record({
   preference: fc.oneof(
     fc.record({ country }),
     fc.record({ timezone: fc.constantFrom(...Object.keys(UTC_OFFSET_HOURS)) }),
-    fc.record({ reminder_days: fc.subarray([30, 7, 1, 0]), us_reminders: fc.boolean() }),
+    fc.record({
+      reminder_days: fc.subarray([30, 7, 1, 0]),
+      us_reminders: fc.boolean(),
+    }),
     fc.record({ services: fc.subarray(['Lumen', 'Reelhouse']) }),
   ),
   time: fc.constantFrom('06:00', '20:30', '23:45'),

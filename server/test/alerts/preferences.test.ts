@@ -1,5 +1,13 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { BASE_CATALOGUE, createDateRow, createFollower, createSaleRow, deliverAlerts, importDate, listPendingKinds } from '../support/films';
+import {
+  BASE_CATALOGUE,
+  createDateRow,
+  createFollower,
+  createSaleRow,
+  deliverAlerts,
+  importDate,
+  listPendingKinds,
+} from '../support/films';
 import { setUpServer } from '../support/fixtures';
 import { START_TIME, type TestUser } from '../support/server';
 
@@ -14,13 +22,17 @@ beforeEach(async () => {
   user = await createFollower(server);
 });
 
-const updateSettings = (update: object) => user.send('PUT', '/settings', update);
+const updateSettings = (update: object) =>
+  user.send('PUT', '/settings', update);
 
 /** Dates the film, and returns the kinds in the inbox followed by the pending ones. */
 async function listKindsAfterDating(fields = {}) {
   await importDate(server, DATE, fields);
   const alerts = await deliverAlerts(server, user);
-  return [...alerts.map(alert => alert.kind), ...(await listPendingKinds(user))];
+  return [
+    ...alerts.map(alert => alert.kind),
+    ...(await listPendingKinds(user)),
+  ];
 }
 
 describe('reminder_days', () => {
@@ -42,7 +54,9 @@ describe('reminder_days', () => {
   });
 
   test('refuses another number of days', async () => {
-    const response = await user.request('PUT', '/settings', { reminder_days: [3] });
+    const response = await user.request('PUT', '/settings', {
+      reminder_days: [3],
+    });
     expect(response.json().message).toContain('30, 7, 1 or 0');
   });
 });
@@ -51,13 +65,21 @@ describe('us_reminders off', () => {
   beforeEach(() => updateSettings({ us_reminders: false }));
 
   test('stops the countdowns to a US date', async () => {
-    expect(await listKindsAfterDating({ country: 'US' })).toEqual(['announced']);
+    expect(await listKindsAfterDating({ country: 'US' })).toEqual([
+      'announced',
+    ]);
   });
 
-  test.each(['GB', 'US'])('keeps those to a local date in %s', async country => {
-    await updateSettings({ country });
-    expect(await listKindsAfterDating({ country })).toEqual(['announced', ...ALL_COUNTDOWNS]);
-  });
+  test.each(['GB', 'US'])(
+    'keeps those to a local date in %s',
+    async country => {
+      await updateSettings({ country });
+      expect(await listKindsAfterDating({ country })).toEqual([
+        'announced',
+        ...ALL_COUNTDOWNS,
+      ]);
+    },
+  );
 });
 
 describe('a Feed only follow', () => {
@@ -78,7 +100,9 @@ describe('a Feed only follow', () => {
   test('is not the reason of an alert that another follow sends', async () => {
     await user.follow('studio', 'studio');
     await importDate(server, DATE);
-    expect(await deliverAlerts(server, user)).toMatchObject([{ detail: 'Because you follow Sunny Studio (Studio)' }]);
+    expect(await deliverAlerts(server, user)).toMatchObject([
+      { detail: 'Because you follow Sunny Studio (Studio)' },
+    ]);
   });
 });
 
@@ -86,7 +110,14 @@ describe('a credit', () => {
   async function importDocumentary(credit: object) {
     await server.importRows({
       films: [{ id: 'documentary', title: 'Ferries' }],
-      credits: [{ film_id: 'documentary', person_id: 'director', role: 'actor', ...credit }],
+      credits: [
+        {
+          film_id: 'documentary',
+          person_id: 'director',
+          role: 'actor',
+          ...credit,
+        },
+      ],
       release_dates: [createDateRow(DATE, { film_id: 'documentary' })],
     });
     await server.runJobs();
@@ -105,6 +136,8 @@ describe('a credit', () => {
   });
 
   test('as oneself, billed third, alerts', async () => {
-    expect(await importDocumentary({ character: 'Self', order: 2 })).toHaveLength(5);
+    expect(
+      await importDocumentary({ character: 'Self', order: 2 }),
+    ).toHaveLength(5);
   });
 });

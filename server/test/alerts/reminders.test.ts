@@ -71,7 +71,9 @@ describe('countdown reminders', () => {
     const user = await createFollower(server);
     server.setTime(`${getDay(3)}T12:00:00Z`);
     await server.importRows({ films: [{ id: 'film', runtime_min: 95 }] });
-    expect(await deliverAlerts(server, user)).toMatchObject([{ kind: 'd0', date: getDay(2), is_read: false }]);
+    expect(await deliverAlerts(server, user)).toMatchObject([
+      { kind: 'd0', date: getDay(2), is_read: false },
+    ]);
     expect(server.pushes).toEqual([]);
   });
 

@@ -1,7 +1,14 @@
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { requeueTicketSales } from '../../src/alerts/recordChanges';
-import { BASE_CATALOGUE, createDateRow, createFollower, createSaleRow, deliverAlerts, listPendingKinds } from '../support/films';
+import {
+  BASE_CATALOGUE,
+  createDateRow,
+  createFollower,
+  createSaleRow,
+  deliverAlerts,
+  listPendingKinds,
+} from '../support/films';
 import { setUpServer } from '../support/fixtures';
 import { getDay, START_TIME, type TestUser } from '../support/server';
 import { importAndDeliver, listPushTitles } from './support';
@@ -13,7 +20,10 @@ const server = await setUpServer();
 let user: TestUser;
 
 beforeEach(async () => {
-  await server.importRows({ ...BASE_CATALOGUE, release_dates: [createDateRow('2027-03-05')] });
+  await server.importRows({
+    ...BASE_CATALOGUE,
+    release_dates: [createDateRow('2027-03-05')],
+  });
   user = await createFollower(server, { reminder_days: [] });
 });
 
@@ -29,7 +39,11 @@ function deliverAt(time: string) {
 describe('tickets', () => {
   test('is sent with the chain and link when an open sale is first seen', async () => {
     expect(await importSale(START_TIME)).toMatchObject([
-      { kind: 'tickets', headline: 'Night Ferry is on sale now at Albion', ticket_url: 'https://example.com/buy' },
+      {
+        kind: 'tickets',
+        headline: 'Night Ferry is on sale now at Albion',
+        ticket_url: 'https://example.com/buy',
+      },
     ]);
   });
 
@@ -44,7 +58,9 @@ describe('tickets', () => {
   });
 
   test('is sent by the hourly check for a sale that no import recorded', async () => {
-    await sql`insert into ticket_sales values ('film', 'GB', ${START_TIME}, 'https://example.com/buy')`.execute(server.context.db);
+    await sql`insert into ticket_sales values ('film', 'GB', ${START_TIME}, 'https://example.com/buy')`.execute(
+      server.context.db,
+    );
     await requeueTicketSales(server.context.db, server.context.clock.now());
     expect(await deliverAlerts(server, user)).toMatchObject(ONE_ALERT);
   });
@@ -67,12 +83,19 @@ describe('tickets', () => {
   test('is sent for each new format', async () => {
     await importSale(START_TIME);
     await importSale(START_TIME, { format: 'IMAX' });
-    expect(listPushTitles(server)).toEqual(['Night Ferry is on sale now at Albion', 'Night Ferry is on sale now in IMAX at Albion']);
+    expect(listPushTitles(server)).toEqual([
+      'Night Ferry is on sale now at Albion',
+      'Night Ferry is on sale now in IMAX at Albion',
+    ]);
   });
 
   test('is sent once for formats that open together', async () => {
-    const rows = ['', 'IMAX', '70 mm'].map(format => createSaleRow(START_TIME, { format }));
-    expect(await importAndDeliver(server, user, 'ticket_sales', ...rows)).toMatchObject([
+    const rows = ['', 'IMAX', '70 mm'].map(format =>
+      createSaleRow(START_TIME, { format }),
+    );
+    expect(
+      await importAndDeliver(server, user, 'ticket_sales', ...rows),
+    ).toMatchObject([
       { detail: expect.stringContaining('Also in 70 mm and IMAX') },
     ]);
   });
@@ -84,9 +107,18 @@ describe('tickets', () => {
   });
 
   test.each([
-    ['the open sale moves some hours later', [createSaleRow('2027-01-08T17:00:00Z')]],
+    [
+      'the open sale moves some hours later',
+      [createSaleRow('2027-01-08T17:00:00Z')],
+    ],
     ['another chain joins', [createSaleRow(TOMORROW, { chain: 'Lantern' })]],
-    ['its format is renamed', [createSaleRow(START_TIME, { remove: 'yes' }), createSaleRow(START_TIME, { format: '2D' })]],
+    [
+      'its format is renamed',
+      [
+        createSaleRow(START_TIME, { remove: 'yes' }),
+        createSaleRow(START_TIME, { format: '2D' }),
+      ],
+    ],
   ])('is not repeated when %s', async (_name, rows) => {
     await importSale(START_TIME);
     await importAndDeliver(server, user, 'ticket_sales', ...rows);
@@ -102,12 +134,16 @@ describe('tickets', () => {
   test('opens the corrected link', async () => {
     const ticket_url = 'https://example.com/corrected';
     await importSale(START_TIME);
-    expect(await importSale(START_TIME, { ticket_url })).toMatchObject([{ ticket_url }]);
+    expect(await importSale(START_TIME, { ticket_url })).toMatchObject([
+      { ticket_url },
+    ]);
   });
 
   test('loses its link when the sale is removed', async () => {
     await importSale(START_TIME);
-    expect(await importSale(START_TIME, { remove: 'yes' })).toMatchObject([{ state: 'outdated', ticket_url: null }]);
+    expect(await importSale(START_TIME, { remove: 'yes' })).toMatchObject([
+      { state: 'outdated', ticket_url: null },
+    ]);
   });
 
   test('is not sent for a sale that was open at follow time', async () => {
@@ -139,14 +175,21 @@ describe('tickets_soon', () => {
   test.each([
     ['followed', followFilm],
     ['saved', saveFilm],
-  ])('comes 15 minutes before the sale of a %s film', async (_name, chooseFilm) => {
-    await importSale(TOMORROW);
-    await chooseFilm();
-    expect(await deliverAt(`${getDay(1)}T13:44:00Z`)).toEqual([]);
-    expect(await deliverAt(`${getDay(1)}T13:45:00Z`)).toMatchObject([
-      { kind: 'tickets_soon', headline: 'Night Ferry is on sale from 14:00 at Albion', ticket_url: 'https://example.com/buy' },
-    ]);
-  });
+  ])(
+    'comes 15 minutes before the sale of a %s film',
+    async (_name, chooseFilm) => {
+      await importSale(TOMORROW);
+      await chooseFilm();
+      expect(await deliverAt(`${getDay(1)}T13:44:00Z`)).toEqual([]);
+      expect(await deliverAt(`${getDay(1)}T13:45:00Z`)).toMatchObject([
+        {
+          kind: 'tickets_soon',
+          headline: 'Night Ferry is on sale from 14:00 at Albion',
+          ticket_url: 'https://example.com/buy',
+        },
+      ]);
+    },
+  );
 
   test('is not planned for a film that only a person links', async () => {
     await importSale(TOMORROW);

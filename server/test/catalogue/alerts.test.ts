@@ -41,9 +41,11 @@ describe('an import', () => {
     await importFiles({ [file]: `id,remove\n${id},yes` });
     await server.runJobs();
 
-    expect(await selectRows("select distinct status from reminders where kind = 'd0'")).toEqual([
-      { status: 'cancelled' },
-    ]);
+    expect(
+      await selectRows(
+        "select distinct status from reminders where kind = 'd0'",
+      ),
+    ).toEqual([{ status: 'cancelled' }]);
   });
 });
 

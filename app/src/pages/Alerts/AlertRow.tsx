@@ -16,10 +16,18 @@ import { useOpenUrl } from '@/hooks/useOpenUrl';
 const POSTER_WIDTH = 52;
 const PADDING = 10;
 
+const STATE_LABELS: Record<Alert['state'], string | null> = {
+  current: null,
+  replaced: 'Replaced by a later alert',
+  outdated: 'Out of date',
+};
+
 export function AlertRow({ alert, onRead }: { alert: Alert; onRead(): void }) {
   const openTarget = useOpenTarget();
   const openUrl = useOpenUrl();
-  const { label, headline, detail, ticket_url, is_read } = alert;
+  const { headline, detail, ticket_url, is_read } = alert;
+  const isCurrent = alert.state === 'current';
+  const label = STATE_LABELS[alert.state] ?? alert.label;
 
   function openFilm() {
     if (!is_read) onRead();
@@ -41,7 +49,7 @@ export function AlertRow({ alert, onRead }: { alert: Alert; onRead(): void }) {
         <Poster
           title={alert.film_title}
           url={alert.poster_thumbnail_url}
-          style={styles.poster}
+          style={[styles.poster, !isCurrent && styles.faded]}
         />
         <View
           style={[
@@ -49,8 +57,14 @@ export function AlertRow({ alert, onRead }: { alert: Alert; onRead(): void }) {
             ticket_url !== null && styles.textAboveButton,
           ]}
         >
-          <IconLabel {...ALERT_STYLES[alert.kind]} label={label} />
-          <Text variant="label">{headline}</Text>
+          {isCurrent ? (
+            <IconLabel {...ALERT_STYLES[alert.kind]} label={label} />
+          ) : (
+            <IconLabel icon="time-outline" color="muted" label={label} />
+          )}
+          <Text variant="label" style={!isCurrent && styles.struckOut}>
+            {headline}
+          </Text>
           <Text variant="caption" color="muted">
             {detail}
           </Text>
@@ -90,6 +104,8 @@ const styles = StyleSheet.create({
     padding: PADDING,
   },
   poster: { width: POSTER_WIDTH },
+  faded: { opacity: 0.5 },
+  struckOut: { color: palette.muted, textDecorationLine: 'line-through' },
   textAboveButton: { paddingBottom: layout.touchTarget },
   ticketButton: {
     position: 'absolute',

@@ -1,8 +1,8 @@
 import {
   addDays,
-  type Alert,
   type DateLocale,
   formatDate,
+  type MarkAlertsRead,
 } from '@forereel/core';
 import groupBy from 'lodash/groupBy';
 import uniqBy from 'lodash/uniqBy';
@@ -18,8 +18,7 @@ import { TextButton } from '@/components/TextButton';
 import { useAlerts } from '@/hooks/useAlerts';
 import { useOpenSearch } from '@/hooks/useOpenSearch';
 import { useDateLocale, useStoreDispatch } from '@/hooks/useStore';
-import { api } from '@/store/api';
-import { noticeShown } from '@/store/slices/overlays';
+import { submitWrite } from '@/store/submitWrite';
 import { AlertRow, AlertRowSkeleton } from './AlertRow';
 
 function formatDayTitle(date: string, locale: DateLocale) {
@@ -34,7 +33,6 @@ export function AlertsPage() {
   const locale = useDateLocale();
   const openSearch = useOpenSearch();
   const query = useAlerts();
-  const [markRead] = api.useMarkAlertsReadMutation();
   const pages = query.data?.pages ?? [];
   const alerts = uniqBy(
     pages.flatMap(page => page.items),
@@ -42,15 +40,8 @@ export function AlertsPage() {
   );
   const [newestAlert] = alerts;
 
-  async function markAllRead({ fire_at }: Alert) {
-    const { error } = await markRead({ until: fire_at });
-    if (error) {
-      dispatch(
-        noticeShown({
-          message: `Alerts were not marked as read. ${error.message}`,
-        }),
-      );
-    }
+  function markRead(selection: MarkAlertsRead) {
+    dispatch(submitWrite({ type: 'read', selection }));
   }
 
   return (
@@ -61,13 +52,13 @@ export function AlertsPage() {
             <TextButton
               label="Mark all read"
               color="secondary"
-              onPress={() => markAllRead(newestAlert)}
+              onPress={() => markRead({ until: newestAlert.fire_at })}
             />
           </View>
         )}
       </PageHeader>
       <StatusBanner fetchedAt={pages[0]?.fetched_at} />
-      <List onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}>
+      <List pagination={{ query, skeleton: <AlertRowSkeleton count={2} /> }}>
         {!query.data && (
           <QueryFallback
             query={query}
@@ -92,7 +83,6 @@ export function AlertsPage() {
             />
           )),
         ])}
-        {query.isFetchingNextPage && <AlertRowSkeleton count={2} />}
       </List>
     </>
   );

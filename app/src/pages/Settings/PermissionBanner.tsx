@@ -4,26 +4,12 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { layout, palette, typography } from '@/constants/theme';
-import { useStoreDispatch, useStoreSelector } from '@/hooks/useStore';
-import { useServices } from '@/services/context';
-import { requestNotificationPermission } from '@/store/sync';
+import { useEnableNotifications } from '@/hooks/useEnableNotifications';
 
 export function PermissionBanner() {
-  const { push } = useServices();
-  const dispatch = useStoreDispatch();
-  const permission = useStoreSelector(state => state.device.permission);
-  if (permission === null || permission === 'granted') return null;
+  const action = useEnableNotifications();
+  if (!action) return null;
 
-  const action =
-    permission === 'denied'
-      ? {
-          label: 'Open system settings',
-          onPress: () => push.openSystemSettings(),
-        }
-      : {
-          label: 'Turn on notifications',
-          onPress: () => dispatch(requestNotificationPermission()),
-        };
   return (
     <Card>
       <Banner

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import tw from 'twrnc';
 import { Button } from '@/components/Button';
+import { closeSheet } from '@/components/openSheets';
 import { OptionPicker } from '@/components/OptionPicker';
 import type { SelectionProps } from '@/components/options';
-import { Sheet, useCloseSheet } from '@/components/Sheet';
+import { Sheet } from '@/components/Sheet';
 
 interface Props extends SelectionProps<string> {
   title: string;
@@ -18,7 +19,6 @@ export function PickerSheet({
   onChange,
   onDismiss,
 }: Props) {
-  const closeSheet = useCloseSheet();
   const [selectedValue, setSelectedValue] = useState(value);
 
   function saveSelection() {
