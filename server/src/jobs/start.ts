@@ -6,6 +6,7 @@ import type { ServerContext } from '../context';
 import { startCron } from './cron';
 import { startDelivery } from './delivery';
 import { startPolling } from './polling';
+import { analyzeGrownTables } from './statistics';
 
 const POLL_INTERVAL_MS = 500;
 const SLOW_POLL_INTERVAL_MS = 2000;
@@ -37,6 +38,7 @@ export async function startJobs(context: ServerContext) {
       { ...options, name: 'apple_requests', intervalMs: SLOW_POLL_INTERVAL_MS },
       () => sendNextAppleRequest(context),
     ),
+    startPolling({ ...options, name: 'statistics' }, () => analyzeGrownTables(context.db)),
   ];
   return async function stopJobs() {
     await Promise.all(stopFunctions.map(stop => stop()));

@@ -1,3 +1,4 @@
+import getPort from 'get-port';
 import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
 import { listReminders } from '../support/films';
@@ -59,7 +60,7 @@ test('SIGTERM in mid-batch records the result before the server exits', async ()
 
 test('the server answers 503 while PostgreSQL is unreachable, then recovers', async () => {
   const proxy = await startDatabaseProxy();
-  const child = await startProcess(proxy.url);
+  const child = await startProcess({ DATABASE_URL: proxy.url });
   const fetchFeed = () => child.sendRequest('GET', '/feed');
 
   proxy.disconnect();
@@ -81,4 +82,12 @@ test('the server recovers when PostgreSQL terminates its connections', async () 
   );
   await announceFilm();
   await expectAnnouncementSent();
+});
+
+test('metrics are served on METRICS_PORT only', async () => {
+  const port = await getPort();
+  const child = await startProcess({ METRICS_PORT: String(port) });
+  const response = await fetch(`http://127.0.0.1:${port}/metrics`);
+  expect(await response.text()).toContain('forereel_pool_wait_seconds_count{pool="jobs"}');
+  expect((await fetch(`${child.url}/metrics`)).status).toBe(404);
 });

@@ -25,12 +25,13 @@ export async function setUpProcesses() {
     return gateway.close;
   });
 
-  async function startProcess(databaseUrl = server.database.url) {
+  async function startProcess(environment: NodeJS.ProcessEnv = {}) {
     const child = await startServerProcess({
-      DATABASE_URL: databaseUrl,
+      DATABASE_URL: server.database.url,
       PUSH_GATEWAY_URL: gateway.url,
       LOG_LEVEL: 'silent',
       PGAPPNAME: 'child',
+...environment,
     });
     onTestFinished(async () => void (await child.stop('SIGKILL')));
     return {
