@@ -1,6 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { type Migration, Migrator, sql } from 'kysely';
 import type { Database } from './database/connection';
+import { rebuildSearchIndex } from './search/refreshIndex';
 
 // Resolves from both src/ and the bundle in dist/.
 const MIGRATIONS_DIRECTORY = new URL('../migrations/', import.meta.url);
@@ -29,4 +30,5 @@ export function createMigrator(db: Database) {
 export async function migrateDatabase(db: Database) {
   const { error } = await createMigrator(db).migrateToLatest();
   if (error) throw error;
+  await rebuildSearchIndex(db, { isMissingOnly: true });
 }

@@ -18,7 +18,9 @@ beforeEach(async () => {
 
 async function readMetric(series: string) {
   const { body } = await metricsServer.inject('/metrics');
-  const line = body.split('\n').find(line => line.startsWith(`forereel_${series} `));
+  const line = body
+    .split('\n')
+    .find(line => line.startsWith(`forereel_${series} `));
   return Number(line?.split(' ').at(-1));
 }
 
@@ -33,7 +35,9 @@ test('reports how long the oldest due alert has waited', async () => {
 });
 
 test('reports the age of the last import that succeeded', async () => {
-  await server.context.pool.query("update last_import set imported_at = now() - interval '2 hours'");
+  await server.context.pool.query(
+    "update last_import set imported_at = now() - interval '2 hours'",
+  );
   await expect(importDate(server, 'soon')).rejects.toThrow();
   expect(await readMetric('last_import_age_seconds')).toBeGreaterThan(3600);
 
@@ -49,21 +53,33 @@ test('counts queued film changes', async () => {
 
 test('counts pushes by result and reason', async () => {
   await createFollower(server);
-  server.context.pushSender = { send: async () => ['delivered', 'bad_credentials'] };
+  server.context.pushSender = {
+    send: async () => ['delivered', 'bad_credentials'],
+  };
   await importDate(server, '2028');
   await server.runJobs();
-  expect(await readMetric('pushes_total{platform="ios",result="delivered"}')).toBe(1);
-  expect(await readMetric('pushes_total{platform="ios",result="failed",reason="bad_credentials"}')).toBe(1);
+  expect(
+    await readMetric('pushes_total{platform="ios",result="delivered"}'),
+  ).toBe(1);
+  expect(
+    await readMetric(
+      'pushes_total{platform="ios",result="failed",reason="bad_credentials"}',
+    ),
+  ).toBe(1);
 });
 
 test('times a request under its route pattern', async () => {
   await user.get('/films/film');
   expect(
-    await readMetric('http_request_duration_seconds_count{method="GET",route="/films/:id",status_code="200"}'),
+    await readMetric(
+      'http_request_duration_seconds_count{method="GET",route="/films/:id",status_code="200"}',
+    ),
   ).toBe(1);
 });
 
 test('times waits for a connection', async () => {
   await user.get('/health');
-  expect(await readMetric('pool_wait_seconds_count{pool="api"}')).toBeGreaterThan(0);
+  expect(
+    await readMetric('pool_wait_seconds_count{pool="api"}'),
+  ).toBeGreaterThan(0);
 });

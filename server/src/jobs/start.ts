@@ -38,7 +38,9 @@ export async function startJobs(context: ServerContext) {
       { ...options, name: 'apple_requests', intervalMs: SLOW_POLL_INTERVAL_MS },
       () => sendNextAppleRequest(context),
     ),
-    startPolling({ ...options, name: 'statistics' }, () => analyzeGrownTables(context.db)),
+    startPolling({ ...options, name: 'statistics' }, () =>
+      analyzeGrownTables(context.db),
+    ),
   ];
   return async function stopJobs() {
     await Promise.all(stopFunctions.map(stop => stop()));

@@ -88,6 +88,8 @@ test('metrics are served on METRICS_PORT only', async () => {
   const port = await getPort();
   const child = await startProcess({ METRICS_PORT: String(port) });
   const response = await fetch(`http://127.0.0.1:${port}/metrics`);
-  expect(await response.text()).toContain('forereel_pool_wait_seconds_count{pool="jobs"}');
+  expect(await response.text()).toContain(
+    'forereel_pool_wait_seconds_count{pool="jobs"}',
+  );
   expect((await fetch(`${child.url}/metrics`)).status).toBe(404);
 });

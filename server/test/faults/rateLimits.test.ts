@@ -51,7 +51,10 @@ test('X-Forwarded-For is ignored when the request bypasses the proxy', async () 
 });
 
 test('an account that reaches its limit does not limit another at its address', async () => {
-  const [user, neighbour] = [await server.createUser(), await server.createUser()];
+  const [user, neighbour] = [
+    await server.createUser(),
+    await server.createUser(),
+  ];
   await Promise.all(times(10, () => user.request('GET', '/feed')));
   expect((await user.request('GET', '/feed')).statusCode).toBe(429);
   expect((await neighbour.request('GET', '/feed')).statusCode).toBe(200);
@@ -72,7 +75,10 @@ describe('with the default limit, 60 users behind one address', async () => {
     const statusCodes = new Set();
     for (const index of times(60)) {
       const payload = { email: `user${index}@example.com` };
-      statusCodes.add((await api.inject({ method: 'POST', url: '/auth/email', payload })).statusCode);
+      statusCodes.add(
+        (await api.inject({ method: 'POST', url: '/auth/email', payload }))
+          .statusCode,
+      );
     }
     expect([...statusCodes]).toEqual([200]);
   });
@@ -80,7 +86,9 @@ describe('with the default limit, 60 users behind one address', async () => {
   test('all make 15 requests', async () => {
     const statusCodes = new Set();
     for (const user of await Promise.all(times(60, () => createUser()))) {
-      const responses = await Promise.all(times(15, () => user.request('GET', '/feed')));
+      const responses = await Promise.all(
+        times(15, () => user.request('GET', '/feed')),
+      );
       for (const { statusCode } of responses) statusCodes.add(statusCode);
     }
     expect([...statusCodes]).toEqual([200]);

@@ -12,24 +12,34 @@ test('stopping finishes a request whose client has disconnected', async () => {
   const user = await server.createUser();
   const logLines: string[] = [];
   const context = {
-    ...createContext(server.context.config, createLogger('error', { write: line => logLines.push(line) })),
+    ...createContext(
+      server.context.config,
+      createLogger('error', { write: line => logLines.push(line) }),
+    ),
     clock: server.context.clock,
   };
   const { api, stop } = await startServer(context);
 
-  const { stopping } = await server.context.db.transaction().execute(async transaction => {
-    await sql`lock table sessions`.execute(transaction);
-    const response = fetch(`${api.listeningOrigin}/feed`, {
-      headers: { authorization: `Bearer ${user.token}` },
+  const { stopping } = await server.context.db
+    .transaction()
+    .execute(async transaction => {
+      await sql`lock table sessions`.execute(transaction);
+      const response = fetch(`${api.listeningOrigin}/feed`, {
+        headers: { authorization: `Bearer ${user.token}` },
+      });
+      await expect
+        .poll(
+          () => context.pool.totalCount - context.pool.idleCount,
+          POLL_OPTIONS,
+        )
+        .toBe(1);
+      api.server.closeAllConnections();
+      await expect(response).rejects.toThrow();
+      const stopping = stop();
+      // Long enough for a server that does not wait to close its pool.
+      await sleep(300);
+      return { stopping };
     });
-    await expect.poll(() => context.pool.totalCount - context.pool.idleCount, POLL_OPTIONS).toBe(1);
-    api.server.closeAllConnections();
-    await expect(response).rejects.toThrow();
-    const stopping = stop();
-    // Long enough for a server that does not wait to close its pool.
-    await sleep(300);
-    return { stopping };
-  });
   await stopping;
 
   expect(logLines).toEqual([]);

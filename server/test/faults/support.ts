@@ -31,7 +31,7 @@ export async function setUpProcesses() {
       PUSH_GATEWAY_URL: gateway.url,
       LOG_LEVEL: 'silent',
       PGAPPNAME: 'child',
-...environment,
+      ...environment,
     });
     onTestFinished(async () => void (await child.stop('SIGKILL')));
     return {

@@ -3,12 +3,16 @@ import { sql } from 'kysely';
 import times from 'lodash/times';
 import { expect, test } from 'vitest';
 import { runInTransaction } from '../../src/catalogue/transaction';
-import { type Database, IDLE_TRANSACTION_TIMEOUT_MS } from '../../src/database/connection';
+import {
+  type Database,
+  IDLE_TRANSACTION_TIMEOUT_MS,
+} from '../../src/database/connection';
 import { acquireLock, runWithLock } from '../../src/database/locks';
 import { POLL_OPTIONS } from '../support/server';
 import { setUpProcesses } from './support';
 
-const { server, getUser, startProcess, announceFilm, expectAnnouncementSent } = await setUpProcesses();
+const { server, getUser, startProcess, announceFilm, expectAnnouncementSent } =
+  await setUpProcesses();
 const { db, pool } = server.context;
 
 async function readTimeouts(connection: Database) {
@@ -21,12 +25,16 @@ async function readTimeouts(connection: Database) {
 
 async function waitForBackend(condition: string) {
   const query = `select from pg_stat_activity where datname = current_database() and ${condition}`;
-  await expect.poll(async () => (await pool.query(query)).rowCount, POLL_OPTIONS).toBeGreaterThan(0);
+  await expect
+    .poll(async () => (await pool.query(query)).rowCount, POLL_OPTIONS)
+    .toBeGreaterThan(0);
 }
 
 function runWithUserLocked<Result>(task: () => Promise<Result>) {
   return db.transaction().execute(async transaction => {
-    await sql`select from settings where user_id = ${getUser().id} for update`.execute(transaction);
+    await sql`select from settings where user_id = ${getUser().id} for update`.execute(
+      transaction,
+    );
     return task();
   });
 }
@@ -35,7 +43,9 @@ test('a server keeps serving while another is frozen in mid-write and an import 
   const frozen = await startProcess();
   const users = await Promise.all(times(15, () => server.createUser()));
   await runWithUserLocked(async () => {
-    frozen.sendRequest('PUT', '/film-state/film', { saved: true }).catch(() => {});
+    frozen
+      .sendRequest('PUT', '/film-state/film', { saved: true })
+      .catch(() => {});
     await waitForBackend("wait_event = 'transactionid'");
     process.kill(frozen.pid, 'SIGSTOP');
   });
@@ -48,7 +58,9 @@ test('a server keeps serving while another is frozen in mid-write and an import 
       user.request('GET', '/feed'),
     ]),
   );
-  expect(responses.map(response => response.statusCode)).toEqual(times(30, () => 200));
+  expect(responses.map(response => response.statusCode)).toEqual(
+    times(30, () => 200),
+  );
 
   // PostgreSQL ends the frozen transaction, although its process is still there.
   await importing;
@@ -64,12 +76,20 @@ test('a write that waits too long for a lock answers 503', async () => {
 });
 
 test('requests have statement, lock and idle transaction timeouts', async () => {
-  expect(await readTimeouts(db)).toEqual({ statement: '15s', lock: '3s', idle: '10s' });
+  expect(await readTimeouts(db)).toEqual({
+    statement: '15s',
+    lock: '3s',
+    idle: '10s',
+  });
 });
 
 test("an import has no short timeout until it blocks users' writes", async () => {
   await runInTransaction(pool, true, async transaction => {
-    expect(await readTimeouts(transaction)).toEqual({ statement: '0', lock: '0', idle: '1h' });
+    expect(await readTimeouts(transaction)).toEqual({
+      statement: '0',
+      lock: '0',
+      idle: '1h',
+    });
     await acquireLock(transaction, 'catalogueCommit');
     expect(await readTimeouts(transaction)).toMatchObject({ idle: '10s' });
   });
@@ -77,6 +97,8 @@ test("an import has no short timeout until it blocks users' writes", async () =>
 
 test('a running task keeps its lock past the idle transaction timeout', async () => {
   await expect(
-    runWithLock(db, 'filmChanges', () => sleep(IDLE_TRANSACTION_TIMEOUT_MS + 1000, 'finished')),
+    runWithLock(db, 'filmChanges', () =>
+      sleep(IDLE_TRANSACTION_TIMEOUT_MS + 1000, 'finished'),
+    ),
   ).resolves.toBe('finished');
 });
