@@ -1,4 +1,4 @@
-import type { Library } from '@forereel/core';
+import { type Library, STREAMING_OFFER_KINDS } from '@forereel/core';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { ServerContext } from '../context';
 import {
@@ -50,7 +50,7 @@ function selectSavedOffers({ userId, country }: LibraryParameters) {
     .where('state.user_id', '=', userId)
     .where(({ ref }) => ref('state.saved'))
     .where('offer.country', '=', country)
-    .where('offer.kind', 'in', ['stream', 'free'])
+    .where('offer.kind', 'in', STREAMING_OFFER_KINDS)
     .select(['offer.film_id', 'offer.service_name'])
     .distinct()
     .orderBy('offer.film_id')

@@ -9,6 +9,7 @@ import { AlertsSection } from './AlertsSection';
 import { CountrySection } from './CountrySection';
 import { LibrarySection } from './LibrarySection';
 import { PermissionBanner } from './PermissionBanner';
+import { RemindersSection } from './RemindersSection';
 import { SubscriptionSection } from './SubscriptionSection';
 
 export function SettingsPage() {
@@ -26,6 +27,7 @@ export function SettingsPage() {
         <PermissionBanner />
         <CountrySection settings={settings} />
         <AlertsSection account={account} settings={settings} />
+        <RemindersSection account={account} settings={settings} />
         <LibrarySection />
         <SubscriptionSection entitlement={account.entitlement} />
         <AccountSection email={account.user.email} />
