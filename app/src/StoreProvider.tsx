@@ -42,6 +42,7 @@ export function StoreProvider({ children }: { children: ReactNode }) {
   return (
     <View style={tw`flex-1 justify-center`}>
       <EmptyState
+        isError
         icon="alert-circle-outline"
         title="Forereel could not start"
         message="Its saved data did not open. Check that your phone has free space."

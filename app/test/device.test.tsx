@@ -40,7 +40,10 @@ beforeEach(() => jest.clearAllMocks());
 
 describe('the push service', () => {
   const NOTIFICATION = {
-    request: { identifier: 'id', content: { data: { film_id: 'film' } } },
+    request: {
+      identifier: 'id',
+      content: { data: { id: 'id', film_id: 'film' } },
+    },
   };
 
   test.each([
@@ -100,7 +103,11 @@ describe('the push service', () => {
       .mockReturnValueOnce({ notification: NOTIFICATION });
     const handler = jest.fn();
     createPushService().onReceive(handler);
-    expect(handler).toHaveBeenCalledWith({ filmId: 'film', wasTapped: true });
+    expect(handler).toHaveBeenCalledWith({
+      id: 'id',
+      filmId: 'film',
+      wasTapped: true,
+    });
   });
 
   test('shows the banner of a repeated id once', async () => {

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
-import { useStoreSelector } from '@/hooks/useStore';
-import { selectIsOffline } from '@/store/slices/device';
+import { useOpenSearch } from '@/hooks/useOpenSearch';
+import { useStoreDispatch } from '@/hooks/useStore';
+import { hasErrorCode } from '@/store/requestErrors';
+import { cacheBrowsingChanged } from '@/store/slices/session';
 import { EmptyState } from './EmptyState';
 
 interface Props {
@@ -14,12 +16,40 @@ interface Props {
 
 /** The loading, offline or error state of a query that has no data. */
 export function QueryFallback({ query, skeleton }: Props) {
-  const isOffline = useStoreSelector(selectIsOffline);
-  if (!query.error || query.isFetching) return skeleton;
+  const dispatch = useStoreDispatch();
+  const openSearch = useOpenSearch();
+  const { error } = query;
+  if (!error || query.isFetching) return skeleton;
 
+  if (hasErrorCode(error, 'unauthorized')) {
+    return (
+      <EmptyState
+        isError
+        icon="lock-closed-outline"
+        title="You are signed out"
+        message={error.message}
+        action={{
+          label: 'Sign in',
+          onPress: () => dispatch(cacheBrowsingChanged(false)),
+        }}
+      />
+    );
+  }
+  if (hasErrorCode(error, 'not_found')) {
+    return (
+      <EmptyState
+        isError
+        icon="help-circle-outline"
+        title="Not on Forereel"
+        message={error.message}
+        action={{ label: 'Search', onPress: openSearch }}
+      />
+    );
+  }
   const action = { label: 'Retry', onPress: query.refetch };
-  return isOffline ? (
+  return hasErrorCode(error, 'offline') ? (
     <EmptyState
+      isError
       icon="cloud-offline-outline"
       title="Not saved for offline"
       message="Connect to the internet to load this page."
@@ -27,9 +57,10 @@ export function QueryFallback({ query, skeleton }: Props) {
     />
   ) : (
     <EmptyState
+      isError
       icon="alert-circle-outline"
       title="That did not load"
-      message={query.error.message}
+      message={error.message}
       action={action}
     />
   );

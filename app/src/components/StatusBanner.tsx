@@ -7,6 +7,7 @@ import {
   useStoreDispatch,
   useStoreSelector,
 } from '@/hooks/useStore';
+import { selectHasFailedQuery } from '@/store/selectors';
 import { selectIsOffline } from '@/store/slices/device';
 import {
   cacheBrowsingChanged,
@@ -17,11 +18,12 @@ import { Card } from './Card';
 import { DetailRow } from './DetailRow';
 import { TextButton } from './TextButton';
 
-/** Says why a page shows cached data: the session has ended or the device is offline. */
+/** Says why a page shows cached data: the session has ended, the device is offline or the server fails. */
 export function StatusBanner({ fetchedAt }: { fetchedAt: number | undefined }) {
   const dispatch = useStoreDispatch();
   const locale = useDateLocale();
   const isOffline = useStoreSelector(selectIsOffline);
+  const hasFailedQuery = useStoreSelector(selectHasFailedQuery);
   const isSessionExpired = useStoreSelector(selectIsSessionExpired);
 
   if (isSessionExpired) {
@@ -40,7 +42,7 @@ export function StatusBanner({ fetchedAt }: { fetchedAt: number | undefined }) {
       </Card>
     );
   }
-  if (!isOffline || fetchedAt === undefined) return null;
+  if (!(isOffline || hasFailedQuery) || fetchedAt === undefined) return null;
 
   const date = dayjs(fetchedAt).format('YYYY-MM-DD');
   const time = dayjs(fetchedAt).format('HH:mm');
@@ -51,9 +53,9 @@ export function StatusBanner({ fetchedAt }: { fetchedAt: number | undefined }) {
   return (
     <Card role="status" style={styles.banner}>
       <DetailRow
-        icon="cloud-offline"
+        icon={isOffline ? 'cloud-offline' : 'alert-circle'}
         color="gold"
-        label={`Offline – last updated ${updatedAt}`}
+        label={`${isOffline ? 'Offline' : 'Can’t refresh'} – last updated ${updatedAt}`}
       />
     </Card>
   );

@@ -1,15 +1,18 @@
+import { useMemo } from 'react';
 import { api } from '@/store/api';
+import { markAlertsRead, selectReadSelections } from '@/store/selectors';
 import { useStoreSelector } from './useStore';
 
-const POLLING_INTERVAL_MS = 60_000;
-
-/** Polls, so that news reaches the inbox even when no push arrives. */
+/** The inbox, with the alerts that this phone has read marked at once. */
 export function useAlerts() {
   const isDenied = useStoreSelector(
     state => state.device.permission === 'denied',
   );
-  return api.useGetAlertsInfiniteQuery(
-    { countdowns: !isDenied },
-    { pollingInterval: POLLING_INTERVAL_MS },
+  const selections = useStoreSelector(selectReadSelections);
+  const query = api.useGetAlertsInfiniteQuery({ countdowns: !isDenied });
+  const data = useMemo(
+    () => query.data && { pages: markAlertsRead(query.data.pages, selections) },
+    [query.data, selections],
   );
+  return { ...query, data };
 }

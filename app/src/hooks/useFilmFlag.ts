@@ -1,15 +1,11 @@
 import type { FilmSummary } from '@forereel/core';
 import { selectFlaggedFilmIds } from '@/store/selectors';
-import { submitUndoableWrite } from '@/store/submitWrite';
+import { toggleFilmFlag } from '@/store/taps';
+import type { FilmFlag } from '@/store/writes';
 import { playLightHaptic } from './haptics';
 import { useStoreDispatch, useStoreSelector } from './useStore';
 
-export type FilmFlag = 'saved' | 'hidden';
-
-const RESULT_TEXTS = {
-  saved: { on: 'saved to your library', off: 'removed from Saved' },
-  hidden: { on: 'hidden', off: 'is no longer hidden' },
-};
+export type { FilmFlag };
 
 export function useFilmFlag(film: FilmSummary, flag: FilmFlag) {
   const dispatch = useStoreDispatch();
@@ -18,14 +14,7 @@ export function useFilmFlag(film: FilmSummary, flag: FilmFlag) {
   );
 
   function toggleFlag() {
-    playLightHaptic();
-    const write = { type: flag, film, value: !isSet };
-    dispatch(
-      submitUndoableWrite(
-        write,
-        `${film.title} ${RESULT_TEXTS[flag][isSet ? 'off' : 'on']}`,
-      ),
-    );
+    if (dispatch(toggleFilmFlag(film, flag))) playLightHaptic();
   }
 
   return { isSet, toggleFlag };

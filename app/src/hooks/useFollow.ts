@@ -1,6 +1,6 @@
 import type { Follow } from '@forereel/core';
 import { selectFollowsByKey } from '@/store/selectors';
-import { submitUndoableWrite, submitWrite } from '@/store/submitWrite';
+import { toggleTargetFollow } from '@/store/taps';
 import { getTargetKey } from '@/store/writes';
 import { playLightHaptic } from './haptics';
 import { useStoreDispatch, useStoreSelector } from './useStore';
@@ -12,15 +12,7 @@ export function useFollow(target: Follow) {
   );
 
   function toggleFollow() {
-    playLightHaptic();
-    if (follow) {
-      dispatch(
-        submitUndoableWrite(
-          { type: 'unfollow', follow },
-          `Unfollowed ${follow.name}`,
-        ),
-      );
-    } else dispatch(submitWrite({ type: 'follow', follow: target }));
+    if (dispatch(toggleTargetFollow(target))) playLightHaptic();
   }
 
   return { follow, isFollowing: follow !== undefined, toggleFollow };

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useServices } from '@/services/context';
-import { api } from '@/store/api';
+import { checkForChanges } from '@/store/refetch';
+import { submitWrite } from '@/store/submitWrite';
 import { useOpenTarget } from './useOpenTarget';
 import { useStoreDispatch } from './useStore';
 
@@ -13,11 +14,13 @@ export function useNotificationRouting() {
 
   useEffect(
     () =>
-      push.onReceive(({ filmId, wasTapped }) => {
-        dispatch(api.util.invalidateTags(['Alerts', 'Releases', 'Library']));
+      push.onReceive(({ id, filmId, wasTapped }) => {
+        dispatch(checkForChanges());
         if (!wasTapped) return;
-        if (filmId) openTarget('film', filmId);
-        else navigation.navigate('Alerts');
+        // A digest's alerts stay unread, so that the inbox shows which they are.
+        if (!filmId) return navigation.navigate('Alerts');
+        if (id) dispatch(submitWrite({ type: 'read', selection: { id } }));
+        openTarget('film', filmId);
       }),
     [push, dispatch, navigation, openTarget],
   );

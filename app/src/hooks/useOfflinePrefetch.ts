@@ -1,21 +1,27 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { useEffect } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useServices } from '@/services/context';
-import type { RootState } from '@/store';
 import { api } from '@/store/api';
 import { prefetchFilmPages } from '@/store/prefetch';
-import { selectLibrary, selectNextFilms } from '@/store/selectors';
+import {
+  selectCountry,
+  selectLibrary,
+  selectNextFilms,
+} from '@/store/selectors';
 import { selectIsOffline } from '@/store/slices/device';
 import { useStoreDispatch, useStoreSelector } from './useStore';
 
 // Leaves the first seconds after a launch or a tap to the visible screen.
 const PREFETCH_DELAY_MS = 1500;
+// An imported watchlist can have thousands.
+const MAX_SAVED_FILMS = 100;
 
-function selectPrefetchFilmIds(state: RootState) {
-  return [...selectNextFilms(state), ...selectLibrary(state).saved].map(
-    film => film.id,
-  );
-}
+/** A summary keeps its identity until it changes, and then its page must be checked again. */
+const selectPrefetchFilms = createSelector(
+  [selectNextFilms, selectLibrary],
+  (nextFilms, { saved }) => [...nextFilms, ...saved.slice(0, MAX_SAVED_FILMS)],
+);
 
 /** Caches every tab's data and the likeliest film pages, whether or not they were opened. */
 export function useOfflinePrefetch() {
@@ -26,11 +32,13 @@ export function useOfflinePrefetch() {
 
   const { crashReporter } = useServices();
   const dispatch = useStoreDispatch();
-  const filmIds = useStoreSelector(selectPrefetchFilmIds, shallowEqual);
+  const films = useStoreSelector(selectPrefetchFilms, shallowEqual);
+  const country = useStoreSelector(selectCountry);
   const isOffline = useStoreSelector(selectIsOffline);
 
   useEffect(() => {
     if (isOffline) return;
+    const filmIds = films.map(film => film.id);
     const controller = new AbortController();
     const timer = setTimeout(
       () =>
@@ -43,5 +51,5 @@ export function useOfflinePrefetch() {
       clearTimeout(timer);
       controller.abort();
     };
-  }, [filmIds, isOffline, dispatch, crashReporter]);
+  }, [films, country, isOffline, dispatch, crashReporter]);
 }

@@ -1,23 +1,25 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '@/services/context';
+import { checkForChanges } from '@/store/refetch';
+import { selectNeedsRetry } from '@/store/selectors';
 import { deviceChanged } from '@/store/slices/device';
-import { syncWithServer, updateToday } from '@/store/sync';
+import { registerDevice, syncWithServer, updateToday } from '@/store/sync';
+import { useIsInForeground } from './useIsInForeground';
+import { useRetry } from './useRetry';
 import { useStoreDispatch, useStoreSelector } from './useStore';
 
-const RETRY_INTERVAL_MS = 5000;
+const POLL_INTERVAL_MS = 30_000;
 const CLOCK_INTERVAL_MS = 5000;
 
-/** Syncs on sign-in, launch, resume and reconnect, and keeps retrying while work is left. */
+/** Syncs on sign-in, launch, resume and reconnect, retries what failed, and polls for changes. */
 export function useSync() {
-  const { network } = useServices();
+  const { network, push } = useServices();
   const dispatch = useStoreDispatch();
   const token = useStoreSelector(state => state.session.token);
   const isConnected = useStoreSelector(state => state.device.isConnected);
-  const needsRetry = useStoreSelector(
-    ({ device, outbox, settings }) =>
-      !device.isServerReachable || outbox.length > 0 || !settings.account,
-  );
+  const needsRetry = useStoreSelector(selectNeedsRetry);
+  const shouldPoll = useIsInForeground() && token !== null && !needsRetry;
 
   useEffect(
     () =>
@@ -25,6 +27,11 @@ export function useSync() {
         dispatch(deviceChanged({ isConnected: value })),
       ),
     [network, dispatch],
+  );
+
+  useEffect(
+    () => push.onTokenChange(device => dispatch(registerDevice(device))),
+    [push, dispatch],
   );
 
   useEffect(() => {
@@ -41,16 +48,14 @@ export function useSync() {
     return () => subscription.remove();
   }, [token, isConnected, dispatch]);
 
+  useRetry(token !== null && needsRetry, syncWithServer);
+
   useEffect(() => {
-    if (!token || !isConnected || !needsRetry) return;
-    // A sync that waits for a timeout outlasts the interval, and retries must not pile up.
-    let isSyncing = false;
-    const timer = setInterval(async () => {
-      if (isSyncing) return;
-      isSyncing = true;
-      await dispatch(syncWithServer());
-      isSyncing = false;
-    }, RETRY_INTERVAL_MS);
+    if (!shouldPoll) return;
+    const timer = setInterval(
+      () => dispatch(checkForChanges()),
+      POLL_INTERVAL_MS,
+    );
     return () => clearInterval(timer);
-  }, [token, isConnected, needsRetry, dispatch]);
+  }, [shouldPoll, dispatch]);
 }

@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { FollowOptionsSheet } from '@/components/FollowOptionsSheet';
 import { PermissionPrompt } from '@/components/PermissionPrompt';
 import { RolesSheet } from '@/components/RolesSheet';
+import { UnfollowDialog } from '@/components/UnfollowDialog';
 import { useLocalReminders } from '@/hooks/useLocalReminders';
 import { useNotificationRouting } from '@/hooks/useNotificationRouting';
 import { useOfflinePrefetch } from '@/hooks/useOfflinePrefetch';
-import { useStoreSelector } from '@/hooks/useStore';
+import { useStoreDispatch, useStoreSelector } from '@/hooks/useStore';
+import { paywallOpened } from '@/store/slices/blockedFollows';
 
 /** The background work and overlays that belong to no single page. */
 export function SignedInEffects() {
@@ -14,17 +17,28 @@ export function SignedInEffects() {
   useOfflinePrefetch();
 
   const navigation = useNavigation();
-  const blockedFollow = useStoreSelector(state => state.overlays.blockedFollow);
+  const dispatch = useStoreDispatch();
+  const shouldOpenPaywall = useStoreSelector(
+    state => state.blockedFollows.shouldOpenPaywall,
+  );
+  const unconfirmedUnfollow = useStoreSelector(
+    state => state.overlays.unconfirmedUnfollow,
+  );
+  const optionsFollow = useStoreSelector(state => state.overlays.optionsFollow);
   const rolesFollow = useStoreSelector(state => state.overlays.rolesFollow);
 
   useEffect(() => {
-    if (blockedFollow) navigation.navigate('Paywall');
-  }, [blockedFollow, navigation]);
+    if (!shouldOpenPaywall) return;
+    dispatch(paywallOpened());
+    navigation.navigate('Paywall');
+  }, [shouldOpenPaywall, dispatch, navigation]);
 
   return (
     <>
       <PermissionPrompt />
+      {optionsFollow && <FollowOptionsSheet follow={optionsFollow} />}
       {rolesFollow && <RolesSheet follow={rolesFollow} />}
+      {unconfirmedUnfollow && <UnfollowDialog follow={unconfirmedUnfollow} />}
     </>
   );
 }

@@ -1,35 +1,45 @@
-import type {
-  Account,
-  AlertsPage,
-  AppleSignIn,
-  Calendar,
-  Device,
-  Entitlement,
-  Feed,
-  FilmDetail,
-  FilmState,
-  FollowResult,
-  Library,
-  MarkAlertsRead,
-  PersonDetail,
-  Reminder,
-  SearchQuery,
-  SearchResults,
-  Session,
-  Settings,
-  SettingsUpdate,
-  StudioDetail,
-  Suggestions,
-  VerifySignIn,
+import {
+  type Account,
+  type AlertsPage,
+  alertsPageSchema,
+  type AppleSignIn,
+  type Calendar,
+  calendarSchema,
+  type Device,
+  type Entitlement,
+  type Feed,
+  feedSchema,
+  type FilmDetail,
+  filmDetailSchema,
+  type FilmState,
+  type FollowResult,
+  type Library,
+  librarySchema,
+  type MarkAlertsRead,
+  type PersonDetail,
+  personDetailSchema,
+  type Reminder,
+  remindersSchema,
+  type Role,
+  type SearchQuery,
+  type SearchResults,
+  type Session,
+  type Settings,
+  type SettingsUpdate,
+  type StudioDetail,
+  studioDetailSchema,
+  type Suggestions,
+  type SyncStatus,
+  type VerifySignIn,
 } from '@forereel/core';
 import { createApi } from '@reduxjs/toolkit/query/react';
+import type { ZodType } from 'zod';
 import { sendRequest } from './request';
 import type { Fetched } from './storage';
 import { type QueuedWrite, toRequest } from './writes';
 
-const STALE_AFTER_SECONDS = 60;
-// iOS keeps at most 64 scheduled notifications.
-const MAX_LOCAL_REMINDERS = 60;
+// Leaves room for the reminders that are already due, beside those that a phone can schedule.
+const REMINDER_LIMIT = 200;
 
 export const ALL_TAGS = [
   'Account',
@@ -39,9 +49,13 @@ export const ALL_TAGS = [
   'Catalogue',
 ] as const;
 
+/** Keeps the result of the latest push registration in the store. */
+export const DEVICE_CACHE_KEY = 'device';
+
 export interface ProfileKey {
   type: 'person' | 'studio';
   id: string;
+  role?: Role;
 }
 
 const offsetPagination = {
@@ -49,14 +63,25 @@ const offsetPagination = {
   getNextPageParam: (page: { next_offset: number | null }) => page.next_offset,
 };
 
+/** A later page is not cached, because revalidating it would refetch every page before it. */
+function cacheFirstPage(offset: number, cacheSchema: ZodType<object>) {
+  return offset === 0 ? { cacheSchema } : {};
+}
+
 export function getFilmUrl(id: string) {
   return `/films/${encodeURIComponent(id)}`;
+}
+
+function getProfileUrl({ type, id, role }: ProfileKey, offset: number) {
+  const path = `/${type === 'person' ? 'people' : 'studios'}/${encodeURIComponent(id)}`;
+  return `${path}?offset=${offset}${role ? `&role=${role}` : ''}`;
 }
 
 export const api = createApi({
   baseQuery: sendRequest,
   tagTypes: ALL_TAGS,
-  refetchOnMountOrArgChange: STALE_AFTER_SECONDS,
+  // By default one stalled request would hold back every refetch.
+  invalidationBehavior: 'immediately',
   endpoints: build => ({
     requestSignInMail: build.mutation<unknown, string>({
       query: email => ({
@@ -78,15 +103,25 @@ export const api = createApi({
       query: () => ({ method: 'DELETE', url: '/auth/session' }),
     }),
 
+    getSyncStatus: build.query<SyncStatus, void>({
+      query: () => ({ url: '/sync' }),
+      keepUnusedDataFor: Infinity,
+    }),
+
     getAccount: build.query<Account, void>({
-      query: () => ({ url: '/account' }),
+      query: () => ({ url: '/account', isOrdered: true }),
       providesTags: ['Account'],
     }),
     deleteAccount: build.mutation<unknown, void>({
       query: () => ({ method: 'DELETE', url: '/account' }),
     }),
     updateSettings: build.mutation<Settings, SettingsUpdate>({
-      query: body => ({ method: 'PUT', url: '/settings', body }),
+      query: body => ({
+        method: 'PUT',
+        url: '/settings',
+        body,
+        isOrdered: true,
+      }),
       invalidatesTags: result => (result ? ALL_TAGS : []),
     }),
     claimPurchase: build.mutation<Entitlement, string>({
@@ -94,14 +129,17 @@ export const api = createApi({
         method: 'POST',
         url: '/entitlement',
         body: { receipt },
+        isOrdered: true,
       }),
       invalidatesTags: result => (result ? ALL_TAGS : []),
     }),
-    registerDevice: build.mutation<unknown, Device>({
-      query: body => ({ method: 'PUT', url: '/devices', body }),
-    }),
-    unregisterDevice: build.mutation<unknown, void>({
-      query: () => ({ method: 'DELETE', url: '/devices' }),
+    setDevice: build.mutation<unknown, Device | null>({
+      query: device => ({
+        method: device ? 'PUT' : 'DELETE',
+        url: '/devices',
+        body: device ?? undefined,
+        isOrdered: true,
+      }),
     }),
     setCalendarSubscription: build.mutation<unknown, boolean>({
       query: isEnabled => ({
@@ -112,7 +150,7 @@ export const api = createApi({
     }),
 
     getLibrary: build.query<Fetched<Library>, void>({
-      query: () => ({ url: '/library', isCached: true }),
+      query: () => ({ url: '/library', cacheSchema: librarySchema }),
       providesTags: ['Library'],
     }),
     sendWrite: build.mutation<FollowResult | FilmState, QueuedWrite>({
@@ -120,21 +158,30 @@ export const api = createApi({
     }),
 
     getFeed: build.query<Fetched<Feed>, void>({
-      query: () => ({ url: '/feed', isCached: true }),
+      query: () => ({
+        url: '/feed',
+        params: { hidden: true },
+        cacheSchema: feedSchema,
+      }),
       providesTags: ['Releases'],
     }),
     getCalendar: build.query<Fetched<Calendar>, void>({
-      query: () => ({ url: '/calendar', isCached: true }),
+      query: () => ({
+        url: '/calendar',
+        params: { hidden: true },
+        cacheSchema: calendarSchema,
+      }),
       providesTags: ['Releases'],
     }),
     getFilm: build.query<Fetched<FilmDetail>, string>({
-      query: id => ({ url: getFilmUrl(id), isCached: true }),
+      query: id => ({ url: getFilmUrl(id), cacheSchema: filmDetailSchema }),
       providesTags: ['Releases'],
     }),
-    getPendingReminders: build.query<{ items: Reminder[] }, void>({
+    getReminders: build.query<Fetched<{ items: Reminder[] }>, void>({
       query: () => ({
-        url: `/reminders?status=pending&limit=${MAX_LOCAL_REMINDERS}`,
-        isCached: true,
+        url: '/reminders',
+        params: { current: true, limit: REMINDER_LIMIT },
+        cacheSchema: remindersSchema,
       }),
       providesTags: ['Releases'],
     }),
@@ -147,7 +194,7 @@ export const api = createApi({
       infiniteQueryOptions: offsetPagination,
       query: ({ queryArg, pageParam }) => ({
         url: `/alerts?countdowns=${queryArg.countdowns}&offset=${pageParam}`,
-        isCached: true,
+        ...cacheFirstPage(pageParam, alertsPageSchema),
       }),
       providesTags: ['Alerts'],
     }),
@@ -162,9 +209,12 @@ export const api = createApi({
       number
     >({
       infiniteQueryOptions: offsetPagination,
-      query: ({ queryArg: { type, id }, pageParam }) => ({
-        url: `/${type === 'person' ? 'people' : 'studios'}/${encodeURIComponent(id)}?offset=${pageParam}`,
-        isCached: true,
+      query: ({ queryArg, pageParam }) => ({
+        url: getProfileUrl(queryArg, pageParam),
+        ...cacheFirstPage(
+          pageParam,
+          queryArg.type === 'person' ? personDetailSchema : studioDetailSchema,
+        ),
       }),
       providesTags: ['Catalogue'],
     }),

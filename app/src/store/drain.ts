@@ -1,147 +1,98 @@
-import {
-  type Follow,
-  formatCount,
-  FREE_LIMITS,
-  joinLabels,
-} from '@forereel/core';
 import type { Thunk } from '.';
 import { api } from './api';
-import type { RequestError } from './request';
-import { selectFollowCounts, selectIsNearLimit } from './selectors';
-import { writeSent, writesRemoved } from './slices/outbox';
-import { blockedFollowChanged, noticeShown } from './slices/overlays';
-import type { QueuedWrite, Write } from './writes';
+import { refetchData, removeWrites } from './refetch';
+import { hasErrorCode, type RequestError } from './requestErrors';
+import { writeChanged } from './slices/outbox';
+import { handleRefusal, showFollowResult } from './writeResults';
+import type { QueuedWrite } from './writes';
 
-/** The errors that a retry cannot change. */
-const REFUSAL_CODES: RequestError['error'][] = [
-  'invalid_request',
-  'limit_reached',
-  'not_found',
-];
-const SERVER_FAULT_CODES: RequestError['error'][] = [
-  'invalid_request',
-  'internal_error',
-  'unavailable',
-];
-
-function showFollowResult(follow: Follow, addedFilmCount: number): Thunk<void> {
-  return (dispatch, getState) => {
-    const state = getState();
-    const message = joinLabels(
-      addedFilmCount > 0
-        ? `${formatCount(addedFilmCount, 'upcoming film')} added to your feed`
-        : `Following ${follow.name}`,
-      selectIsNearLimit(state) &&
-        `${selectFollowCounts(state).follows} of ${FREE_LIMITS.follows}`,
+/** Reports a fault of the server's or the app's once, however often the write is retried. */
+function reportFailure(
+  { id, write, isReported }: QueuedWrite,
+  error: RequestError,
+): Thunk {
+  return async (dispatch, _getState, { services, storage }) => {
+    const isFault = hasErrorCode(
+      error,
+      'invalid_request',
+      'internal_error',
+      'unavailable',
     );
-    const canNarrowRoles =
-      follow.target_type === 'person' && follow.roles === null;
-    dispatch(
-      noticeShown({
-        message,
-        rolesFollow: canNarrowRoles ? follow : undefined,
-      }),
+    if (!isFault || isReported) return;
+    dispatch(writeChanged({ id, isReported: true }));
+    services.crashReporter.recordError(
+      new Error(`Syncing a ${write.type} write failed with ${error.error}`),
     );
-  };
-}
-
-function createRefusalAction(write: Write, { limit, message }: RequestError) {
-  if (limit && 'follow' in write) {
-    return blockedFollowChanged({ limit, follow: write.follow });
-  }
-  const name = 'follow' in write ? write.follow.name : write.film.title;
-  return noticeShown({
-    message: `Your change to ${name} was undone. ${message}`,
-  });
-}
-
-function removeWrites(ids: string[]): Thunk {
-  return (dispatch, _getState, { storage }) => {
-    dispatch(writesRemoved(ids));
-    return storage.outbox.remove(ids);
+    await storage.outbox.markReported(id);
   };
 }
 
 /** Resolves to false when `queued` must be retried later. */
 function sendWrite(queued: QueuedWrite): Thunk<Promise<boolean>> {
-  return async (dispatch, getState, { services, storage }) => {
+  return async (dispatch, getState, { storage }) => {
+    const { id, write } = queued;
     const response = await dispatch(
       api.endpoints.sendWrite.initiate(queued, { track: false }),
     );
     if (response.data) {
-      dispatch(writeSent(queued.id));
+      dispatch(writeChanged({ id, isSent: true }));
       // A later tap has its own notice, which this one must not replace.
-      const isLatestWrite = getState().outbox.at(-1)?.id === queued.id;
+      const isLatestWrite = getState().outbox.at(-1)?.id === id;
       if (
         isLatestWrite &&
-        queued.write.type === 'follow' &&
+        write.type === 'follow' &&
         'following' in response.data &&
         response.data.following
       ) {
         dispatch(
-          showFollowResult(queued.write.follow, response.data.added_film_count),
+          showFollowResult(write.follow, response.data.added_film_count),
         );
       }
-      await storage.outbox.markSent(queued.id);
+      await storage.outbox.markSent(id);
       return true;
     }
 
     const error = response.error as RequestError;
-    if (SERVER_FAULT_CODES.includes(error.error)) {
-      services.crashReporter.recordError(
-        new Error(
-          `Syncing a ${queued.write.type} write failed with ${error.error}`,
-        ),
-      );
-    }
-    if (!REFUSAL_CODES.includes(error.error)) return false;
-    dispatch(createRefusalAction(queued.write, error));
-    await dispatch(removeWrites([queued.id]));
-    dispatch(api.util.invalidateTags(['Account', 'Library']));
+    dispatch(writeChanged({ id, hasFailed: true }));
+    await dispatch(reportFailure(queued, error));
+    const isRefused = hasErrorCode(
+      error,
+      'invalid_request',
+      'limit_reached',
+      'not_found',
+    );
+    if (!isRefused) return false;
+    await dispatch(handleRefusal(queued, error));
+    await dispatch(removeWrites([id]));
     return true;
   };
 }
 
-/** Drops the sent writes once a library response that includes them has arrived. */
-function confirmSentWrites(): Thunk {
-  return async (dispatch, getState) => {
-    const sentIds = getState()
-      .outbox.filter(queued => queued.isSent)
-      .map(queued => queued.id);
-    if (sentIds.length === 0) return;
-    // A request that is already in flight may predate the writes.
-    while (api.endpoints.getLibrary.select()(getState()).isLoading) {
-      await dispatch(
-        api.endpoints.getLibrary.initiate(undefined, { subscribe: false }),
-      );
-    }
-    const { isSuccess } = await dispatch(
-      api.endpoints.getLibrary.initiate(undefined, {
-        forceRefetch: true,
-        subscribe: false,
-      }),
-    );
-    dispatch(api.util.invalidateTags(['Releases']));
-    if (isSuccess) await dispatch(removeWrites(sentIds));
-  };
-}
-
-/** Sends the queued writes in order, stopping at the first that needs a retry. */
-export function drainOutbox(): Thunk {
+/** Sends the queued writes in order. Resolves to false if it stopped at one that needs a retry. */
+export function sendQueuedWrites(): Thunk<Promise<boolean>> {
   return (dispatch, getState, dependencies) => {
     const findNextWrite = () =>
       getState().outbox.find(queued => !queued.isSent);
 
-    async function sendAllWrites() {
+    // Taps made during a stalled request share one attempt, rather than each waiting for its own timeout.
+    dependencies.waitingDrain ??= dependencies.enqueueDrain(async () => {
+      dependencies.waitingDrain = undefined;
       for (let queued = findNextWrite(); queued; queued = findNextWrite()) {
-        if (!(await dispatch(sendWrite(queued)))) return;
+        if (!(await dispatch(sendWrite(queued)))) return false;
       }
-      await dispatch(confirmSentWrites());
-    }
+      return true;
+    });
+    return dependencies.waitingDrain;
+  };
+}
 
-    dependencies.lastDrain = dependencies.lastDrain
-      .then(sendAllWrites)
-      .catch(dependencies.services.crashReporter.recordError);
-    return dependencies.lastDrain;
+/** Sends the queued writes, and refetches what they change. */
+export function drainOutbox(): Thunk {
+  return async (dispatch, _getState, { services }) => {
+    try {
+      if (await dispatch(sendQueuedWrites())) await dispatch(refetchData([]));
+    } catch (error) {
+      services.crashReporter.recordError(error as Error);
+    }
   };
 }

@@ -1,44 +1,57 @@
 import {
   combineReducers,
   configureStore,
-  isFulfilled,
-  type Middleware,
   type ThunkAction,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import { persistReducer, persistStore } from 'redux-persist';
+import { type Persistor, persistStore } from 'redux-persist';
+import { z } from 'zod';
 import type { Services } from '@/services/types';
 import { api } from './api';
-import type { RequestMeta, StoreDependencies } from './request';
+import { createListeners } from './listeners';
+import { persistSlice } from './persistence';
+import type { RequestDependencies } from './request';
+import { selectCountry, selectIsOutdatedPage } from './selectors';
+import { createSerialQueue, type SerialQueue } from './serialQueue';
+import {
+  blockedFollowsSlice,
+  blockedFollowsStateSchema,
+} from './slices/blockedFollows';
 import { deviceSlice } from './slices/device';
 import { outboxSlice } from './slices/outbox';
 import { overlaysSlice } from './slices/overlays';
+import { purchaseSlice, purchaseStateSchema } from './slices/purchase';
 import { sessionSlice } from './slices/session';
-import { settingsSlice } from './slices/settings';
+import { settingsSlice, settingsStateSchema } from './slices/settings';
+import { signInSlice, signInStateSchema } from './slices/signIn';
 import { createStorage, type Storage } from './storage';
 import { migrateDatabase } from './storage/migrations';
 
-interface ThunkDependencies extends StoreDependencies {
-  /** The latest outbox drain. Each new one waits for it, which keeps writes in order. */
-  lastDrain: Promise<void>;
-}
-
-interface QueryActionMeta {
-  baseQueryMeta?: RequestMeta;
-  arg: { endpointName: keyof typeof api.endpoints; originalArgs: never };
+export interface ThunkDependencies extends RequestDependencies {
+  /** Keeps the outbox's drains, and so its writes, in order. */
+  enqueueDrain: SerialQueue;
+  /** The drain that has yet to start, which later callers share. */
+  waitingDrain?: Promise<boolean>;
+  /** The key of the row that a tap has just removed. */
+  removedRowKey?: string;
+  /** Resolves once the persisted slices are in SQLite. */
+  flushState(): Promise<unknown>;
 }
 
 function createReducer(storage: Storage) {
-  // On a timeout redux-persist would overwrite the stored state with the initial one.
-  const options = { storage: storage.persistedState, version: 1, timeout: 0 };
   return combineReducers({
-    session: persistReducer(
-      { ...options, key: 'session', whitelist: ['userId'] },
-      sessionSlice.reducer,
+    session: persistSlice(
+      storage,
+      sessionSlice,
+      z.object({ userId: z.string().nullable() }),
     ),
-    settings: persistReducer(
-      { ...options, key: 'settings', blacklist: ['pendingUpdates'] },
-      settingsSlice.reducer,
+    settings: persistSlice(storage, settingsSlice, settingsStateSchema),
+    signIn: persistSlice(storage, signInSlice, signInStateSchema),
+    purchase: persistSlice(storage, purchaseSlice, purchaseStateSchema),
+    blockedFollows: persistSlice(
+      storage,
+      blockedFollowsSlice,
+      blockedFollowsStateSchema,
     ),
     device: deviceSlice.reducer,
     outbox: outboxSlice.reducer,
@@ -47,43 +60,34 @@ function createReducer(storage: Storage) {
   });
 }
 
-/** Follows every answer from the SQLite cache with a request to the server. */
-const revalidateCachedQueries: Middleware = store => next => action => {
-  const result = next(action);
-  if (isFulfilled(action)) {
-    const { baseQueryMeta, arg } = action.meta as QueryActionMeta;
-    if (baseQueryMeta?.isFromCache) {
-      const refetch = api.endpoints[arg.endpointName].initiate(
-        arg.originalArgs,
-        { forceRefetch: true, subscribe: false },
-      );
-      store.dispatch(refetch as unknown as UnknownAction);
-    }
-  }
-  return result;
-};
-
 /** Resolves to a store whose persisted slices are loaded. */
 export async function createStore(services: Services) {
   const database = await services.openDatabase();
   await migrateDatabase(database);
   const storage = createStorage(database);
-  const extraArgument: ThunkDependencies = {
+  const dependencies: ThunkDependencies = {
     services,
     storage,
-    lastDrain: Promise.resolve(),
+    enqueueRequest: createSerialQueue(),
+    enqueueDrain: createSerialQueue(),
+    getCountry: () => selectCountry(store.getState()),
+    isOutdatedPage: page => selectIsOutdatedPage(store.getState(), page),
+    flushState: () => persistor.flush(),
   };
   const store = configureStore({
     reducer: createReducer(storage),
     middleware: getDefaultMiddleware =>
       // Both checks walk every cached response on each action.
       getDefaultMiddleware({
-        thunk: { extraArgument },
+        thunk: { extraArgument: dependencies },
         serializableCheck: false,
         immutableCheck: false,
-      }).concat(revalidateCachedQueries, api.middleware),
+      }).concat(createListeners(), api.middleware),
   });
-  await new Promise<void>(resolve => persistStore(store, null, resolve));
+  let persistor: Persistor;
+  await new Promise<void>(resolve => {
+    persistor = persistStore(store, null, resolve);
+  });
   return store;
 }
 

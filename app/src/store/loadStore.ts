@@ -1,12 +1,36 @@
+import { feedSchema, librarySchema } from '@forereel/core';
 import type { Services } from '@/services/types';
-import { createStore } from '.';
+import { createStore, type Thunk } from '.';
+import { api } from './api';
 import { restoreSession } from './authentication';
 import { updateToday } from './sync';
+
+/** Lets the Feed draw once, without a skeleton, and gives stored pages the lists to be checked against. */
+function restoreLists(): Thunk {
+  return async (dispatch, getState, { storage }) => {
+    const { userId } = getState().session;
+    if (!userId) return;
+    const [library, feed] = await Promise.all([
+      storage.responses.get(userId, '/library', librarySchema),
+      storage.responses.get(userId, '/feed', feedSchema),
+    ]);
+    if (!library || !feed) return;
+    dispatch(
+      api.util.upsertQueryEntries([
+        { endpointName: 'getLibrary', arg: undefined, value: library },
+        { endpointName: 'getFeed', arg: undefined, value: feed },
+      ]),
+    );
+  };
+}
 
 /** Resolves to a store that holds everything the first screen needs from the device. */
 export async function loadStore(services: Services) {
   const store = await createStore(services);
   store.dispatch(updateToday());
-  await store.dispatch(restoreSession());
+  await Promise.all([
+    store.dispatch(restoreSession()),
+    store.dispatch(restoreLists()),
+  ]);
   return store;
 }

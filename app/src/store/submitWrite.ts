@@ -7,12 +7,13 @@ import {
   selectIsPro,
   selectLibrary,
 } from './selectors';
+import { followBlocked, selectBlockedFollows } from './slices/blockedFollows';
 import { selectIsOffline } from './slices/device';
 import { writeQueued } from './slices/outbox';
-import { blockedFollowChanged, noticeShown } from './slices/overlays';
+import { noticeShown } from './slices/overlays';
 import { getTargetKey, type Write } from './writes';
 
-/** Stays after every write this device knows of, even when its clock is behind. */
+/** The time by the server's clock, but after every write that this device knows of. */
 function getNextWriteTime(state: RootState, now: Date) {
   const knownTimes = [
     selectLibrary(state).updated_at,
@@ -20,7 +21,7 @@ function getNextWriteTime(state: RootState, now: Date) {
   ];
   return new Date(
     Math.max(
-      now.getTime(),
+      now.getTime() + state.settings.clockOffsetMs,
       ...knownTimes.map(time => (time ? Date.parse(time) + 1 : 0)),
     ),
   ).toISOString();
@@ -42,13 +43,14 @@ export function submitWrite(write: Write): Thunk {
         ? null
         : findExceededLimit(selectFollowCounts(state), follow.target_type);
       if (limit) {
-        dispatch(blockedFollowChanged({ limit, follow }));
+        dispatch(followBlocked({ follow, limit, wasQueued: false }));
         return;
       }
       if (selectIsOffline(state)) {
+        const effect = follow.film ? 'Its alerts start' : 'Your feed updates';
         dispatch(
           noticeShown({
-            message: `Following ${follow.name}. Your feed updates when you are back online.`,
+            message: `Following ${follow.name}. ${effect} when you are back online.`,
           }),
         );
       }
@@ -59,6 +61,7 @@ export function submitWrite(write: Write): Thunk {
       updatedAt: getNextWriteTime(state, services.clock.now()),
       write,
       isSent: false,
+      isReported: false,
     };
     dispatch(writeQueued(queued));
     // With a full disk the write can still be sent from memory.
@@ -69,14 +72,11 @@ export function submitWrite(write: Write): Thunk {
   };
 }
 
-/** Submits `write` and shows `message` with an action that reverses it. */
-export function submitUndoableWrite(write: Write, message: string): Thunk {
-  return dispatch => {
-    const undoWrite: Write =
-      'film' in write
-        ? { ...write, value: !write.value }
-        : { ...write, type: write.type === 'follow' ? 'unfollow' : 'follow' };
-    dispatch(noticeShown({ message, undoWrite }));
-    return dispatch(submitWrite(write));
+export function completeBlockedFollows(): Thunk<void> {
+  return (dispatch, getState) => {
+    if (!selectIsPro(getState())) return;
+    for (const { follow } of selectBlockedFollows(getState())) {
+      dispatch(submitWrite({ type: 'follow', follow }));
+    }
   };
 }

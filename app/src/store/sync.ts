@@ -1,17 +1,13 @@
-import {
-  type Account,
-  isCountryCode,
-  type SettingsUpdate,
-} from '@forereel/core';
+import type { Device } from '@forereel/core';
 import dayjs from 'dayjs';
-import type { Thunk } from '.';
-import { ALL_TAGS, api } from './api';
-import { drainOutbox } from './drain';
-import { selectAccount } from './selectors';
+import type { RootState, Thunk } from '.';
+import { ALL_TAGS, api, DEVICE_CACHE_KEY } from './api';
+import { sendQueuedWrites } from './drain';
+import { fetchSyncStatus, refetchData } from './refetch';
+import { syncRegion } from './region';
+import { selectAccount, selectDeviceMutation } from './selectors';
 import { deviceChanged } from './slices/device';
 import { permissionPromptSeen } from './slices/settings';
-
-const UNTRACKED = { track: false };
 
 export function updateToday(): Thunk<void> {
   return (dispatch, _getState, { services }) => {
@@ -23,57 +19,49 @@ export function updateToday(): Thunk<void> {
   };
 }
 
-function syncRegion({ settings, has_country }: Account): Thunk {
-  return async (dispatch, _getState, { services }) => {
-    const timezone = services.region.getTimezone();
-    const country = services.region.getCountry();
-    const isTrackingDevice =
-      has_country &&
-      settings.country_source === 'device' &&
-      isCountryCode(country);
-    const update: SettingsUpdate = {
-      ...(timezone !== settings.timezone && { timezone }),
-      ...(isTrackingDevice &&
-        country !== settings.country && { country, country_source: 'device' }),
-    };
-    if (Object.keys(update).length > 0) {
-      await dispatch(api.endpoints.updateSettings.initiate(update, UNTRACKED));
-    }
-  };
-}
-
 /** Passes a renewal on to the server, for an account that has subscribed before. */
-function syncEntitlement({ entitlement }: Account): Thunk {
-  return async (dispatch, _getState, { services }) => {
-    if (!entitlement.expires_at) return;
+function syncEntitlement(): Thunk {
+  return async (dispatch, getState, { services }) => {
+    if (!selectAccount(getState())?.entitlement.expires_at) return;
     const purchase = await services.billing?.getEntitlement();
     if (purchase) {
       await dispatch(
-        api.endpoints.claimPurchase.initiate(purchase.receipt, UNTRACKED),
+        api.endpoints.claimPurchase.initiate(purchase.receipt, {
+          track: false,
+        }),
       );
     }
   };
 }
 
-/** The device is registered exactly while the server can push to it. */
-function syncPushRegistration(): Thunk {
-  return async (dispatch, getState, { services }) => {
-    const state = getState();
-    if (
-      state.device.permission === 'granted' &&
-      selectAccount(state)?.can_push
-    ) {
-      const device = await services.push.getToken();
-      if (device) {
-        await dispatch(
-          api.endpoints.registerDevice.initiate(device, UNTRACKED),
-        );
-      }
-    } else if (state.settings.isDeviceRegistered) {
+function selectCanReceivePushes(state: RootState) {
+  return (
+    state.device.permission === 'granted' && selectAccount(state)?.can_push
+  );
+}
+
+/** Registers `device` if the server can push to it. Otherwise the phone schedules its own reminders. */
+export function registerDevice(device: Device | null): Thunk {
+  return async (dispatch, getState) => {
+    const target = selectCanReceivePushes(getState()) ? device : null;
+    // After a lost response the server may hold a registration that this phone does not know of.
+    const { isError } = selectDeviceMutation(getState());
+    if (target || isError || getState().settings.isDeviceRegistered) {
       await dispatch(
-        api.endpoints.unregisterDevice.initiate(undefined, UNTRACKED),
+        api.endpoints.setDevice.initiate(target, {
+          fixedCacheKey: DEVICE_CACHE_KEY,
+        }),
       );
     }
+  };
+}
+
+function syncPushRegistration(): Thunk {
+  return async (dispatch, getState, { services }) => {
+    const device = selectCanReceivePushes(getState())
+      ? await services.push.getToken()
+      : null;
+    await dispatch(registerDevice(device));
   };
 }
 
@@ -87,7 +75,7 @@ export function requestNotificationPermission(): Thunk {
   };
 }
 
-/** Exchanges everything with the server. Runs at launch, on resume and on reconnect. */
+/** Exchanges everything with the server. Runs at launch, on resume, on reconnect and as a retry. */
 export function syncWithServer(): Thunk {
   return async (dispatch, _getState, { services }) => {
     try {
@@ -95,20 +83,13 @@ export function syncWithServer(): Thunk {
       dispatch(
         deviceChanged({ permission: await services.push.getPermission() }),
       );
-      await dispatch(drainOutbox());
-      const account = await dispatch(
-        api.endpoints.getAccount.initiate(undefined, {
-          forceRefetch: true,
-          subscribe: false,
-        }),
-      );
-      if (!account.isSuccess) return;
-      dispatch(
-        api.util.invalidateTags(ALL_TAGS.filter(tag => tag !== 'Account')),
-      );
-      await dispatch(syncRegion(account.data));
+      await dispatch(sendQueuedWrites());
+      // The markers are read first, so that a change during the refetch moves them.
+      if (!(await dispatch(fetchSyncStatus()))) return;
+      await dispatch(refetchData(ALL_TAGS));
+      await dispatch(syncRegion());
       await Promise.all([
-        dispatch(syncEntitlement(account.data)),
+        dispatch(syncEntitlement()),
         dispatch(syncPushRegistration()),
       ]);
     } catch (error) {

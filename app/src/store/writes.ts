@@ -1,16 +1,43 @@
-import type { FilmSummary, Follow, Library, TargetKey } from '@forereel/core';
+import type {
+  FilmSummary,
+  Follow,
+  Library,
+  MarkAlertsRead,
+  TargetKey,
+} from '@forereel/core';
+
+export type FilmFlag = 'saved' | 'hidden';
+
+interface Restorable {
+  /** Set by Undo: the index that the row had in its list. A restore changes nothing else. */
+  restoreIndex?: number;
+}
+
+interface FollowWrite extends Restorable {
+  type: 'follow' | 'unfollow';
+  follow: Follow;
+}
+
+interface FlagWrite extends Restorable {
+  type: FilmFlag;
+  film: FilmSummary;
+  value: boolean;
+}
 
 /** A user's change, with the data needed to draw its result before the server answers. */
 export type Write =
-  | { type: 'follow' | 'unfollow'; follow: Follow }
-  | { type: 'saved' | 'hidden'; film: FilmSummary; value: boolean };
+  FollowWrite | FlagWrite | { type: 'read'; selection: MarkAlertsRead };
 
 export interface QueuedWrite {
   id: string;
   updatedAt: string;
   write: Write;
-  /** A sent write stays in the outbox until a library response includes it. */
+  /** A sent write stays in the outbox until the lists include it. */
   isSent: boolean;
+  /** Whether the crash reporter knows of its failure. */
+  isReported: boolean;
+  /** Whether an attempt has failed since launch. */
+  hasFailed?: boolean;
 }
 
 export function getTargetKey({ target_type, target_id }: TargetKey) {
@@ -46,37 +73,58 @@ export function createFilmFollow(film: FilmSummary): Follow {
   };
 }
 
-export function applyWrite(library: Library, write: Write): Library {
-  if ('film' in write) {
-    const otherFilms = library[write.type].filter(
-      film => film.id !== write.film.id,
-    );
-    return {
-      ...library,
-      [write.type]: write.value ? [write.film, ...otherFilms] : otherFilms,
-    };
-  }
+function insertRow<Row>(rows: Row[], row: Row, index = 0) {
+  return [...rows.slice(0, index), row, ...rows.slice(index)];
+}
+
+function applyFlagWrite(films: FilmSummary[], write: FlagWrite) {
+  const isTarget = (film: FilmSummary) => film.id === write.film.id;
+  if (!write.value) return films.filter(film => !isTarget(film));
+  return films.some(isTarget)
+    ? films
+    : insertRow(films, write.film, write.restoreIndex);
+}
+
+function applyFollowWrite(
+  { follows, hidden }: Library,
+  write: FollowWrite,
+): Partial<Library> {
+  const { roles, alerts, film } = write.follow;
   const isTarget = (follow: Follow) =>
     getTargetKey(follow) === getTargetKey(write.follow);
   if (write.type === 'unfollow') {
+    return { follows: follows.filter(follow => !isTarget(follow)) };
+  }
+  if (follows.some(isTarget)) {
     return {
-      ...library,
-      follows: library.follows.filter(follow => !isTarget(follow)),
+      follows: follows.map(follow =>
+        isTarget(follow) ? { ...follow, roles, alerts } : follow,
+      ),
     };
   }
+  const shouldUnhide = film && write.restoreIndex === undefined;
   return {
-    ...library,
-    follows: library.follows.some(isTarget)
-      ? library.follows.map(follow =>
-          isTarget(follow) ? write.follow : follow,
-        )
-      : [write.follow, ...library.follows],
-    hidden: library.hidden.filter(film => film.id !== write.follow.film?.id),
+    follows: insertRow(follows, write.follow, write.restoreIndex),
+    hidden: shouldUnhide ? hidden.filter(({ id }) => id !== film.id) : hidden,
   };
 }
 
+export function applyWrite(library: Library, write: Write): Library {
+  if (write.type === 'read') return library;
+  return 'film' in write
+    ? { ...library, [write.type]: applyFlagWrite(library[write.type], write) }
+    : { ...library, ...applyFollowWrite(library, write) };
+}
+
 export function toRequest({ id, updatedAt, write }: QueuedWrite) {
-  const metadata = { write_id: id, updated_at: updatedAt };
+  if (write.type === 'read') {
+    return { method: 'POST', url: '/alerts/read', body: write.selection };
+  }
+  const metadata = {
+    write_id: id,
+    updated_at: updatedAt,
+    restore: write.restoreIndex !== undefined,
+  };
   if ('film' in write) {
     return {
       method: 'PUT',

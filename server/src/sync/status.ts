@@ -27,8 +27,11 @@ export async function getSyncStatus(
   db: Database,
   { userId, country, isPro, now }: Viewer,
 ): Promise<SyncStatus> {
-  const userRows = await db
+  const { last_import, ...userRows } = await db
     .selectNoFrom(({ selectFrom }) => [
+      selectFrom('last_import')
+        .select(ROWS_VERSION.as('version'))
+        .as('last_import'),
       selectFrom('reminders')
         .select(({ fn }) => fn.countAll().as('count'))
         .where('user_id', '=', userId)
@@ -45,7 +48,7 @@ export async function getSyncStatus(
   const timeStep = Math.floor(now.getTime() / TIME_STEP_MS);
   return {
     server_time: now.toISOString(),
-    catalogue_version: hashValues(country, timeStep),
+    catalogue_version: hashValues(last_import, country, timeStep),
     user_version: hashValues(userRows, isPro),
   };
 }

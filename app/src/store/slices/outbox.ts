@@ -14,9 +14,12 @@ export const outboxSlice = createSlice({
     writeQueued(state, { payload }: PayloadAction<QueuedWrite>) {
       state.push(payload);
     },
-    writeSent(state, { payload: id }: PayloadAction<string>) {
-      const queued = state.find(item => item.id === id);
-      if (queued) queued.isSent = true;
+    writeChanged(
+      state,
+      { payload }: PayloadAction<Partial<QueuedWrite> & { id: string }>,
+    ) {
+      const queued = state.find(item => item.id === payload.id);
+      if (queued) Object.assign(queued, payload);
     },
     writesRemoved: (state, { payload: ids }: PayloadAction<string[]>) =>
       state.filter(item => !ids.includes(item.id)),
@@ -24,5 +27,5 @@ export const outboxSlice = createSlice({
   extraReducers: builder => builder.addCase(signedOut, () => initialState),
 });
 
-export const { outboxLoaded, writeQueued, writeSent, writesRemoved } =
+export const { outboxLoaded, writeQueued, writeChanged, writesRemoved } =
   outboxSlice.actions;

@@ -1,6 +1,7 @@
 import type { Follow, FreeLimit } from '@forereel/core';
 import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 import type { Write } from '../writes';
+import { followBlocked } from './blockedFollows';
 import { signedOut } from './session';
 
 interface Notice {
@@ -8,11 +9,18 @@ interface Notice {
   undoWrite?: Write;
   /** Offers to narrow this follow to some roles. */
   rolesFollow?: Follow;
+  /** Offers this follow's options. */
+  optionsFollow?: Follow;
+  /** Offers to make this follow. */
+  offeredFollow?: Follow;
 }
 
 interface OverlaysState {
   notice: (Notice & { id: string }) | null;
   rolesFollow: Follow | null;
+  optionsFollow: Follow | null;
+  /** The follow whose removal could not be undone, and waits for confirmation. */
+  unconfirmedUnfollow: Follow | null;
   /** The follow that met a free limit, to be completed after a purchase. */
   blockedFollow: { limit: FreeLimit; follow: Follow } | null;
 }
@@ -20,6 +28,8 @@ interface OverlaysState {
 const initialState: OverlaysState = {
   notice: null,
   rolesFollow: null,
+  optionsFollow: null,
+  unconfirmedUnfollow: null,
   blockedFollow: null,
 };
 
@@ -39,6 +49,15 @@ export const overlaysSlice = createSlice({
     rolesFollowChanged(state, { payload }: PayloadAction<Follow | null>) {
       state.rolesFollow = payload;
     },
+    optionsFollowChanged(state, { payload }: PayloadAction<Follow | null>) {
+      state.optionsFollow = payload;
+    },
+    unconfirmedUnfollowChanged(
+      state,
+      { payload }: PayloadAction<Follow | null>,
+    ) {
+      state.unconfirmedUnfollow = payload;
+    },
     blockedFollowChanged(
       state,
       { payload }: PayloadAction<OverlaysState['blockedFollow']>,
@@ -47,12 +66,19 @@ export const overlaysSlice = createSlice({
       if (payload) state.notice = null;
     },
   },
-  extraReducers: builder => builder.addCase(signedOut, () => initialState),
+  extraReducers: builder =>
+    builder
+      .addCase(signedOut, () => initialState)
+      .addCase(followBlocked, state => {
+        state.notice = null;
+      }),
 });
 
 export const {
   noticeShown,
   noticeDismissed,
   rolesFollowChanged,
+  optionsFollowChanged,
+  unconfirmedUnfollowChanged,
   blockedFollowChanged,
 } = overlaysSlice.actions;

@@ -1,20 +1,34 @@
-import type { Account, FilmSort, SettingsUpdate } from '@forereel/core';
-import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  accountSchema,
+  type FilmSort,
+  type SettingsUpdate,
+} from '@forereel/core';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import omit from 'lodash/omit';
+import { z } from 'zod';
 import { api } from '../api';
 import { signedIn, signedOut } from './session';
 
 const MAX_RECENT_SEARCHES = 8;
 
-export interface SettingsState {
-  account: Account | null;
+export const settingsStateSchema = z.object({
+  account: accountSchema.nullable(),
+  filmSort: z.enum(['theatrical', 'digital', 'title']),
+  recentSearches: z.array(z.string()),
+  hasSeenPermissionPrompt: z.boolean(),
+  /** Whether the server pushes to this device. If not, reminders are scheduled locally. */
+  isDeviceRegistered: z.boolean(),
+  /** The server's clock minus this phone's. */
+  clockOffsetMs: z.number(),
+  /** The phone's region at its last sync. */
+  syncedRegion: z
+    .object({ country: z.string(), timezone: z.string() })
+    .nullable(),
+});
+
+interface SettingsState extends z.infer<typeof settingsStateSchema> {
   /** Updates in flight by request id, shown before the server confirms them. */
   pendingUpdates: Record<string, SettingsUpdate>;
-  filmSort: FilmSort;
-  recentSearches: string[];
-  hasSeenPermissionPrompt: boolean;
-  /** Whether the server pushes to this device. If not, reminders are scheduled locally. */
-  isDeviceRegistered: boolean;
 }
 
 const initialState: SettingsState = {
@@ -24,15 +38,11 @@ const initialState: SettingsState = {
   recentSearches: [],
   hasSeenPermissionPrompt: false,
   isDeviceRegistered: false,
+  clockOffsetMs: 0,
+  syncedRegion: null,
 };
 
-const {
-  getAccount,
-  updateSettings,
-  registerDevice,
-  unregisterDevice,
-  claimPurchase,
-} = api.endpoints;
+const { getAccount, updateSettings, setDevice, claimPurchase } = api.endpoints;
 
 export const settingsSlice = createSlice({
   name: 'settings',
@@ -53,10 +63,22 @@ export const settingsSlice = createSlice({
     permissionPromptSeen(state) {
       state.hasSeenPermissionPrompt = true;
     },
+    clockOffsetMeasured(state, { payload }: PayloadAction<number>) {
+      state.clockOffsetMs = payload;
+    },
+    regionSynced(
+      state,
+      { payload }: PayloadAction<SettingsState['syncedRegion']>,
+    ) {
+      state.syncedRegion = payload;
+    },
   },
   extraReducers: builder =>
     builder
       .addCase(signedOut, () => initialState)
+      .addCase(signedIn, state => {
+        state.isDeviceRegistered = false;
+      })
       .addMatcher(getAccount.matchFulfilled, (state, { payload }) => {
         state.account = payload;
       })
@@ -76,11 +98,8 @@ export const settingsSlice = createSlice({
       .addMatcher(updateSettings.matchRejected, (state, { meta }) => {
         state.pendingUpdates = omit(state.pendingUpdates, meta.requestId);
       })
-      .addMatcher(registerDevice.matchFulfilled, state => {
-        state.isDeviceRegistered = true;
-      })
-      .addMatcher(isAnyOf(signedIn, unregisterDevice.matchFulfilled), state => {
-        state.isDeviceRegistered = false;
+      .addMatcher(setDevice.matchFulfilled, (state, { meta }) => {
+        state.isDeviceRegistered = meta.arg.originalArgs !== null;
       }),
 });
 
@@ -89,4 +108,6 @@ export const {
   searchRecorded,
   recentSearchesCleared,
   permissionPromptSeen,
+  clockOffsetMeasured,
+  regionSynced,
 } = settingsSlice.actions;

@@ -1,32 +1,35 @@
+import type { ZodType } from 'zod';
 import type { SqliteDatabase } from '@/services/types';
+import { createSerialQueue } from '../serialQueue';
 import type { QueuedWrite } from '../writes';
 
 const MAX_CACHED_RESPONSES = 2000;
 
-/** A response body with the epoch milliseconds at which it arrived. */
-export type Fetched<Body = object> = Body & { fetched_at: number };
+/** A response body with the epoch milliseconds at which it arrived, and the country that it is for. */
+export type Fetched<Body = object> = Body & {
+  fetched_at: number;
+  country?: string;
+};
 
 interface OutboxRow {
   id: string;
   updated_at: string;
   write: string;
   is_sent: number;
+  is_reported: number;
 }
 
 export function createStorage(database: SqliteDatabase) {
-  let lastWrite = Promise.resolve();
+  // expo-sqlite may run concurrent calls in any order.
+  const enqueueStatement = createSerialQueue();
 
-  /** Chains writes, because expo-sqlite may run concurrent calls in any order. */
-  function runWrite(source: string, ...parameters: string[]) {
-    const write = lastWrite.then(async () => {
-      await database.runAsync(source, parameters);
-    });
-    lastWrite = write.catch(() => {});
-    return write;
+  async function runWrite(source: string, ...parameters: string[]) {
+    await enqueueStatement(() => database.runAsync(source, parameters));
   }
 
   async function selectRows<Row>(source: string, ...parameters: string[]) {
-    await lastWrite;
+    // Waits for earlier writes, but not for other reads.
+    await enqueueStatement(async () => {});
     return database.getAllAsync<Row>(source, parameters);
   }
 
@@ -47,13 +50,19 @@ export function createStorage(database: SqliteDatabase) {
     },
 
     responses: {
-      async get(userId: string, url: string): Promise<Fetched | null> {
+      /** Resolves to null for a body that does not match `schema`, such as one from an older build. */
+      async get<Body extends object>(
+        userId: string,
+        url: string,
+        schema: ZodType<Body>,
+      ) {
         const [row] = await selectRows<{ body: string }>(
-          'select body from cached_responses where user_id = ? and url = ?',
+          'select body from cached_responses where user_id = ? and url = ? and json_valid(body)',
           userId,
           url,
         );
-        return row ? JSON.parse(row.body) : null;
+        const body: Fetched<Body> | undefined = row && JSON.parse(row.body);
+        return body && schema.safeParse(body).success ? body : null;
       },
       set: (userId: string, url: string, body: Fetched) =>
         runWrite(
@@ -61,6 +70,12 @@ export function createStorage(database: SqliteDatabase) {
           userId,
           url,
           JSON.stringify(body),
+        ),
+      remove: (userId: string, url: string) =>
+        runWrite(
+          'delete from cached_responses where user_id = ? and url = ?',
+          userId,
+          url,
         ),
       clear: (userId: string) =>
         runWrite('delete from cached_responses where user_id = ?', userId),
@@ -74,7 +89,7 @@ export function createStorage(database: SqliteDatabase) {
     outbox: {
       async list(userId: string): Promise<QueuedWrite[]> {
         const rows = await selectRows<OutboxRow>(
-          'select * from outbox where user_id = ? order by position',
+          'select * from outbox where user_id = ? and json_valid(write) order by position',
           userId,
         );
         return rows.map(row => ({
@@ -82,6 +97,7 @@ export function createStorage(database: SqliteDatabase) {
           updatedAt: row.updated_at,
           write: JSON.parse(row.write),
           isSent: row.is_sent === 1,
+          isReported: row.is_reported === 1,
         }));
       },
       add: (userId: string, { id, updatedAt, write }: QueuedWrite) =>
@@ -94,6 +110,8 @@ export function createStorage(database: SqliteDatabase) {
         ),
       markSent: (id: string) =>
         runWrite('update outbox set is_sent = 1 where id = ?', id),
+      markReported: (id: string) =>
+        runWrite('update outbox set is_reported = 1 where id = ?', id),
       remove: (ids: string[]) =>
         runWrite(
           'delete from outbox where id in (select value from json_each(?))',

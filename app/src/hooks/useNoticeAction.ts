@@ -1,0 +1,39 @@
+import { rolesFollowChanged } from '@/store/slices/overlays';
+import { cacheBrowsingChanged } from '@/store/slices/session';
+import { submitWrite } from '@/store/submitWrite';
+import { useStoreDispatch, useStoreSelector } from './useStore';
+
+/** The button of the current notice, if it has one. */
+export function useNoticeAction() {
+  const dispatch = useStoreDispatch();
+  const notice = useStoreSelector(state => state.overlays.notice);
+  const isBrowsingCache = useStoreSelector(
+    state => state.session.isBrowsingCache,
+  );
+  const { undoWrite, offeredFollow, rolesFollow } = notice ?? {};
+
+  if (undoWrite) {
+    return { label: 'Undo', onPress: () => dispatch(submitWrite(undoWrite)) };
+  }
+  if (offeredFollow) {
+    return {
+      label: 'Follow',
+      onPress: () =>
+        dispatch(submitWrite({ type: 'follow', follow: offeredFollow })),
+    };
+  }
+  if (rolesFollow) {
+    return {
+      label: 'Roles',
+      onPress: () => dispatch(rolesFollowChanged(rolesFollow)),
+    };
+  }
+  // Without a session, whatever needs the server fails with "Sign in again".
+  if (isBrowsingCache) {
+    return {
+      label: 'Sign in',
+      onPress: () => dispatch(cacheBrowsingChanged(false)),
+    };
+  }
+  return undefined;
+}
