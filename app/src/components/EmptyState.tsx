@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette, radius, space } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -11,15 +12,29 @@ interface Props {
   message?: string;
   /** Has screen readers announce the title and message. */
   isError?: boolean;
+  /** Leaves room for content under it. */
+  isCompact?: boolean;
   action?: { label: string; onPress(): void };
+  children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, isError, action }: Props) {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  isError,
+  isCompact,
+  action,
+  children,
+}: Props) {
   useAnnouncement(isError ? [title, message].filter(Boolean).join('. ') : null);
   return (
-    <View aria-live={isError ? 'polite' : 'off'} style={styles.container}>
-      <View style={styles.badge}>
-        <Icon name={icon} size={34} color="accentText" />
+    <View
+      aria-live={isError ? 'polite' : 'off'}
+      style={[styles.container, isCompact && styles.compactContainer]}
+    >
+      <View style={[styles.badge, isCompact && styles.compactBadge]}>
+        <Icon name={icon} size={isCompact ? 26 : 34} color="accentText" />
       </View>
       <Text role="heading" variant="section" style={styles.text}>
         {title}
@@ -30,6 +45,7 @@ export function EmptyState({ icon, title, message, isError, action }: Props) {
         </Text>
       ) : null}
       {action && <Button {...action} style={styles.action} />}
+      {children}
     </View>
   );
 }
@@ -50,6 +66,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: palette.card,
   },
+  compactContainer: { paddingVertical: space.lg },
+  compactBadge: { width: 56, height: 56 },
   text: { textAlign: 'center' },
   action: { minWidth: 160, marginTop: space.lg },
 });

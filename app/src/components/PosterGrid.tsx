@@ -6,8 +6,10 @@ import { layout, palette, radius, space } from '@/constants/theme';
 import { useOpenTarget } from '@/hooks/useOpenTarget';
 import { useDateLocale } from '@/hooks/useStore';
 import type { FilmFlag } from '@/hooks/useFilmFlag';
+import { createFilmFollow } from '@/store/writes';
 import { formatCountdownTag, formatShortRelease } from '@/text/films';
 import { FilmFlagButton } from './FilmFlagButton';
+import { FollowPill } from './FollowRow';
 import { Poster } from './Poster';
 import { Skeleton, SkeletonBlock } from './Skeleton';
 import { Text } from './Text';
@@ -20,12 +22,15 @@ interface CardOptions<Film> {
   formatCaption?(film: Film): string;
   /** Adds the button that toggles this flag. */
   flag?: FilmFlag;
+  /** Adds a follow toggle. */
+  canFollow?: boolean;
 }
 
 function PosterCard<Film extends FilmSummary>({
   film,
   formatCaption,
   flag,
+  canFollow,
 }: CardOptions<Film> & { film: Film }) {
   const locale = useDateLocale();
   const openTarget = useOpenTarget();
@@ -47,11 +52,16 @@ function PosterCard<Film extends FilmSummary>({
           <Text variant="label" numberOfLines={2}>
             {film.title}
           </Text>
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" numberOfLines={3}>
             {caption}
           </Text>
         </View>
       </Touchable>
+      {canFollow && (
+        <View style={tw`px-2 pb-1`}>
+          <FollowPill target={createFilmFollow(film)} isQuiet />
+        </View>
+      )}
       {flag && <FilmFlagButton film={film} flag={flag} style={styles.button} />}
     </View>
   );
