@@ -13,7 +13,7 @@ import partition from 'lodash/partition.js';
 import type { Config } from '../config';
 import type { ServerContext } from '../context';
 import {
-  compileQuery,
+  compileJsonQuery,
   type Placeholders,
   queryBuilder,
 } from '../database/compiledQuery';
@@ -55,7 +55,7 @@ function selectLinkedFilms({
     ]);
 }
 
-const loadCalendarRows = compileQuery(
+const loadCalendarRows = compileJsonQuery(
   (parameters: Placeholders<CalendarParameters>) =>
     queryBuilder
       .selectFrom(selectLinkedFilms(parameters).as('linked'))

@@ -8,6 +8,7 @@ import {
   PostgresQueryCompiler,
   sql,
 } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from './connection';
 import type { DB } from './tables';
 
@@ -47,5 +48,20 @@ export function compileQuery<Parameters extends object, Row>(
     );
     const { rows } = await db.executeQuery<Row>({ ...query, parameters });
     return rows;
+  };
+}
+
+/** As compileQuery, with the rows sent as one JSON value, which parses faster than many cells. Times are strings. */
+export function compileJsonQuery<Parameters extends object, Row>(
+  buildQuery: (placeholders: Placeholders<Parameters>) => Expression<Row>,
+) {
+  const runQuery = compileQuery((placeholders: Placeholders<Parameters>) =>
+    queryBuilder.selectNoFrom(
+      jsonArrayFrom(buildQuery(placeholders)).as('rows'),
+    ),
+  );
+  return async (db: Database, values: Parameters) => {
+    const [result] = await runQuery(db, values);
+    return result?.rows ?? [];
   };
 }

@@ -44,6 +44,7 @@ export function findLatestNews(
   { release, sales }: FilmSchedule,
   { now, today }: Viewer,
 ): FeedNews | null {
+  const linkedAt = new Date(linked_at);
   // Of simultaneous events, the first here wins.
   const events = compact<NewsEvent>([
     ...listFirstSales(sales).map((sale): NewsEvent => ({
@@ -53,11 +54,11 @@ export function findLatestNews(
     release &&
       isReleaseAhead(release, today) &&
       findDateEvent(date_changes, release),
-    linked_at > followed_at && { kind: 'added', at: linked_at },
+    linked_at !== followed_at && { kind: 'added', at: linkedAt },
   ]);
   const latest = maxBy(
     events.filter(
-      ({ at }) => at >= linked_at && at >= getNewsStartTime(now) && at <= now,
+      ({ at }) => at >= linkedAt && at >= getNewsStartTime(now) && at <= now,
     ),
     ({ at }) => at.getTime(),
   );

@@ -1,5 +1,5 @@
 import { jsonArrayFrom, jsonBuildObject } from 'kysely/helpers/postgres';
-import { compileQuery, type Placeholders } from '../database/compiledQuery';
+import { compileJsonQuery, type Placeholders } from '../database/compiledQuery';
 import { selectFilmSummaries } from '../films/summary';
 import {
   joinActiveTargets,
@@ -61,7 +61,7 @@ function selectLinkedFilms({
 }
 
 /** Loads every film that getFeedSection may accept. */
-export const loadFeedRows = compileQuery(
+export const loadFeedRows = compileJsonQuery(
   (parameters: Placeholders<FeedParameters>) =>
     selectFilmSummaries(parameters.country)
       .innerJoin(

@@ -8,7 +8,7 @@ import type { InferResult } from 'kysely';
 import type { Config } from '../config';
 import type { ServerContext } from '../context';
 import {
-  compileQuery,
+  compileJsonQuery,
   type Placeholders,
   queryBuilder,
   type SqlValue,
@@ -71,7 +71,7 @@ export function toFilmSummary(
   };
 }
 
-const loadSummaryRows = compileQuery(
+const loadSummaryRows = compileJsonQuery(
   ({ ids, country }: Placeholders<{ ids: string[]; country: string }>) =>
     selectFilmSummaries(country).where(({ eb, fn }) =>
       eb('films.id', '=', fn.any(ids)),
