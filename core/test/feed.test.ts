@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { buildFeed, getListedRelease, sortFilms } from '../src';
+import { buildFeed, sortFilms } from '../src';
 
 const TODAY = '2027-01-08';
 
@@ -11,6 +11,11 @@ function createFilm(
   return {
     title,
     year: 2027,
+    release: theatrical_date && {
+      date: theatrical_date,
+      type: 'theatrical',
+      country: 'GB',
+    },
     theatrical_date,
     digital_date,
     is_us_fallback: false,
@@ -62,17 +67,27 @@ test('Newly Released starts with the latest release', () => {
   expect(getTitles(newly_released)).toEqual(['B', 'A']);
 });
 
-test.each([
-  [false, 'theatrical'],
-  [true, 'digital'],
-])(
-  'with a local digital date and is_us_fallback %j, a film is listed as %s',
-  (is_us_fallback, type) => {
-    expect(
-      getListedRelease({
-        ...createFilm('A', '2027-02-01', '2027-04-01'),
-        is_us_fallback,
-      }),
-    ).toMatchObject({ type });
+test('the digital sort uses a foreign digital date that lists the film', () => {
+  const release = { date: '2027-05-01', type: 'digital', country: 'US' };
+  const films = [
+    createFilm('A', '2027-03-01', '2027-09-01'),
+    { ...createFilm('B', null), release },
+  ];
+  expect(getTitles(sortFilms(films, 'digital'))).toEqual(['B', 'A']);
+});
+
+test.each(['theatrical', 'digital', 'title'])(
+  'films that are not out here end Coming Soon in the %s sort',
+  sort => {
+    const films = [
+      { ...createFilm('A', '2026-10-02', '2027-02-01'), is_us_fallback: true },
+      createFilm('B', '2027-02-01'),
+      createFilm('C', null),
+    ];
+    expect(getTitles(buildFeed(films, TODAY, sort).coming_soon)).toEqual([
+      'B',
+      'C',
+      'A',
+    ]);
   },
 );

@@ -17,13 +17,14 @@ from credits credit
 where target.target_type = 'person' and credit.minor_kind is not null
   and (credit.film_id, credit.person_id, credit.role) = (target.film_id, target.target_id, target.role);
 
--- A film that has opened abroad stays in a feed for a year.
+-- A film that has opened abroad stays in a feed for a year, and the calendar file keeps past dates.
 insert into active_film_targets (film_id, target_type, target_id, role, minor_kind, last_event_day)
 select film_id, target_type, target_id, role, minor_kind, last_event_day
 from film_targets
 join (
-  select film_id, max(last_day) as last_event_day from release_dates
-  group by film_id having max(last_day) >= current_date - 367
+  select film_id, max(day) as last_event_day
+  from (select film_id, last_day as day from release_dates union all select film_id, start_date from re_releases) event
+  group by film_id having max(day) >= current_date - 366
 ) recent using (film_id)
 where not exists (select from active_film_targets active where active.film_id = recent.film_id);
 

@@ -1,11 +1,10 @@
-import ICAL from 'ical.js';
+import { formatCalendarEntry } from '@forereel/core';
 import { beforeEach, describe, expect, test } from 'vitest';
 import {
   BASE_CATALOGUE,
   createDateRow,
   createFollower,
   createSaleRow,
-  importDate,
 } from './support/films';
 import { setUpServer } from './support/fixtures';
 import { getDay, type TestUser } from './support/server';
@@ -85,69 +84,92 @@ test('sales on one day are ordered by time', async () => {
   ]);
 });
 
-describe('the iCalendar address', () => {
-  async function fetchFile() {
-    const { calendar_url } = await user.send('POST', '/calendar/subscription');
-    return (await server.api.inject(calendar_url)).body;
-  }
+async function listLabels() {
+  const { items } = await user.get('/calendar');
+  return items.map(entry => formatCalendarEntry(entry, 'GB'));
+}
 
-  async function fetchEvents() {
-    const calendar = new ICAL.Component(ICAL.parse(await fetchFile()));
-    return calendar
-      .getAllSubcomponents('vevent')
-      .map(component => new ICAL.Event(component));
-  }
-
-  test('has one all-day event per date', async () => {
-    const events = await fetchEvents();
-    expect(
-      events.map(event => [String(event.startDate), String(event.endDate)]),
-    ).toEqual([[getDay(20), getDay(21)]]);
+test('has local festival and limited dates, but no disc, TV or foreign ones', async () => {
+  await server.importRows({
+    release_dates: [
+      createDateRow(getDay(2), { type: 'premiere', label: 'Quay Festival' }),
+      createDateRow(getDay(3), { type: 'premiere', country: 'FR' }),
+      createDateRow(getDay(9), { type: 'limited', label: '70 mm' }),
+      createDateRow(getDay(90), { type: 'physical' }),
+      createDateRow(getDay(200), { type: 'tv' }),
+    ],
   });
+  expect(await listLabels()).toEqual([
+    'Premiere · Quay Festival',
+    'Limited release · 70 mm',
+    'In cinemas',
+  ]);
+});
 
-  test('keeps the UID when the date moves', async () => {
-    const [before] = await fetchEvents();
-    await importDate(server, getDay(27));
-    const [after] = await fetchEvents();
-    expect([after.uid, String(after.startDate)]).toEqual([
-      before.uid,
-      getDay(27),
-    ]);
-  });
-
-  test.each(['', '2027-03'])('has no event for the date %j', async date => {
-    await importDate(server, date);
-    expect(await fetchEvents()).toEqual([]);
-  });
-
-  test('keeps iCalendar syntax in a title as text', async () => {
-    const title = 'A, B; C\\ END:VEVENT 夜のフェリー'.repeat(4);
-    await server.importRows({ films: [{ id: 'film', title }] });
-    expect((await fetchEvents()).map(event => event.summary)).toEqual([
-      `${title} (In cinemas)`,
-    ]);
-  });
-
-  test('escapes separators and drops line breaks in a title', async () => {
+test.each([
+  ['GB', 'limited', 'In cinemas · Limited release'],
+  ['US', 'theatrical', 'In cinemas · US date'],
+  ['KR', 'theatrical', 'In cinemas · South Korea'],
+  ['GB', 'digital', 'Digital'],
+  ['US', 'digital', 'Digital · US date'],
+])(
+  'a film listed by a %s %s date has the one entry %j',
+  async (country, type, label) => {
+    await user.buyPro();
     await server.importRows({
-      films: [{ id: 'film', title: 'A, B; C\\\rEND:VEVENT\nD' }],
+      release_dates: [
+        createDateRow(''),
+        createDateRow(getDay(9), { country, type }),
+      ],
     });
-    expect((await fetchFile()).split('\r\n')).toContain(
-      String.raw`SUMMARY:A\, B\; C\\ END:VEVENT D (In cinemas)`,
-    );
+    expect(await listLabels()).toEqual([label]);
+  },
+);
+
+test('has no entry for a cancelled film', async () => {
+  await server.importRows({ films: [{ id: 'film', status: 'cancelled' }] });
+  expect(await listLabels()).toEqual([]);
+});
+
+test('lists the entries of a hidden film apart on request, with their links', async () => {
+  await user.send('PUT', '/film-state/film', { hidden: true });
+  expect(await user.get('/calendar?hidden=true')).toMatchObject({
+    items: [],
+    hidden: [{ film_id: 'film', links: [{ target_id: 'director' }] }],
+  });
+});
+
+describe('with several chains and formats', () => {
+  beforeEach(async () => {
+    await server.importRows({
+      ticket_sales: [
+        createSaleRow(`${getDay(3)}T09:00:00Z`),
+        createSaleRow(`${getDay(4)}T10:00:00Z`, { chain: 'Lantern' }),
+        createSaleRow(`${getDay(5)}T12:00:00Z`, { format: 'IMAX' }),
+      ],
+    });
+    await server.runJobs();
   });
 
-  test('folds lines at 75 bytes', async () => {
-    const title = 'Night Ferry '.repeat(15) + '夜のフェリー🎬'.repeat(9);
-    await server.importRows({ films: [{ id: 'film', title }] });
-    const lines = (await fetchFile()).split('\r\n');
-    expect(Math.max(...lines.map(line => Buffer.byteLength(line)))).toBe(75);
+  async function listSaleReminderTimes() {
+    const { items } = await user.get('/calendar');
+    return items.slice(0, 2).map(entry => entry.next_reminder.time);
+  }
+
+  test('has the first sale of each format', async () => {
+    expect(await listLabels()).toEqual([
+      'Tickets on sale · 09:00',
+      'Tickets on sale · IMAX · 12:00',
+      'In cinemas',
+    ]);
   });
 
-  test('stops working when revoked', async () => {
-    const { calendar_url } = await user.send('POST', '/calendar/subscription');
-    await user.send('DELETE', '/calendar/subscription');
-    await user.send('POST', '/calendar/subscription');
-    expect((await server.api.inject(calendar_url)).statusCode).toBe(404);
+  test('gives each sale its own reminder', async () => {
+    expect(await listSaleReminderTimes()).toEqual(['09:00', '12:00']);
+  });
+
+  test('gives the earlier reminder of a film that is followed directly', async () => {
+    await user.follow('film', 'film');
+    expect(await listSaleReminderTimes()).toEqual(['08:45', '11:45']);
   });
 });

@@ -1,6 +1,8 @@
 import { beforeEach, describe, expect, test } from 'vitest';
+import { pruneExpiredRows } from '../src/jobs/prune';
 import {
   BASE_CATALOGUE,
+  createDateRow,
   createFollower,
   createSaleRow,
   importDate,
@@ -32,6 +34,8 @@ describe('sections', () => {
     [getDay(-31), 'neither list'],
     ['2027-01', 'coming_soon'],
     ['2027', 'coming_soon'],
+    ['2026-12', 'newly_released'],
+    ['2026', 'neither list'],
   ])('a film dated %s is in %s', async (date, section) => {
     await importDate(server, date);
     expect(await findSection()).toBe(section);
@@ -59,6 +63,78 @@ describe('sections', () => {
     await importDate(server, getDay(-3), { type: 'digital' });
     expect(await findSection()).toBe('newly_released');
   });
+
+  test('a US cinema date ahead lists a film whose local digital date is long past', async () => {
+    await importDate(server, getDay(-60), { type: 'digital' });
+    await importDate(server, getDay(5), { country: 'US' });
+    expect(await findSection()).toBe('coming_soon');
+  });
+
+  test.each([getDay(5), getDay(-5), ''])(
+    'a cancelled film dated %j is in neither list',
+    async date => {
+      await server.importRows({
+        films: [{ id: 'film', status: 'cancelled' }],
+        release_dates: [createDateRow(date)],
+      });
+      expect(await findSection()).toBe('neither list');
+    },
+  );
+
+  test('a hidden film is listed apart on request', async () => {
+    await user.send('PUT', '/film-state/film', { hidden: true });
+    expect(await user.get('/feed?hidden=true')).toMatchObject({
+      coming_soon: [],
+      hidden: [{ id: 'film' }],
+    });
+  });
+});
+
+describe.each(['US', 'KR'])('a film that opened in %s', country => {
+  test.each([
+    [30, 'newly_released'],
+    [31, 'coming_soon'],
+    [365, 'coming_soon'],
+    [366, 'neither list'],
+  ])('%i days ago is in %s', async (dayCount, section) => {
+    await server.importRows({
+      films: [{ id: 'film', year: 2025 }],
+      release_dates: [createDateRow(getDay(-dayCount), { country })],
+    });
+    await pruneExpiredRows(server.context.db, new Date(START_TIME));
+    expect(await findSection()).toBe(section);
+  });
+
+  test.each([
+    ['premiere', -60, 'coming_soon'],
+    ['limited', -60, 'neither list'],
+    ['theatrical', -60, 'neither list'],
+    ['digital', 10, 'coming_soon'],
+    ['digital', -10, 'newly_released'],
+    ['digital', -60, 'neither list'],
+  ])(
+    'with a local %s date %i days from now is in %s',
+    async (type, dayOffset, section) => {
+      await importDate(server, getDay(-100), { country });
+      await importDate(server, getDay(dayOffset), { type });
+      expect(await findSection()).toBe(section);
+    },
+  );
+
+  test('and can be watched locally is not awaited', async () => {
+    await server.importRows({
+      release_dates: [createDateRow(getDay(-100), { country })],
+      watch_offers: [
+        {
+          film_id: 'film',
+          country: 'GB',
+          service_name: 'Lumen',
+          kind: 'stream',
+        },
+      ],
+    });
+    expect(await findSection()).toBe('neither list');
+  });
 });
 
 describe('a row', () => {
@@ -67,6 +143,62 @@ describe('a row', () => {
     await importDate(server, getDay(9), { country: 'FR' });
     expect((await user.get('/feed')).coming_soon).toMatchObject([
       { theatrical_date: getDay(5), is_us_fallback: true },
+    ]);
+  });
+
+  test('has both the US cinema date and the local digital one', async () => {
+    await importDate(server, getDay(21), { country: 'US' });
+    await importDate(server, getDay(49), { type: 'digital' });
+    expect((await user.get('/feed')).coming_soon).toMatchObject([
+      {
+        release: { date: getDay(21), type: 'theatrical', country: 'US' },
+        digital_date: getDay(49),
+      },
+    ]);
+  });
+
+  test('keeps a date from elsewhere out of theatrical_date', async () => {
+    await importDate(server, getDay(9), { country: 'KR' });
+    expect((await user.get('/feed')).coming_soon).toMatchObject([
+      {
+        release: { date: getDay(9), country: 'KR' },
+        theatrical_date: null,
+        is_us_fallback: false,
+      },
+    ]);
+  });
+
+  test.each([
+    [[{ role: 'other', job: 'Original Music Composer' }], 'Composer'],
+    [[{ role: 'other' }], 'Crew'],
+    [
+      ['Grip', 'Driver', 'Editor'].map(job => ({ role: 'other', job })),
+      'Editor, Grip',
+    ],
+    [[{ role: 'other', job: 'Thanks' }], 'Thanks'],
+    [
+      [{ role: 'actor', character: 'Self (archive footage)' }],
+      'Archive footage',
+    ],
+    [
+      [
+        { role: 'actor', character: 'Self', order: 9 },
+        { role: 'other', job: 'Editor' },
+      ],
+      'Editor',
+    ],
+  ])('gives the credits %j as the reason %s', async (credits, label) => {
+    await server.importRows({
+      credits: credits.map(credit => ({
+        film_id: 'film',
+        person_id: 'outsider',
+        ...credit,
+      })),
+    });
+    await user.unfollow('person', 'director');
+    await user.follow('person', 'outsider');
+    expect((await user.get('/feed')).coming_soon).toMatchObject([
+      { reason: `Because you follow Olu Outsider (${label})` },
     ]);
   });
 

@@ -1,6 +1,7 @@
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import {
   BASE_CATALOGUE,
+  createDateRow,
   createFollower,
   createSaleRow,
   importDate,
@@ -78,9 +79,131 @@ test('an unknown film is not found', async () => {
   );
 });
 
-test('the shared page keeps markup in a title as text', async () => {
-  await server.importRows({ films: [{ id: 'film', title: '<b>Bold</b>' }] });
-  expect((await server.api.inject('/open/film/film')).body).toContain(
-    '&lt;b&gt;Bold&lt;/b&gt;',
+test('an old id gives the page of the film that it was merged into', async () => {
+  await server.importRows({
+    films: [
+      { id: 'kept', title: 'The Night Ferry' },
+      { id: 'film', title: 'Night Ferry', merged_into: 'kept' },
+    ],
+  });
+  expect(await user.get('/films/film')).toMatchObject({
+    id: 'kept',
+    title: 'The Night Ferry',
+  });
+});
+
+test('a cancelled film says so, and has no dates or sales', async () => {
+  await server.importRows({
+    films: [{ id: 'film', status: 'cancelled' }],
+    release_dates: [createDateRow(getDay(20))],
+    ticket_sales: [createSaleRow(`${getDay(-1)}T10:00:00Z`)],
+  });
+  expect(await user.get('/films/film')).toMatchObject({
+    status: 'cancelled',
+    release: null,
+    local_dates: [],
+    ticket_sales: [],
+    tickets_on_sale: false,
+  });
+});
+
+test.each([
+  [0, null],
+  [12, 6.5],
+  ['', 6.5],
+])('with %j votes the rating is %j', async (rating_votes, expected) => {
+  await server.importRows({
+    films: [{ id: 'film', rating_avg: 6.5, rating_votes }],
+  });
+  expect((await user.get('/films/film')).rating_avg).toBe(expected);
+});
+
+test('lists every chain and format with its own link, in order of opening', async () => {
+  await server.importRows({
+    ticket_sales: [
+      createSaleRow(`${getDay(2)}T10:00:00Z`, {
+        format: 'IMAX',
+        ticket_url: 'https://example.com/imax',
+      }),
+      createSaleRow(`${getDay(-1)}T10:00:00Z`, {
+        chain: '',
+        ticket_url: 'https://example.com/any',
+      }),
+    ],
+  });
+  expect(await user.get('/films/film')).toMatchObject({
+    ticket_sale: { ticket_url: 'https://example.com/any' },
+    ticket_sales: [
+      {
+        chain: null,
+        format: null,
+        is_open: true,
+        ticket_url: 'https://example.com/any',
+      },
+      {
+        chain: 'Albion',
+        format: 'IMAX',
+        is_open: false,
+        ticket_url: 'https://example.com/imax',
+      },
+    ],
+  });
+});
+
+test('gives an offer its link and marks a free one', async () => {
+  const offer = {
+    service_name: 'Commons',
+    kind: 'free',
+    url: 'https://example.com/watch',
+  };
+  await server.importRows({
+    watch_offers: [{ film_id: 'film', country: 'GB', ...offer }],
+  });
+  expect((await user.get('/films/film')).watch_offers).toMatchObject([offer]);
+});
+
+describe('with dates of every type', () => {
+  beforeEach(() =>
+    server.importRows({
+      release_dates: [
+        createDateRow('2027-08-02', { type: 'physical', label: 'Blu-ray' }),
+        createDateRow('2027-03-05', { certification: '15' }),
+        createDateRow('2029-03-02', {
+          label: 'Extended cut',
+          certification: '18',
+        }),
+        createDateRow('2027-01-20', {
+          type: 'premiere',
+          label: 'Quay Festival',
+          certification: 'TBC',
+        }),
+        createDateRow('2027-02-05', { country: 'US', certification: 'R' }),
+      ],
+    }),
   );
+
+  test('lists the local ones in order, with their labels', async () => {
+    expect((await user.get('/films/film')).local_dates).toEqual([
+      { type: 'premiere', date: '2027-01-20', label: 'Quay Festival' },
+      { type: 'theatrical', date: '2027-03-05', label: null },
+      { type: 'physical', date: '2027-08-02', label: 'Blu-ray' },
+      { type: 'rerelease', date: '2029-03-02', label: 'Extended cut' },
+    ]);
+  });
+
+  test('takes the age rating from the listed one', async () => {
+    expect((await user.get('/films/film')).certification).toBe('15');
+  });
+
+  test('lists a late cinema date among the re-releases', async () => {
+    expect((await user.get('/films/film')).re_releases).toEqual([
+      { start_date: '2029-03-02', label: 'Extended cut' },
+    ]);
+  });
+
+  test('keeps festivals, discs and the US date out of the history', async () => {
+    expect((await user.get('/films/film')).date_history).toMatchObject([
+      { country: 'GB', type: 'theatrical' },
+    ]);
+  });
 });

@@ -1,5 +1,5 @@
 import times from 'lodash/times.js';
-import { describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { createReleaseDate, getIds, runSearch } from './search/support';
 import { setUpServer } from './support/fixtures';
 import { getDay } from './support/server';
@@ -128,6 +128,47 @@ describe.each(['people', 'studios'] as const)('GET /%s/:id', group => {
     });
   });
 
+  test('does not count a cancelled film as upcoming', async () => {
+    await importDatedFilms({ f: getDay(1) });
+    await server.importRows({ films: [{ id: 'f', status: 'cancelled' }] });
+
+    expect(await getProfile()).toMatchObject({
+      upcoming_count: 0,
+      upcoming: [],
+      past: [{ status: 'cancelled' }],
+    });
+  });
+
+  test('does not count a re-release as upcoming', async () => {
+    await importFilms(
+      [{ id: 'f' }],
+      [
+        createReleaseDate('f', '1960-03-16', 'FR'),
+        createReleaseDate('f', getDay(5)),
+      ],
+    );
+
+    expect(await getProfile()).toMatchObject({
+      upcoming: [],
+      past: [{ release: { date: '1960-03-16', country: 'FR' } }],
+    });
+  });
+
+  test('gives an old id the page that it was merged into', async () => {
+    await importDatedFilms({ f: getDay(-1) });
+    await server.importRows({
+      [group]: [
+        { id: 'kept', name: 'Holt' },
+        { id: 'holt', name: 'Holt', merged_into: 'kept' },
+      ],
+    });
+
+    expect(await getProfile()).toMatchObject({
+      id: 'kept',
+      past: [{ id: 'f' }],
+    });
+  });
+
   test('responds with 404 to an unknown id', async () => {
     const user = await server.createUser();
 
@@ -147,5 +188,59 @@ test("lists a film once with all of a person's roles", async () => {
   expect(await user.get('/people/holt')).toMatchObject({
     upcoming_count: 1,
     upcoming: [{ id: 'f', roles: ['director', 'writer'] }],
+  });
+});
+
+test("has a person's biography and their job on each film", async () => {
+  await importDatedFilms({ f: getDay(1) });
+  await server.importRows({
+    people: [{ id: 'holt', biography: 'Writes about ferries.' }],
+    credits: [
+      { film_id: 'f', person_id: 'holt', role: 'writer', job: 'Story' },
+    ],
+  });
+  const user = await server.createUser();
+
+  expect(await user.get('/people/holt')).toMatchObject({
+    biography: 'Writes about ferries.',
+    upcoming: [{ credits: [{ role: 'writer', jobs: ['Story'] }] }],
+  });
+});
+
+describe('the role filter', () => {
+  const days = times(62, index => getDay(15 - index * 10));
+  const directedDays = days.filter((_, index) => index % 2 === 0);
+
+  async function getDirectedPage(offset: number) {
+    const user = await server.createUser();
+    return user.get(`/people/holt?role=director&offset=${offset}`);
+  }
+
+  beforeEach(async () => {
+    await importDatedFilms(Object.fromEntries(days.map(day => [day, day])));
+    await server.importRows({
+      credits: directedDays.map(film_id => ({
+        film_id,
+        person_id: 'holt',
+        role: 'director',
+      })),
+    });
+  });
+
+  test('pages through the films of that role alone', async () => {
+    const first = await getDirectedPage(0);
+    const last = await getDirectedPage(first.next_offset);
+
+    expect(getIds([...first.upcoming, ...first.past, ...last.past])).toEqual(
+      directedDays,
+    );
+    expect(last.next_offset).toBeNull();
+  });
+
+  test('still counts the films of every role', async () => {
+    expect((await getDirectedPage(0)).roles).toEqual([
+      { role: 'director', film_count: 31 },
+      { role: 'writer', film_count: 62 },
+    ]);
   });
 });

@@ -7,7 +7,7 @@ const ISO_DAY_LENGTH = 'YYYY-MM-DD'.length;
 const DAY_MS = 86_400_000;
 
 /** Several times faster than format(), which matters for a long feed. */
-function toIsoDay(day: Date | dayjs.Dayjs) {
+export function toIsoDay(day: Date | dayjs.Dayjs) {
   return day.toISOString().slice(0, ISO_DAY_LENGTH);
 }
 

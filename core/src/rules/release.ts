@@ -1,9 +1,8 @@
-import {
-  type FilmDates,
-  type FilmSummary,
-  type ListedRelease,
-  listedReleaseSchema,
-  type ReleaseType,
+import type {
+  FilmDates,
+  FilmSummary,
+  ListedRelease,
+  ReleaseType,
 } from '../api/catalogue';
 import { getDateSortKey, getYear } from './dates';
 
@@ -27,20 +26,26 @@ export function getListedRelease({
     : null;
 }
 
+/** How each type of date can list a film. Premieres, discs and TV never do. */
+const RELEASE_CHANNELS: {
+  [Type in ReleaseType]: Type extends ListedRelease['type']
+    ? 'cinema' | 'digital'
+    : null;
+} = {
+  theatrical: 'cinema',
+  limited: 'cinema',
+  digital: 'digital',
+  premiere: null,
+  physical: null,
+  tv: null,
+};
+
 export function isListedType(type: ReleaseType): type is ListedRelease['type'] {
-  return type in listedReleaseSchema.shape.type.enum;
+  return RELEASE_CHANNELS[type] !== null;
 }
 
-export function isCinemaRelease({
-  type,
-}: Pick<ListedRelease, 'type'>): boolean {
-  switch (type) {
-    case 'theatrical':
-    case 'limited':
-      return true;
-    case 'digital':
-      return false;
-  }
+export function isCinemaRelease({ type }: { type: ReleaseType }) {
+  return RELEASE_CHANNELS[type] === 'cinema';
 }
 
 /** A month or year is ahead until its last day has passed. */

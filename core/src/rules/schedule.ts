@@ -2,6 +2,7 @@ import type { FilmStatus, ListedRelease, ReleaseType } from '../api/catalogue';
 import type { LocalDate } from '../api/film';
 import { FALLBACK_COUNTRY } from './countries';
 import { compareDates, compareText, isOverYearsAfter } from './dates';
+import { isCinemaRelease } from './release';
 import { type SaleRow, type ScheduledSale, scheduleSales } from './ticketSales';
 
 export interface ReleaseRow {
@@ -35,15 +36,6 @@ export interface FilmSchedule {
 /** A cinema date is a re-release when it comes over this many years after the first. */
 const FIRST_RUN_YEARS = { inCountry: 1, anywhere: 5 };
 
-const IS_CINEMA_TYPE: Record<ReleaseType, boolean> = {
-  theatrical: true,
-  limited: true,
-  premiere: false,
-  digital: false,
-  physical: false,
-  tv: false,
-};
-
 const NO_ROWS = { release_dates: [], re_releases: [], ticket_sales: [] };
 
 /** Sorts `rows`, and changes the type of each cinema date past the first run to rerelease. */
@@ -51,10 +43,10 @@ function classifyDates(rows: readonly ReleaseRow[]) {
   const sorted = [...rows].sort(
     (a, b) => compareDates(a, b) || compareText(a.country, b.country),
   );
-  const cinemaRows = sorted.filter(row => IS_CINEMA_TYPE[row.type]);
+  const cinemaRows = sorted.filter(isCinemaRelease);
   const isReRelease = ({ type, date, country }: ReleaseRow) => {
     const [first] = cinemaRows;
-    if (!first || !IS_CINEMA_TYPE[type]) return false;
+    if (!first || !isCinemaRelease({ type })) return false;
     const firstThere = cinemaRows.find(row => row.country === country) ?? first;
     return (
       isOverYearsAfter(date, firstThere.date, FIRST_RUN_YEARS.inCountry) ||
@@ -96,6 +88,19 @@ function findEarliestCinemaDate(dates: ClassifiedDates) {
   return null;
 }
 
+/** Sorts `rows`, and makes one of those that share a type and date. */
+function mergeLocalDates(rows: LocalDate[]) {
+  const merged: LocalDate[] = [];
+  for (const { type, date, label } of rows.sort(compareDates)) {
+    const twin = merged.find(row => row.type === type && row.date === date);
+    if (!twin) merged.push({ type, date, label });
+    else if (label && !twin.label?.includes(label)) {
+      twin.label = twin.label ? `${twin.label}, ${label}` : label;
+    }
+  }
+  return merged;
+}
+
 /** Decides what a film's rows mean in `country`. A cancelled film has no dates or sales. */
 export function resolveSchedule(
   rows: ScheduleRows,
@@ -123,10 +128,9 @@ export function resolveSchedule(
     ...dates.filter(row => row.country === country),
   ]);
   const reReleases = localDates.filter(row => row.type === 'rerelease');
-  const lastOpening =
-    localDates
-      .filter(row => row.type !== 'rerelease' && IS_CINEMA_TYPE[row.type])
-      .at(-1) ?? (release?.type === 'digital' ? null : release);
+  const lastOpening = [...(release ? [release] : []), ...localDates]
+    .filter(({ type }) => type !== 'rerelease' && isCinemaRelease({ type }))
+    .at(-1);
   return {
     release,
     countdown,
@@ -135,17 +139,4 @@ export function resolveSchedule(
     reReleases,
     sales: scheduleSales(ticket_sales, lastOpening, reReleases),
   };
-}
-
-/** Sorts `rows`, and makes one of those that share a type and date. */
-function mergeLocalDates(rows: LocalDate[]) {
-  const merged: LocalDate[] = [];
-  for (const { type, date, label } of rows.sort(compareDates)) {
-    const twin = merged.find(row => row.type === type && row.date === date);
-    if (!twin) merged.push({ type, date, label });
-    else if (label && !twin.label?.includes(label)) {
-      twin.label = twin.label ? `${twin.label}, ${label}` : label;
-    }
-  }
-  return merged;
 }

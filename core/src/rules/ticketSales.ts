@@ -1,7 +1,17 @@
-import { addDays, compareText, getLastDay, isOverYearsAfter } from './dates';
+import {
+  addDays,
+  compareText,
+  getLastDay,
+  isOverYearsAfter,
+  toIsoDay,
+} from './dates';
+import { isReleaseAhead } from './release';
 
 /** A cinema run is taken to last this long after it opens. */
 export const CINEMA_RUN_DAYS = 30;
+
+/** How long before a sale its tickets_soon alert comes. */
+export const TICKETS_SOON_MINUTES = 15;
 
 /** `chain` and `format` are empty when absent. */
 export interface SaleRow {
@@ -15,46 +25,66 @@ export interface ScheduledSale extends SaleRow {
   on_sale_at: Date;
   /** The date of the re-release that the sale is for; null for the first run. */
   re_release_date: string | null;
-  /** The last day of the run that the sale is for. */
+  /** The last day on which the sale is shown. */
   last_day: string;
 }
 
-/** Assigns each sale to the first run, unless that is over and a re-release opens within a year. */
+/** A sale is not for a run that opens over this many years after it. */
+const MAX_ADVANCE_YEARS = { firstRun: 2, reRelease: 1 };
+
+interface Run {
+  date: string;
+}
+
+function getLastRunDay(date: string) {
+  return addDays(getLastDay(date), CINEMA_RUN_DAYS);
+}
+
+function findRun(
+  saleDay: string,
+  runs: readonly Run[],
+  maxAdvanceYears: number,
+) {
+  return runs.find(
+    ({ date }) =>
+      getLastRunDay(date) >= saleDay &&
+      !isOverYearsAfter(date, saleDay, maxAdvanceYears),
+  );
+}
+
+function compareSales(a: ScheduledSale, b: ScheduledSale) {
+  return (
+    a.on_sale_at.getTime() - b.on_sale_at.getTime() ||
+    compareText(a.format, b.format) ||
+    compareText(a.chain, b.chain)
+  );
+}
+
+/** Assigns each sale to the earliest run that was not over when it opened. */
 export function scheduleSales(
   rows: readonly SaleRow[],
-  firstRun: { date: string } | null,
-  reReleases: readonly { date: string }[],
+  firstRun: Run | undefined,
+  reReleases: readonly Run[],
 ) {
-  const getRunEnd = (date: string) =>
-    addDays(getLastDay(date), CINEMA_RUN_DAYS);
   return rows
-    .map(({ chain, format, ticket_url, on_sale_at }): ScheduledSale => {
-      const opening = new Date(on_sale_at);
-      const day = opening.toISOString().slice(0, 10);
-      const isForFirstRun = firstRun && getRunEnd(firstRun.date) >= day;
-      const reRelease = isForFirstRun
-        ? undefined
-        : reReleases.find(
-            ({ date }) =>
-              getRunEnd(date) >= day && !isOverYearsAfter(date, day, 1),
-          );
+    .map((row): ScheduledSale => {
+      const on_sale_at = new Date(row.on_sale_at);
+      const day = toIsoDay(on_sale_at);
+      const run =
+        findRun(day, firstRun ? [firstRun] : [], MAX_ADVANCE_YEARS.firstRun) ??
+        findRun(day, reReleases, MAX_ADVANCE_YEARS.reRelease);
       return {
-        chain,
-        format,
-        ticket_url,
-        on_sale_at: opening,
-        re_release_date: reRelease?.date ?? null,
-        last_day: getRunEnd(
-          isForFirstRun ? firstRun.date : (reRelease?.date ?? day),
+        chain: row.chain,
+        format: row.format,
+        ticket_url: row.ticket_url,
+        on_sale_at,
+        re_release_date: run && run !== firstRun ? run.date : null,
+        last_day: getLastRunDay(
+          run && isReleaseAhead(run, day) ? run.date : day,
         ),
       };
     })
-    .sort(
-      (a, b) =>
-        a.on_sale_at.getTime() - b.on_sale_at.getTime() ||
-        compareText(a.format, b.format) ||
-        compareText(a.chain, b.chain),
-    );
+    .sort(compareSales);
 }
 
 /** Lists the sales, open or not, whose run is not over on `today`. */

@@ -2,7 +2,6 @@ import {
   type Calendar,
   type CalendarEntry,
   FALLBACK_COUNTRY,
-  isCountdownKind,
   isReleaseAhead,
   resolveSchedule,
   sortCalendarEntries,
@@ -18,7 +17,6 @@ import {
   queryBuilder,
 } from '../database/compiledQuery';
 import {
-  type PendingReminder,
   selectPendingReminders,
   toScheduledReminder,
 } from '../films/pendingReminders';
@@ -27,7 +25,7 @@ import type { Viewer } from '../http/types';
 import { selectFileName } from '../media/queries';
 import { getMediaUrl } from '../media/urls';
 import { joinActiveTargets, selectIsHidden } from '../membership/queries';
-import { type FilmEvent, listFilmEvents } from './events';
+import { type FilmEvent, isReminderFor, listFilmEvents } from './events';
 
 type CalendarParameters = Pick<Viewer, 'userId' | 'country' | 'now'> & {
   firstDay: string;
@@ -74,16 +72,6 @@ const loadCalendarRows = compileJsonQuery(
 );
 
 type CalendarRow = Awaited<ReturnType<typeof loadCalendarRows>>[number];
-
-function isReminderFor({ kind, fire_at }: PendingReminder, event: FilmEvent) {
-  if (event.sale) {
-    return (
-      kind === 'tickets' &&
-      Date.parse(fire_at) === event.sale.on_sale_at.getTime()
-    );
-  }
-  return (isCountdownKind(kind) ? 'theatrical' : kind) === event.type;
-}
 
 function toEntry(
   config: Config,

@@ -6,9 +6,13 @@ import {
   type ListedRelease,
   listFirstSales,
   type LocalDate,
+  type ReminderKind,
   type ScheduledSale,
+  TICKETS_SOON_MINUTES,
 } from '@forereel/core';
+import type { PendingReminder } from '../films/pendingReminders';
 import type { Viewer } from '../http/types';
+import { MINUTE_MS } from '../time/durations';
 import { toLocalTime } from '../time/zones';
 
 export interface FilmEvent extends Pick<
@@ -30,6 +34,21 @@ const OTHER_DATE_TYPES: Record<LocalDate['type'], FilmEvent['type'] | null> = {
   digital: null,
   physical: null,
   tv: null,
+};
+
+/** The entry type that each kind of reminder leads up to; null for news. */
+const REMINDED_TYPES: Record<ReminderKind, FilmEvent['type'] | null> = {
+  d30: 'theatrical',
+  d7: 'theatrical',
+  d1: 'theatrical',
+  d0: 'theatrical',
+  tickets_soon: 'tickets',
+  tickets: 'tickets',
+  digital: 'digital',
+  announced: null,
+  date_changed: null,
+  rerelease: null,
+  streaming: null,
 };
 
 function isSameDate(local: LocalDate, release: ListedRelease | null) {
@@ -73,4 +92,13 @@ export function listFilmEvents(
     events.push({ type, date, country, label, key: date });
   }
   return events;
+}
+
+export function isReminderFor(
+  { kind, fire_at }: PendingReminder,
+  { type, sale }: FilmEvent,
+) {
+  if (REMINDED_TYPES[kind] !== type) return false;
+  const leadMs = kind === 'tickets_soon' ? TICKETS_SOON_MINUTES * MINUTE_MS : 0;
+  return !sale || Date.parse(fire_at) + leadMs === sale.on_sale_at.getTime();
 }

@@ -4,6 +4,7 @@ import {
   getKeyCrewRank,
   sortJobs,
 } from '@forereel/core';
+import groupBy from 'lodash/groupBy.js';
 import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import type { Config } from '../config';
@@ -11,12 +12,22 @@ import { getMediaUrl } from '../media/urls';
 import type { FilmPageRow } from './query';
 
 const LEADING_CAST_SIZE = 8;
-const MAX_KEY_CREW_SIZE = 8;
+/** Keeps a dozen producers from filling the page. Every director is key crew. */
+const MAX_KEY_CREW_PER_JOB = 2;
 
 type CreditRow = FilmPageRow['credits'][number];
 
-/** Sorts the key crew first and minor credits last, with the rest grouped by job. */
-function sortCrew(crew: CreditRow[]) {
+function listKeyCrew(crew: CreditRow[]) {
+  const ranked = crew.filter(credit => getKeyCrewRank(credit) !== null);
+  return Object.values(groupBy(ranked, getKeyCrewRank)).flatMap(credits =>
+    credits.filter(
+      ({ role }, index) => role === 'director' || index < MAX_KEY_CREW_PER_JOB,
+    ),
+  );
+}
+
+/** Groups credits by job, with key jobs first and minor credits last. */
+function sortByJob(crew: CreditRow[]) {
   return sortBy(crew, [
     credit => getKeyCrewRank(credit) ?? Infinity,
     credit => credit.minor_kind !== null,
@@ -42,10 +53,9 @@ export function toCastAndCrew(
     is_key: isKey,
   });
   const [cast, crew] = partition(rows, row => row.role === 'actor');
+  const keyCrew = listKeyCrew(crew);
   return {
     cast: cast.map((row, index) => toCredit(row, index < LEADING_CAST_SIZE)),
-    crew: sortCrew(crew).map((row, index) =>
-      toCredit(row, index < MAX_KEY_CREW_SIZE && getKeyCrewRank(row) !== null),
-    ),
+    crew: sortByJob(crew).map(row => toCredit(row, keyCrew.includes(row))),
   };
 }

@@ -73,7 +73,7 @@ export async function getFilmPage(
       logo_url: getMediaUrl(config, 'thumbnail', image_file),
       ...offer,
     })),
-    date_history: toDateHistory(film.date_changes, schedule.release, viewer),
+    date_history: toDateHistory(film.date_changes, schedule, viewer),
     reminders: film.reminders.map(reminder =>
       toScheduledReminder(reminder, viewer.timezone),
     ),
