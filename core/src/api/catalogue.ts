@@ -43,7 +43,7 @@ export const contributionSchema = z.object({
     .describe('A minor credit links a film but sends no alerts'),
 });
 
-const filmDatesSchema = z.object({
+export const filmSummarySchema = z.object({
   theatrical_date: partialDateSchema
     .nullable()
     .describe('The local cinema date, or else the US one'),
@@ -53,9 +53,6 @@ const filmDatesSchema = z.object({
       'True when theatrical_date is the US date in place of a local one',
     ),
   digital_date: partialDateSchema.nullable().describe('The local digital date'),
-});
-
-export const filmSummarySchema = filmDatesSchema.extend({
   id: z.string(),
   title: z.string(),
   year: z.int().nullable(),
@@ -127,7 +124,6 @@ export type FilmStatus = z.infer<typeof filmStatusSchema>;
 export type MinorCreditKind = z.infer<typeof minorCreditKindSchema>;
 export type ListedRelease = z.infer<typeof listedReleaseSchema>;
 export type Contribution = z.infer<typeof contributionSchema>;
-export type FilmDates = z.infer<typeof filmDatesSchema>;
 export type FilmSummary = z.infer<typeof filmSummarySchema>;
 export type PersonSummary = z.infer<typeof personSummarySchema>;
 export type StudioSummary = z.infer<typeof studioSummarySchema>;

@@ -1,30 +1,5 @@
-import type {
-  FilmDates,
-  FilmSummary,
-  ListedRelease,
-  ReleaseType,
-} from '../api/catalogue';
+import type { FilmSummary, ListedRelease, ReleaseType } from '../api/catalogue';
 import { getDateSortKey, getYear } from './dates';
-
-export interface Release {
-  date: string;
-  type: 'theatrical' | 'digital';
-  is_us_fallback: boolean;
-}
-
-/** Returns the date a film is listed by: local theatrical, else local digital, else US theatrical. */
-export function getListedRelease({
-  theatrical_date,
-  digital_date,
-  is_us_fallback,
-}: FilmDates): Release | null {
-  if (digital_date && (!theatrical_date || is_us_fallback)) {
-    return { date: digital_date, type: 'digital', is_us_fallback: false };
-  }
-  return theatrical_date
-    ? { date: theatrical_date, type: 'theatrical', is_us_fallback }
-    : null;
-}
 
 /** How each type of date can list a film. Premieres, discs and TV never do. */
 const RELEASE_CHANNELS: {

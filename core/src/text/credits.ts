@@ -21,8 +21,14 @@ const MINOR_CREDIT_LABELS: Record<MinorCreditKind, string> = {
 const MAX_REASON_JOBS = 2;
 
 /** Catalogues call a film's composer by a longer name than people do. */
-export function formatJob(job: string) {
+function formatJob(job: string) {
   return /^(original )?music composer$/i.test(job) ? 'Composer' : job;
+}
+
+export function formatProfession(roleOrJob: string) {
+  return Object.hasOwn(ROLE_LABELS, roleOrJob)
+    ? ROLE_LABELS[roleOrJob as Role]
+    : formatJob(roleOrJob);
 }
 
 /** Names what a credit is for: "Composer", "Archive footage" or, without a job, its role. */

@@ -1,11 +1,12 @@
 import {
+  formatProfession,
   isUpcoming,
   type PersonSummary,
-  ROLE_LABELS,
   type StudioSummary,
 } from '@forereel/core';
 import { type Expression, type InferResult, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import uniq from 'lodash/uniq.js';
 import upperFirst from 'lodash/upperFirst.js';
 import type { Config } from '../config';
 import { queryBuilder, type SqlValue } from '../database/compiledQuery';
@@ -53,11 +54,11 @@ export function selectPersonSummaries(today: SqlValue<string>) {
         .on('entry.target_type', '=', sql.lit('person'))
         .onRef('entry.target_id', '=', 'people.id'),
     )
-    .select(({ selectFrom, ref, fn }) => [
+    .select(({ selectFrom, ref }) => [
       'people.id',
       'people.name',
       'people.professions',
-      fn.toJson(ref('entry.roles')).as('roles'),
+      'entry.professions as credited_as',
       selectFileName('people.photo_url').as('image_file'),
       selectFrom('films')
         .select('title')
@@ -95,10 +96,11 @@ export function getUpcomingFilms(
     .filter(film => isUpcoming(film, today));
 }
 
-function formatProfessions({ professions, roles }: PersonRow) {
+/** The catalogue's own professions come before those that search derives from credits. */
+function formatProfessions({ professions, credited_as }: PersonRow) {
   return professions
     ? professions.map(profession => upperFirst(profession.replaceAll('_', ' ')))
-    : (roles ?? []).map(role => ROLE_LABELS[role]);
+    : uniq(credited_as?.map(formatProfession));
 }
 
 export function toPersonSummary(
@@ -128,36 +130,3 @@ export function toStudioSummary(
     upcoming_count: getUpcomingFilms(row, viewer).length,
   };
 }
-
-/** @deprecated */
-export type ProfileRow = StudioRow;
-
-/** @deprecated */
-export interface ProfileKind<Row extends ProfileRow, Summary> {
-  type: ProfileType;
-  selectSummary: (
-    id: Expression<unknown> | string,
-    viewer: Viewer,
-  ) => import('kysely').RawBuilder<Row>;
-  toSummary: (config: Config, viewer: Viewer, row: Row) => Summary;
-}
-
-/** @deprecated Use selectPersonSummaries and toPersonSummary. */
-export const PERSON: ProfileKind<PersonRow, PersonSummary> = {
-  type: 'person',
-  selectSummary: (id, { today }) =>
-    sql`${selectPersonSummaries(today)
-      .where('people.id', '=', sql<string>`${id}::text`)
-      .limit(sql.lit(1))}`,
-  toSummary: toPersonSummary,
-};
-
-/** @deprecated Use selectStudioSummaries and toStudioSummary. */
-export const STUDIO: ProfileKind<ProfileRow, StudioSummary> = {
-  type: 'studio',
-  selectSummary: (id, { today }) =>
-    sql`${selectStudioSummaries(today)
-      .where('studios.id', '=', sql<string>`${id}::text`)
-      .limit(sql.lit(1))}`,
-  toSummary: toStudioSummary,
-};
