@@ -5,6 +5,7 @@ import {
 } from '@shopify/flash-list';
 import {
   Children,
+  cloneElement,
   type ElementType,
   isValidElement,
   type ReactElement,
@@ -41,7 +42,10 @@ function getItemType({ type }: ReactElement) {
 }
 
 const getKey = (row: ReactElement) => String(row.key);
-const renderRow = ({ item }: ListRenderItemInfo<ReactElement>) => item;
+
+/** With its own key, a row would be mounted afresh in a recycled cell instead of updating it. */
+const renderRow = ({ item }: ListRenderItemInfo<ReactElement>) =>
+  cloneElement(item, { key: 'row' });
 
 function loadNextPage({ query }: Pagination) {
   if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {

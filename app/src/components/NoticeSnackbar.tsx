@@ -7,9 +7,9 @@ import type { StackParams } from '@/constants/routes';
 import { layout, radius, space, typography } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
+import { useNoticeAction } from '@/hooks/useNoticeAction';
 import { useStoreDispatch, useStoreSelector } from '@/hooks/useStore';
-import { noticeDismissed, rolesFollowChanged } from '@/store/slices/overlays';
-import { submitWrite } from '@/store/submitWrite';
+import { noticeDismissed } from '@/store/slices/overlays';
 import { Text } from './Text';
 
 const DURATION_MS = 5000;
@@ -44,19 +44,11 @@ export function NoticeSnackbar({
   const dispatch = useStoreDispatch();
   const notice = useStoreSelector(state => state.overlays.notice);
   const position = usePosition(navigationRef);
+  const action = useNoticeAction();
   useAnnouncement(notice?.message);
   if (!notice) return null;
 
-  const { id, message, undoWrite, rolesFollow } = notice;
-  const action =
-    (undoWrite && {
-      label: 'Undo',
-      onPress: () => dispatch(submitWrite(undoWrite)),
-    }) ??
-    (rolesFollow && {
-      label: 'Roles',
-      onPress: () => dispatch(rolesFollowChanged(rolesFollow)),
-    });
+  const { id, message } = notice;
   return (
     <Snackbar
       // A new key restarts the timer for each notice.

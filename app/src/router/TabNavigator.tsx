@@ -9,13 +9,15 @@ import { CalendarPage } from '@/pages/Calendar';
 import { FeedPage } from '@/pages/Feed';
 import { LibraryPage } from '@/pages/Library';
 import { SearchPage } from '@/pages/Search';
+import { renderPageLayout } from './PageErrorBoundary';
 import { SignedInEffects } from './SignedInEffects';
 
+// With inline requires, a page's code loads when its getter is first called.
 const TABS = [
-  { name: 'Feed', icon: 'film', component: FeedPage },
-  { name: 'Search', icon: 'search', component: SearchPage },
-  { name: 'Calendar', icon: 'calendar', component: CalendarPage },
-  { name: 'Library', icon: 'bookmark', component: LibraryPage },
+  { name: 'Feed', icon: 'film', getPage: () => FeedPage },
+  { name: 'Search', icon: 'search', getPage: () => SearchPage },
+  { name: 'Calendar', icon: 'calendar', getPage: () => CalendarPage },
+  { name: 'Library', icon: 'bookmark', getPage: () => LibraryPage },
 ] as const;
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -25,6 +27,7 @@ export function TabNavigator() {
   return (
     <>
       <Tabs.Navigator
+        screenLayout={renderPageLayout}
         screenOptions={{
           headerShown: false,
           tabBarActiveTintColor: palette.accentText,
@@ -39,11 +42,11 @@ export function TabNavigator() {
           tabBarBackground: () => <BarBackground />,
         }}
       >
-        {TABS.map(({ name, icon, component }) => (
+        {TABS.map(({ name, icon, getPage }) => (
           <Tabs.Screen
             key={name}
             name={name}
-            component={component}
+            getComponent={getPage}
             options={{
               tabBarIcon: ({ focused }) => (
                 <Icon
