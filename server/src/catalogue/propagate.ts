@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import { countAlertedUsers } from '../alerts/filmChanges';
+import { countQueuedAlerts } from '../alerts/affectedUsers';
+import { carryAlertsAcrossMerges, stageMergedLinks } from '../alerts/merges';
 import { queueFilmChanges, recordFilmChanges } from '../alerts/recordChanges';
 import { acquireLock } from '../database/locks';
 import { refreshFilmTargets } from '../membership/refresh';
@@ -17,6 +18,7 @@ async function refreshFeeds(run: ImportRun) {
   await sql`analyze changed_films, changed_people`.execute(transaction);
   await recordRelinkedStudios(transaction);
   await sql`analyze changed_studios`.execute(transaction);
+  await stageMergedLinks(transaction);
   await refreshFilmTargets(transaction, run.now);
   await analyzeIfLarge(
     transaction,
@@ -39,6 +41,7 @@ export async function propagateChanges(run: ImportRun) {
   if ((await countRows(transaction, sql`new_merges`)) > 0) {
     // No user may write to an old id once its rows have moved.
     await acquireLock(transaction, 'catalogueCommit');
+    await carryAlertsAcrossMerges(transaction);
     await moveUserRows(transaction);
   }
   await recordFilmChanges(transaction);
@@ -54,8 +57,8 @@ export async function previewImpact(run: ImportRun): Promise<UserImpact> {
   const userRowCounts = await countDisruptedUserRows(run);
   // This keeps earlier imports out of the count of alerts.
   await transaction.deleteFrom('film_changes').execute();
+  await carryAlertsAcrossMerges(transaction);
   await moveUserRows(transaction);
   await queueFilmChanges(transaction);
-  const userCount = await countAlertedUsers(transaction, now);
-  return { ...userRowCounts, userCount, alertCount: userCount };
+  return { ...userRowCounts, ...(await countQueuedAlerts(transaction, now)) };
 }
