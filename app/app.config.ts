@@ -19,6 +19,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'dark',
   backgroundColor: BACKGROUND_COLOR,
   icon: './assets/icon.png',
+  experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
@@ -61,6 +62,7 @@ const config: ExpoConfig = {
     ],
     '@react-native-firebase/app',
     '@react-native-firebase/crashlytics',
+    '@react-native-vector-icons/ionicons',
     'expo-apple-authentication',
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-sqlite',
