@@ -3,6 +3,8 @@ export const SWITCH_OPTIONS = {
   permission: ['granted', 'denied'],
   pushToken: ['available', 'unavailable'],
   purchase: ['succeed', 'cancel', 'fail'],
+  renewal: ['renew', 'lapse'],
+  receiptCheck: ['reachable', 'unreachable'],
 } as const;
 
 export type Switches = {
@@ -17,6 +19,8 @@ export interface DevState {
   apiUrl: string;
   clockOffsetMs: number;
   switches: Switches;
+  /** Who is signed in to the fake store. A test login changes it, so that each can buy Pro. */
+  storeAccount: string;
 }
 
 export interface DevNotification {
@@ -30,9 +34,4 @@ export interface DevNotification {
 export interface DevEvent {
   state: DevState;
   notification?: DevNotification;
-}
-
-export interface FakeReceipt {
-  subscriptionId: string;
-  expiresAt: string;
 }

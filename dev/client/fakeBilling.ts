@@ -1,6 +1,6 @@
-import dayjs from 'dayjs';
-import type { BillingService, Product, Purchase } from '@/services/types';
-import type { FakeReceipt } from '../protocol';
+import once from 'lodash/once';
+import type { BillingService, Product, Purchase, Services } from '@/services/types';
+import { createFakeReceipt, readFakeReceipt } from '../fakeReceipt';
 import { type DevConsole, fetchDevState } from './devConsole';
 
 const PRODUCTS: Product[] = [
@@ -18,29 +18,47 @@ const PRODUCTS: Product[] = [
   },
 ];
 
+/** Keeps its receipts in the app's SQLite file, where they outlast a reload. */
 export function createFakeBilling(
-  { clock }: DevConsole,
-  createId: () => string,
+  devConsole: DevConsole,
+  { createId, openDatabase }: Services,
 ): BillingService {
-  let activePurchase: Purchase | null = null;
+  const { clock } = devConsole;
+  const openReceipts = once(async () => {
+    const database = await openDatabase();
+    await database.execAsync(
+      'create table if not exists fake_receipts (account text primary key, receipt text)',
+    );
+    return database;
+  });
+
+  async function findActivePurchase() {
+    const { storeAccount, switches } = devConsole.state;
+    const database = await openReceipts();
+    const [purchase] = await database.getAllAsync<Purchase>(
+      'select receipt from fake_receipts where account = ?',
+      [storeAccount],
+    );
+    if (!purchase) return null;
+    const { expiresAt } = readFakeReceipt(purchase.receipt, switches, clock.now());
+    return expiresAt > clock.now() ? purchase : null;
+  }
+
   return {
     getProducts: async () => PRODUCTS,
     async purchase(productId) {
-      const { switches } = await fetchDevState();
+      const { storeAccount, switches } = await fetchDevState();
       if (switches.purchase === 'fail') {
         throw new Error('The purchase switch is set to "fail"');
       }
       if (switches.purchase === 'cancel') return null;
-      const receipt: FakeReceipt = {
-        subscriptionId: createId(),
-        expiresAt: dayjs(clock.now())
-          .add(1, productId === 'pro_yearly' ? 'year' : 'month')
-          .toISOString(),
-      };
-      activePurchase = { receipt: JSON.stringify(receipt) };
-      return activePurchase;
+      const period = productId === 'pro_yearly' ? 'year' : 'month';
+      const receipt = createFakeReceipt(createId(), period, clock.now());
+      const database = await openReceipts();
+      await database.runAsync('replace into fake_receipts values (?, ?)', [storeAccount, receipt]);
+      return { receipt };
     },
-    restore: async () => activePurchase,
-    getEntitlement: async () => activePurchase,
+    restore: findActivePurchase,
+    getEntitlement: findActivePurchase,
   };
 }

@@ -9,12 +9,14 @@ import {
   FAKE_PUSH_TOKEN,
   type Switches,
 } from '../protocol';
-import { APPLE_CLIENT_ID, createFakeApple, fakeReceiptVerifier } from './fakes';
+import { APPLE_CLIENT_ID, createFakeApple, createFakeReceiptVerifier } from './fakes';
 
 export const DEFAULT_SWITCHES: Switches = {
   permission: 'granted',
   pushToken: 'available',
   purchase: 'succeed',
+  renewal: 'renew',
+  receiptCheck: 'reachable',
 };
 
 interface BackendOptions {
@@ -37,6 +39,7 @@ export async function startDevBackend({
     apiUrl: `http://${host}:${apiPort}`,
     clockOffsetMs,
     switches: DEFAULT_SWITCHES,
+    storeAccount: 'default',
   };
   const events = new EventEmitter<{ change: [DevEvent] }>().setMaxListeners(0);
   const clock = { now: () => new Date(Date.now() + state.clockOffsetMs) };
@@ -46,6 +49,10 @@ export async function startDevBackend({
 
   const config = parseConfig({
     LOG_LEVEL: 'warn',
+    OPERATOR_NAME: 'Forereel Ltd',
+    OPERATOR_CONTACT: 'hello@forereel.example',
+    TERMS_URL: 'https://forereel.example/terms',
+    CATALOGUE_CREDIT: 'Every film and person here is invented.',
     ...environment,
     HOST: host,
     PORT: String(apiPort),
@@ -60,7 +67,7 @@ export async function startDevBackend({
     ...createContext(config),
     clock,
     getAppleKey: apple.getKey,
-    receiptVerifier: fakeReceiptVerifier,
+    receiptVerifier: createFakeReceiptVerifier(state, clock),
     pushSender: {
       async send(messages) {
         for (const message of messages) {

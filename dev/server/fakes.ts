@@ -4,16 +4,24 @@ import { APPLE_ISSUER } from '@forereel/server/auth/appleJwt';
 import type { Clock, ReceiptVerifier } from '@forereel/server/context';
 import { addMilliseconds, HOUR_MS } from '@forereel/server/time/durations';
 import { generateKeyPair, SignJWT } from 'jose';
-import type { FakeReceipt } from '../protocol';
+import { readFakeReceipt } from '../fakeReceipt';
+import type { DevState } from '../protocol';
 
 export const APPLE_CLIENT_ID = 'app.forereel';
 
-export const fakeReceiptVerifier: ReceiptVerifier = {
-  async verify(receipt) {
-    const { subscriptionId, expiresAt }: FakeReceipt = JSON.parse(receipt);
-    return { sourceRef: subscriptionId, expiresAt: new Date(expiresAt) };
-  },
-};
+export function createFakeReceiptVerifier(
+  state: DevState,
+  clock: Clock,
+): ReceiptVerifier {
+  return {
+    async verify(receipt) {
+      if (state.switches.receiptCheck === 'unreachable') {
+        throw new Error('The receiptCheck switch is set to "unreachable"');
+      }
+      return readFakeReceipt(receipt, state.switches, clock.now());
+    },
+  };
+}
 
 /** Signs identity tokens with a key of its own, which the real verification then checks. */
 export async function createFakeApple(clock: Clock) {

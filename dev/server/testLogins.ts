@@ -1,8 +1,7 @@
 import { FREE_LIMITS, type TargetType } from '@forereel/core';
 import { sendCodeMail } from '@forereel/server/auth/codeMail';
 import { createSignedInClient } from '@forereel/server/test/support/client';
-import { addMilliseconds, DAY_MS } from '@forereel/server/time/durations';
-import type { FakeReceipt } from '../protocol';
+import { createFakeReceipt } from '../fakeReceipt';
 import type { DevBackend } from './backend';
 
 export const TEST_LOGINS = {
@@ -56,15 +55,8 @@ async function prepareAccount(
     await client.follow(type, id);
   }
   if (login === 'pro') {
-    const receipt: FakeReceipt = {
-      subscriptionId: client.id,
-      expiresAt: addMilliseconds(
-        backend.context.clock.now(),
-        90 * DAY_MS,
-      ).toISOString(),
-    };
     await client.send('POST', '/entitlement', {
-      receipt: JSON.stringify(receipt),
+      receipt: createFakeReceipt(client.id, 'month', backend.context.clock.now()),
     });
   }
 }
@@ -85,5 +77,6 @@ export async function createTestLoginUrl(
   const email =
     login === 'new' ? `new-${Date.now()}@example.com` : `${login}@example.com`;
   if (login !== 'new') await prepareAccount(backend, login, email);
+  backend.updateState({ storeAccount: email });
   return createSignInUrl(backend, email);
 }

@@ -1,8 +1,8 @@
-import { FALLBACK_COUNTRY, isCountryCode } from '@forereel/core';
+import { isCountryCode } from '@forereel/core';
 import { useServices } from '@/services/context';
 
+/** Null when the device's region is not a country, such as Latin America in `es-419`. */
 export function useDeviceCountry() {
   const country = useServices().region.getCountry();
-  // A device region can also be an area code, such as 419 for Latin America.
-  return isCountryCode(country) ? country : FALLBACK_COUNTRY;
+  return isCountryCode(country) ? country : null;
 }

@@ -1,75 +1,82 @@
-import type { Session } from '@forereel/core';
+import { type AppleSignIn, CODE_LIFETIME_MINUTES, emailSchema, type MailedProof, type Session } from '@forereel/core';
+import dayjs from 'dayjs';
 import type { Thunk } from '.';
 import { api } from './api';
-import { drainOutbox } from './drain';
+import type { RequestError } from './request';
+import { signOut } from './signOut';
 import { outboxLoaded } from './slices/outbox';
-import { noticeShown } from './slices/overlays';
-import { signedIn, signedOut, tokenLoaded } from './slices/session';
+import { endedTokenDiscarded, signedIn, tokenLoaded } from './slices/session';
+import { signInChanged } from './slices/signIn';
 
 export function restoreSession(): Thunk {
   return async (dispatch, getState, { services, storage }) => {
     const { userId } = getState().session;
-    if (!userId) return;
     const [token, outbox] = await Promise.all([
       services.tokenStore.get(),
-      storage.outbox.list(userId),
+      userId ? storage.outbox.list(userId) : [],
     ]);
     dispatch(outboxLoaded(outbox));
     dispatch(tokenLoaded(token));
-  };
-}
 
-/** Removes everything of the user's from the device except their unsent writes. */
-function clearLocalSession(): Thunk {
-  return async (dispatch, getState, { services, storage }) => {
-    const { userId } = getState().session;
-    if (!userId) return;
-    dispatch(signedOut());
-    dispatch(api.util.resetApiState());
-    await Promise.allSettled([
-      services.tokenStore.clear(),
-      storage.responses.clear(userId),
-      services.push.cancelAllLocal(),
-      // Stops pushes even if the server could not be told.
-      services.push.revokeToken(),
-    ]);
+    const { mail } = getState().signIn;
+    const now = dayjs(services.clock.now());
+    if (mail && now.diff(mail.sentAt, 'minute') >= CODE_LIFETIME_MINUTES) {
+      dispatch(signInChanged({ mail: null }));
+    }
   };
 }
 
 export function startSession(session: Session): Thunk {
   return async (dispatch, getState, { services, storage }) => {
     if (getState().session.userId !== session.user_id) {
-      await dispatch(clearLocalSession());
+      await dispatch(signOut());
     }
+    dispatch(endedTokenDiscarded());
     await services.tokenStore.set(session.token);
     dispatch(outboxLoaded(await storage.outbox.list(session.user_id)));
     dispatch(signedIn(session));
   };
 }
 
-export function signOut(): Thunk {
-  return async dispatch => {
-    await dispatch(drainOutbox());
-    await dispatch(api.endpoints.deleteSession.initiate());
-    await dispatch(clearLocalSession());
+/** Rejects with a RequestError unless a new mail was sent. */
+export function requestSignInMail(address: string): Thunk {
+  return async (dispatch, _getState, { services }) => {
+    const { data: email, error: addressError } = emailSchema.safeParse(address);
+    if (addressError) {
+      throw {
+        error: 'invalid_request',
+        message: addressError.issues.map(issue => issue.message).join(' '),
+      } satisfies RequestError;
+    }
+    const { error } = await dispatch(
+      api.endpoints.requestSignInMail.initiate(email, { track: false }),
+    );
+    if (!error || (error as RequestError).has_unused_mail) {
+      const sentAt = services.clock.now().getTime();
+      dispatch(signInChanged({ mail: { email, sentAt } }));
+    }
+    if (error) throw error;
   };
 }
 
-export function deleteAccount(): Thunk {
-  return async (dispatch, getState, { storage }) => {
-    const { userId } = getState().session;
-    if (!userId) return;
-    const { error } = await dispatch(api.endpoints.deleteAccount.initiate());
-    if (error) {
-      dispatch(
-        noticeShown({
-          message: `Your account was not deleted. ${error.message}`,
-        }),
-      );
-      return;
-    }
-    await dispatch(clearLocalSession());
-    await storage.outbox.clear(userId);
-    dispatch(noticeShown({ message: 'Your account has been deleted.' }));
+/** Safe to repeat after a lost response. Rejects with a RequestError when the request fails. */
+export function signIn(credentials: MailedProof | AppleSignIn): Thunk {
+  return async (dispatch, getState, { services }) => {
+    const attemptId = getState().signIn.attemptId ?? services.createId();
+    dispatch(signInChanged({ attemptId }));
+    const session = await dispatch(
+      api.endpoints.createSession.initiate(
+        {
+          ...credentials,
+          attempt_id: attemptId,
+          previous_token: getState().session.endedToken ?? undefined,
+        },
+        { track: false },
+      ),
+    ).unwrap();
+    await dispatch(startSession(session));
   };
 }
+
+export { deleteAccount } from './accountDeletion';
+export { signOut };

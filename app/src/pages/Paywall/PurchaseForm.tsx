@@ -2,6 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import tw from 'twrnc';
 import { Button } from '@/components/Button';
+import { ErrorText } from '@/components/ErrorText';
 import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { usePurchase } from '@/hooks/usePurchase';
@@ -10,11 +11,11 @@ import { PLAN_HEIGHT, PlanOption } from './PlanOption';
 
 interface Props {
   billing: BillingService;
-  onFinish(isPro: boolean): void;
+  onFinish(): void;
 }
 
 export function PurchaseForm({ billing, onFinish }: Props) {
-  const { purchaseProduct, restorePurchases, isBusy } = usePurchase();
+  const { purchaseProduct, restorePurchases, isBusy } = usePurchase(billing);
   const [products, setProducts] = useState<Product[] | null>(null);
   const [period, setPeriod] = useState<Product['period']>('yearly');
 
@@ -38,9 +39,7 @@ export function PurchaseForm({ billing, onFinish }: Props) {
   if (!yearly || !monthly) {
     return (
       <>
-        <Text role="alert" color="accentText" style={tw`text-center`}>
-          We could not load prices from the store.
-        </Text>
+        <ErrorText style={tw`text-center`}>We could not load prices from the store.</ErrorText>
         <Button label="Retry" onPress={loadProducts} />
       </>
     );
@@ -52,7 +51,7 @@ export function PurchaseForm({ billing, onFinish }: Props) {
   );
 
   async function restoreSubscription() {
-    if (await restorePurchases()) onFinish(true);
+    if (await restorePurchases()) onFinish();
   }
 
   return (
@@ -76,13 +75,12 @@ export function PurchaseForm({ billing, onFinish }: Props) {
         <Button
           label="Continue"
           isLoading={isBusy}
-          onPress={async () =>
-            onFinish(await purchaseProduct(selectedProduct.id))
-          }
+          onPress={() => purchaseProduct(selectedProduct.id).then(onFinish)}
         />
         <Button
           label="Restore purchases"
           variant="text"
+          isDisabled={isBusy}
           onPress={restoreSubscription}
         />
         <Text variant="caption" color="muted" style={tw`text-center`}>

@@ -1,4 +1,3 @@
-import { LIMIT_MESSAGES } from '@forereel/core';
 import { Image } from 'expo-image';
 import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -6,17 +5,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import tw from 'twrnc';
 import { Backdrop } from '@/components/Backdrop';
 import { Icon } from '@/components/Icon';
+import { LegalLinks } from '@/components/LegalLinks';
 import { PageHeader } from '@/components/PageHeader';
 import { Text } from '@/components/Text';
 import type { PageProps } from '@/constants/routes';
 import { palette, space } from '@/constants/theme';
-import { useStoreDispatch, useStoreSelector } from '@/hooks/useStore';
-import { useServices } from '@/services/context';
-import { blockedFollowChanged } from '@/store/slices/overlays';
-import { submitWrite } from '@/store/submitWrite';
+import { useStoreDispatch } from '@/hooks/useStore';
+import { leavePaywall } from '@/store/entitlement';
 import postersImage from '../../../assets/paywall-posters.png';
-import { NotOnSale } from './NotOnSale';
-import { PurchaseForm } from './PurchaseForm';
+import { Headline } from './Headline';
+import { Offer } from './Offer';
 
 const BENEFITS = [
   { icon: 'infinite', text: 'Unlimited people, studios and films' },
@@ -25,23 +23,18 @@ const BENEFITS = [
 ] as const;
 
 export function PaywallPage({ navigation }: PageProps<'Paywall'>) {
-  const { billing } = useServices();
   const dispatch = useStoreDispatch();
   const insets = useSafeAreaInsets();
-  const blocked = useStoreSelector(state => state.overlays.blockedFollow);
 
   useEffect(
     () =>
       navigation.addListener('beforeRemove', () =>
-        dispatch(blockedFollowChanged(null)),
+        dispatch(leavePaywall()),
       ),
     [navigation, dispatch],
   );
 
-  function closePaywall(isPro: boolean) {
-    if (isPro && blocked) {
-      dispatch(submitWrite({ type: 'follow', follow: blocked.follow }));
-    }
+  function closePaywall() {
     // The user may have closed the page while the store was working.
     if (navigation.isFocused()) navigation.goBack();
   }
@@ -62,17 +55,7 @@ export function PaywallPage({ navigation }: PageProps<'Paywall'>) {
           contentFit="contain"
           style={styles.posters}
         />
-        <View style={tw`gap-1`}>
-          <Text role="heading" variant="tabTitle" style={tw`text-center`}>
-            Forereel Pro
-          </Text>
-          <Text color="secondary" style={tw`text-center`}>
-            {blocked
-              ? LIMIT_MESSAGES[blocked.limit]
-              : 'Follow everyone you love, from cinema to sofa.'}
-            {blocked && billing && `\nGo Pro to follow ${blocked.follow.name}.`}
-          </Text>
-        </View>
+        <Headline />
         <View style={tw`gap-4 py-3`}>
           {BENEFITS.map(({ icon, text }) => (
             <View key={icon} style={tw`flex-row items-center gap-2.5`}>
@@ -83,11 +66,8 @@ export function PaywallPage({ navigation }: PageProps<'Paywall'>) {
             </View>
           ))}
         </View>
-        {billing ? (
-          <PurchaseForm billing={billing} onFinish={closePaywall} />
-        ) : (
-          <NotOnSale onClose={() => closePaywall(false)} />
-        )}
+        <Offer onClose={closePaywall} />
+        <LegalLinks />
       </ScrollView>
     </>
   );

@@ -19,7 +19,7 @@ export function CountrySection({ settings }: { settings: Settings }) {
         value={getCountryName(settings.country)}
         onPress={() => setIsPickerOpen(true)}
       />
-      <SwitchRow
+      {deviceCountry !== null && (<SwitchRow
         icon="phone-portrait-outline"
         label="Use my phone’s region"
         note={`Now ${getCountryName(deviceCountry)}`}
@@ -31,7 +31,7 @@ export function CountrySection({ settings }: { settings: Settings }) {
               : { country_source: 'manual' },
           )
         }
-      />
+      />)}
       {isPickerOpen && (
         <PickerSheet
           title="Country"

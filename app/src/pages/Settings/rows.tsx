@@ -27,10 +27,11 @@ export function Section({
 export function LinkRow({
   onPress,
   isLocked,
+  isDisabled,
   ...row
-}: DetailRowProps & { onPress(): void; isLocked?: boolean }) {
+}: DetailRowProps & { onPress(): void; isLocked?: boolean; isDisabled?: boolean }) {
   return (
-    <Touchable onPress={onPress}>
+    <Touchable disabled={isDisabled} onPress={onPress}>
       <DetailRow {...row}>
         <Icon
           name={isLocked ? 'lock-closed' : 'chevron-forward'}

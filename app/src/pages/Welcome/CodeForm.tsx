@@ -5,25 +5,44 @@ import tw from 'twrnc';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useStoreDispatch } from '@/hooks/useStore';
+import { requestSignInMail, signIn } from '@/store/authentication';
+import { signInChanged } from '@/store/slices/signIn';
 import { Field } from './Field';
-import type { SignInController } from './useSignIn';
+import type { SignInStep } from './useSignInStep';
 
-export function CodeForm({ signIn }: { signIn: SignInController }) {
-  const { email, submitCredentials } = signIn;
+export function CodeForm({ email, step }: { email: string; step: SignInStep }) {
+  const dispatch = useStoreDispatch();
   const [code, setCode] = useState('');
   const [wasResent, setWasResent] = useState(false);
+  const sentText = `We sent ${wasResent ? 'a new' : 'an'} email to`;
+  useAnnouncement(`${sentText} ${email}`);
+
+  function submitCode(digits: string) {
+    step.runStep({
+      source: 'form',
+      run: () => dispatch(signIn({ email, code: digits })),
+    });
+  }
 
   function updateCode(text: string) {
     const digits = text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
+    if (digits === code) return;
     setCode(digits);
-    if (digits.length === SIGN_IN_CODE_LENGTH && digits !== code) {
-      submitCredentials({ email, code: digits });
-    }
+    if (digits.length === SIGN_IN_CODE_LENGTH) submitCode(digits);
+    else step.clearError();
   }
 
   async function resendMail() {
     setCode('');
-    setWasResent(await signIn.sendMail());
+    await dispatch(requestSignInMail(email));
+    setWasResent(true);
+  }
+
+  function editEmail() {
+    step.clearError();
+    dispatch(signInChanged({ mail: null }));
   }
 
   return (
@@ -34,9 +53,8 @@ export function CodeForm({ signIn }: { signIn: SignInController }) {
         color="secondary"
         style={tw`mb-2`}
       >
-        We sent {wasResent ? 'a new' : 'an'} email to{' '}
-        <Text variant="rowTitle">{email}</Text>. Tap its link, or enter its code
-        here.
+        {sentText} <Text variant="rowTitle">{email}</Text>. Tap its link, or
+        enter its code here.
       </Text>
       <Field
         autoFocus
@@ -46,25 +64,30 @@ export function CodeForm({ signIn }: { signIn: SignInController }) {
         autoComplete="one-time-code"
         value={code}
         onChangeText={updateCode}
-        errorMessage={signIn.errorMessage}
+        errorMessage={step.error?.message}
       />
-      <Button
-        label={signIn.canRetry ? 'Retry' : 'Sign in'}
-        isLoading={signIn.isBusy}
-        isDisabled={code.length < SIGN_IN_CODE_LENGTH}
-        onPress={() => submitCredentials({ email, code })}
-      />
+      {step.retryStep ? (
+        <Button label="Retry" onPress={step.retryStep} />
+      ) : (
+        <Button
+          label="Sign in"
+          isLoading={step.isRunning}
+          isDisabled={code.length < SIGN_IN_CODE_LENGTH}
+          onPress={() => submitCode(code)}
+        />
+      )}
       <View style={tw`flex-row flex-wrap justify-between`}>
         <TextButton
           label="Change email"
           color="secondary"
-          onPress={signIn.editEmail}
+          disabled={step.isRunning}
+          onPress={editEmail}
         />
         <TextButton
           label="Send again"
           color="secondary"
-          disabled={signIn.isBusy}
-          onPress={resendMail}
+          disabled={step.isRunning}
+          onPress={() => step.runStep({ source: 'form', run: resendMail })}
         />
       </View>
     </>

@@ -1,25 +1,39 @@
-import { useEffect, useState } from 'react';
 import tw from 'twrnc';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { useStoreDispatch, useStoreSelector } from '@/hooks/useStore';
-import { useServices } from '@/services/context';
+import { requestSignInMail } from '@/store/authentication';
 import {
   cacheBrowsingChanged,
   selectIsSessionExpired,
 } from '@/store/slices/session';
+import { AppleButton } from './AppleButton';
 import { Field } from './Field';
-import type { SignInController } from './useSignIn';
+import type { SignInStep } from './useSignInStep';
 
-export function EmailForm({ signIn }: { signIn: SignInController }) {
-  const { appleSignIn } = useServices();
+interface Props {
+  email: string;
+  step: SignInStep;
+  onChangeEmail(email: string): void;
+}
+
+export function EmailForm({ email, step, onChangeEmail }: Props) {
   const dispatch = useStoreDispatch();
   const isSessionExpired = useStoreSelector(selectIsSessionExpired);
-  const [isAppleAvailable, setIsAppleAvailable] = useState(false);
 
-  useEffect(() => {
-    appleSignIn.isAvailable().then(setIsAppleAvailable);
-  }, [appleSignIn]);
+  function updateEmail(text: string) {
+    step.clearError();
+    onChangeEmail(text);
+  }
+
+  function sendMail() {
+    // A second mail would supersede the first one's code.
+    if (step.isRunning) return;
+    step.runStep({
+      source: 'form',
+      run: () => dispatch(requestSignInMail(email)),
+    });
+  }
 
   return (
     <>
@@ -34,24 +48,17 @@ export function EmailForm({ signIn }: { signIn: SignInController }) {
         inputMode="email"
         autoComplete="email"
         enterKeyHint="send"
-        value={signIn.email}
-        onChangeText={signIn.setEmail}
-        onSubmitEditing={signIn.sendMail}
-        errorMessage={signIn.errorMessage}
+        value={email}
+        onChangeText={updateEmail}
+        onSubmitEditing={sendMail}
+        errorMessage={step.error?.message}
       />
       <Button
-        label={signIn.canRetry ? 'Retry' : 'Email me a sign-in link'}
-        isLoading={signIn.isBusy}
-        onPress={signIn.sendMail}
+        label={step.retryStep ? 'Retry' : 'Email me a sign-in link'}
+        isLoading={step.isRunning}
+        onPress={sendMail}
       />
-      {isAppleAvailable && (
-        <Button
-          label="Sign in with Apple"
-          icon="logo-apple"
-          variant="light"
-          onPress={signIn.signInWithApple}
-        />
-      )}
+      <AppleButton step={step} />
       {isSessionExpired && (
         <Button
           label="Browse saved data"

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import tw from 'twrnc';
+import { ErrorText } from '@/components/ErrorText';
 import { Icon, type IconName } from '@/components/Icon';
-import { Text } from '@/components/Text';
 import {
   inputTextStyle,
   layout,
@@ -42,11 +42,7 @@ export function Field({ icon, label, errorMessage, ...inputProps }: Props) {
           {...inputProps}
         />
       </View>
-      {errorMessage !== undefined && (
-        <Text role="alert" color="accentText">
-          {errorMessage}
-        </Text>
-      )}
+      <ErrorText>{errorMessage}</ErrorText>
     </View>
   );
 }

@@ -9,14 +9,16 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import tw from 'twrnc';
+import { LegalLinks } from '@/components/LegalLinks';
 import { Text } from '@/components/Text';
 import type { PageProps } from '@/constants/routes';
 import { applyOpacity, palette, space } from '@/constants/theme';
+import { useStoreDispatch } from '@/hooks/useStore';
+import { signIn } from '@/store/authentication';
 import markImage from '../../../assets/mark.png';
 import wallImage from '../../../assets/welcome-wall.jpg';
-import { CodeForm } from './CodeForm';
-import { EmailForm } from './EmailForm';
-import { useSignIn } from './useSignIn';
+import { SignInForm } from './SignInForm';
+import { useSignInStep } from './useSignInStep';
 
 const FADE_COLORS = [
   applyOpacity(palette.ground, 0.3),
@@ -27,15 +29,16 @@ const FADE_COLORS = [
 export function WelcomePage({ route, navigation }: PageProps<'Welcome'>) {
   const insets = useSafeAreaInsets();
   const scrollRef = useRef<ScrollView>(null);
-  const signIn = useSignIn();
-  const { submitCredentials } = signIn;
-  const linkToken = route.params?.token;
+  const dispatch = useStoreDispatch();
+  const step = useSignInStep();
+  const { runStep } = step;
+  const token = route.params?.token;
 
   useEffect(() => {
-    if (!linkToken) return;
+    if (!token) return;
     navigation.setParams({ token: undefined });
-    submitCredentials({ token: linkToken });
-  }, [linkToken, navigation, submitCredentials]);
+    runStep({ source: 'external', run: () => dispatch(signIn({ token })) });
+  }, [token, navigation, runStep, dispatch]);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={tw`flex-1`}>
@@ -59,7 +62,7 @@ export function WelcomePage({ route, navigation }: PageProps<'Welcome'>) {
           />
         </View>
         <View
-          style={[styles.form, { paddingBottom: insets.bottom + space.xl }]}
+          style={[styles.form, { paddingBottom: insets.bottom + space.xs }]}
         >
           <View style={tw`flex-row items-center gap-3`}>
             <Image
@@ -72,11 +75,8 @@ export function WelcomePage({ route, navigation }: PageProps<'Welcome'>) {
               Forereel
             </Text>
           </View>
-          {signIn.isAwaitingCode ? (
-            <CodeForm signIn={signIn} />
-          ) : (
-            <EmailForm signIn={signIn} />
-          )}
+          <SignInForm step={step} />
+          <LegalLinks />
         </View>
       </ScrollView>
     </KeyboardAvoidingView>

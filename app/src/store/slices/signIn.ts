@@ -1,6 +1,7 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
-import { signedIn } from './session';
+import { api } from '../api';
+import { signedOut } from './session';
 
 export const signInStateSchema = z.object({
   /** The mail whose code the Welcome page asks for. `sentAt` is in epoch milliseconds. */
@@ -29,10 +30,11 @@ export const signInSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(signedIn, ({ pendingPath }) => ({
-      ...initialState,
-      pendingPath,
-    })),
+    // The Welcome page stays up until the account has loaded.
+    builder.addMatcher(
+      isAnyOf(api.endpoints.getAccount.matchFulfilled, signedOut),
+      ({ pendingPath }) => ({ ...initialState, pendingPath }),
+    ),
 });
 
 export const { signInChanged } = signInSlice.actions;
