@@ -113,6 +113,10 @@ test("deleting an account removes its id and address from every table, and nobod
   await user.send('PUT', '/film-state/film', { saved: true });
   await user.send('POST', '/calendar/subscription');
   await user.send('POST', '/auth/email', { email: user.email });
+  await user.request('POST', '/auth/verify', {
+    email: user.email,
+    code: '000000',
+  });
 
   await user.send('DELETE', '/account');
 
@@ -123,4 +127,19 @@ test("deleting an account removes its id and address from every table, and nobod
   );
   expect(rows[0].dump).not.toMatch(new RegExp(`${user.id}|${user.email}`));
   expect((await otherUser.get('/reminders')).items).toHaveLength(4);
+});
+
+test('the status of an account tells a deletion from an ended session', async () => {
+  const [deletedUser, signedOutUser] = [
+    await server.createUser(),
+    await server.createUser(),
+  ];
+  await deletedUser.send('DELETE', '/account');
+  await signedOutUser.send('DELETE', '/auth/session');
+  const statuses = await Promise.all(
+    [deletedUser, signedOutUser].map(user =>
+      user.send('POST', '/account/status', { user_id: user.id }),
+    ),
+  );
+  expect(statuses).toEqual([{ is_deleted: true }, { is_deleted: false }]);
 });

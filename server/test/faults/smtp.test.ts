@@ -49,3 +49,21 @@ test("failed mails do not use up the address's limit", async () => {
   server.context.mailer = workingMailer;
   expect((await requestMail()).statusCode).toBe(200);
 });
+
+test.each([
+  ['the sender', 'MAIL FROM', '550 Sender unknown'],
+  ['to relay', 'RCPT TO', '550 5.7.1 Relaying denied'],
+])(
+  'a 550 that refuses %s is not blamed on the address',
+  async (_name, command, refusal) => {
+    await installBrokenSmtp(socket => {
+      socket.write('220 Ready\r\n');
+      socket.on('data', line =>
+        socket.write(
+          `${String(line).startsWith(command) ? refusal : '250 OK'}\r\n`,
+        ),
+      );
+    });
+    expect((await requestMail()).statusCode).toBe(503);
+  },
+);

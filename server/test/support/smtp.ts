@@ -11,7 +11,7 @@ export interface CapturedMail {
   link: string;
 }
 
-/** Starts a loopback SMTP server that keeps every sign-in mail in memory. */
+/** Starts a loopback SMTP server that keeps every mail in memory, and refuses addresses in `.invalid`. */
 export async function startSmtpServer(onMail?: () => void) {
   const mails: CapturedMail[] = [];
   const smtp = new SMTPServer({
@@ -19,6 +19,12 @@ export async function startSmtpServer(onMail?: () => void) {
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo({ address }, _session, callback) {
+      // smtp-server answers an error here with 550.
+      callback(
+        address.endsWith('.invalid') ? new Error('No such mailbox') : null,
+      );
+    },
     onData(stream, { envelope }, callback) {
       simpleParser(stream).then(({ subject = '', text = '', html }) => {
         mails.push({

@@ -1,31 +1,9 @@
-import { sql } from 'kysely';
 import times from 'lodash/times';
-import { afterAll, describe, expect, test } from 'vitest';
-import { createSmtpMailer } from '../src/auth/mailer';
-import { SESSION_LIFETIME_MS } from '../src/auth/sessions';
-import { DAY_MS, MINUTE_MS } from '../src/time/durations';
-import { setUpServer } from './support/fixtures';
-import { BASE_ENVIRONMENT, START_TIME } from './support/server';
-import { startSmtpServer } from './support/smtp';
+import { describe, expect, test } from 'vitest';
+import { DAY_MS, MINUTE_MS } from '../../src/time/durations';
+import { createWrongCode, EMAIL, setUpMailServer, START_MS } from './support';
 
-const EMAIL = 'ana@example.com';
-const START_MS = Date.parse(START_TIME);
-
-const smtp = await startSmtpServer();
-afterAll(() => smtp.close());
-const server = await setUpServer(
-  {},
-  { mailer: createSmtpMailer({ ...BASE_ENVIRONMENT, SMTP_URL: smtp.url }) },
-);
-
-function post(url: string, payload: object) {
-  return server.api.inject({ method: 'POST', url, payload });
-}
-
-async function requestMail(email = EMAIL) {
-  await post('/auth/email', { email });
-  return smtp.getLatestMail(EMAIL);
-}
+const { server, post, requestMail } = await setUpMailServer();
 
 function verifyCode(code: string, email = EMAIL) {
   return post('/auth/verify', { email, code });
@@ -33,9 +11,7 @@ function verifyCode(code: string, email = EMAIL) {
 
 function guessWrongCodes(code: string, attemptCount: number) {
   return Promise.all(
-    times(attemptCount, () =>
-      verifyCode(code === '000000' ? '111111' : '000000'),
-    ),
+    times(attemptCount, () => verifyCode(createWrongCode(code))),
   );
 }
 
@@ -90,18 +66,6 @@ describe('the sign-in mail', () => {
     },
   );
 
-  test.each([
-    [4, 200],
-    [5, 400],
-  ])(
-    'after %i wrong attempts its code gets status %i',
-    async (attemptCount, statusCode) => {
-      const { code } = await requestMail();
-      await guessWrongCodes(code, attemptCount);
-      expect((await verifyCode(code)).statusCode).toBe(statusCode);
-    },
-  );
-
   test('its code and token are stored hashed', async () => {
     const { code, token } = await requestMail();
     const row = await server.context.db
@@ -111,6 +75,53 @@ describe('the sign-in mail', () => {
     expect(Object.values(row).join()).not.toMatch(
       new RegExp(`${code}|${token}`),
     );
+  });
+});
+
+describe('wrong codes', () => {
+  test.each([
+    [9, 200],
+    [10, 400],
+  ])(
+    'after %i in parallel the right code gets status %i',
+    async (attemptCount, statusCode) => {
+      const { code } = await requestMail();
+      await guessWrongCodes(code, attemptCount);
+      expect((await verifyCode(code)).statusCode).toBe(statusCode);
+    },
+  );
+
+  test('a new mail brings no new tries, and the message points to the link', async () => {
+    await guessWrongCodes((await requestMail()).code, 10);
+    server.setTime(START_MS + DAY_MS - 1);
+    const response = await verifyCode((await requestMail()).code);
+    expect(response.json().message).toMatch(/^Too many tries.*Use the link/);
+  });
+
+  test('the tries return after a day', async () => {
+    await guessWrongCodes((await requestMail()).code, 10);
+    server.setTime(START_MS + DAY_MS);
+    expect((await verifyCode((await requestMail()).code)).statusCode).toBe(200);
+  });
+
+  test("someone else's requests and wrong codes leave the first link working", async () => {
+    const { token } = await requestMail();
+    for (let index = 0; index < 5; index += 1) await requestMail();
+    await guessWrongCodes((await requestMail()).code, 12);
+    expect((await post('/auth/verify', { token })).statusCode).toBe(200);
+  });
+
+  test('only the newest code is accepted', async () => {
+    const [older, newer] = [await requestMail(), await requestMail()];
+    expect((await verifyCode(older.code)).json().message).toContain(
+      'earlier email',
+    );
+    expect((await verifyCode(newer.code)).statusCode).toBe(200);
+  });
+
+  test('guesses before any mail do not use up the tries', async () => {
+    await guessWrongCodes('123456', 10);
+    expect((await verifyCode((await requestMail()).code)).statusCode).toBe(200);
   });
 });
 
@@ -142,37 +153,29 @@ describe('requesting a mail', () => {
     ).toHaveLength(3);
   });
 
+  test('past that limit says that the latest mail works', async () => {
+    for (let index = 0; index < 5; index += 1) await requestMail();
+    expect((await post('/auth/email', { email: EMAIL })).json()).toMatchObject({
+      error: 'rate_limited',
+      has_unused_mail: true,
+    });
+  });
+
+  test('for an address refused with SMTP 550 says to check it', async () => {
+    const response = await post('/auth/email', {
+      email: 'ana@example.invalid',
+    });
+    expect(response.json()).toEqual({
+      error: 'invalid_request',
+      message: 'We cannot deliver to that address. Check it for typos.',
+    });
+  });
+
   test.each([
     'ana',
     'a@example.com, b@example.com',
     'a@example.com\r\nBcc: b@example.com',
   ])('rejects %j', async email => {
     expect((await post('/auth/email', { email })).statusCode).toBe(400);
-  });
-});
-
-describe('a session', () => {
-  test('is stored hashed', async () => {
-    const { token } = await server.createUser();
-    const { rows } =
-      await sql`select from sessions where token_hash = sha256(${token}::text::bytea)`.execute(
-        server.context.db,
-      );
-    expect(rows).toHaveLength(1);
-  });
-
-  test('is renewed by use', async () => {
-    const user = await server.createUser();
-    server.setTime(START_MS + 10 * DAY_MS);
-    await user.get('/account');
-    server.setTime(START_MS + SESSION_LIFETIME_MS + DAY_MS);
-    expect((await user.request('GET', '/account')).statusCode).toBe(200);
-  });
-
-  test("signing out leaves the user's other sessions", async () => {
-    const phone = await server.createUser({}, EMAIL);
-    const tablet = await server.createUser({}, EMAIL);
-    await phone.send('DELETE', '/auth/session');
-    expect((await tablet.request('GET', '/account')).statusCode).toBe(200);
   });
 });
