@@ -1,21 +1,18 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import type { StackParams } from '@/constants/routes';
 
-const SHARED_PAGE_PATH = /\/(film|person|studio)\/[^/?#]+/;
-
-/** Returns the app's path for the film, person or studio that `url` names. */
-export function findSharedPagePath(url: string) {
-  return SHARED_PAGE_PATH.exec(url)?.[0];
+/** Maps the API's link pages, under any base path, to the app's own paths. */
+function toAppPath(path: string) {
+  return path
+    .replace(/^[^?]*\/open(?=\/(film|person|studio)\/)/, '')
+    .replace(/^[^?]*\/auth\/link/, '/sign-in');
 }
 
 export const linking: LinkingOptions<StackParams> = {
   // The system hands over only the https hosts that app.config.ts claims.
   prefixes: ['forereel://', 'https://*'],
   getStateFromPath: (path, config) =>
-    getStateFromPath(
-      findSharedPagePath(path) ?? path.replace(/^.*\/auth\/link/, '/sign-in'),
-      config,
-    ),
+    getStateFromPath(toAppPath(path), config),
   config: {
     // Puts the tabs under a deep-linked page, so that Back has somewhere to go.
     initialRouteName: 'Tabs',
@@ -31,6 +28,7 @@ export const linking: LinkingOptions<StackParams> = {
         },
       },
       Film: 'film/:id',
+      Credits: 'film/:id/:section(cast|crew)',
       Person: 'person/:id',
       Studio: 'studio/:id',
       Alerts: 'alerts',

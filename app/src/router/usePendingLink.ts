@@ -3,7 +3,8 @@ import { useEffect, useEffectEvent } from 'react';
 import { Linking } from 'react-native';
 import { useStoreDispatch, useStoreSelector } from '@/hooks/useStore';
 import { signInChanged } from '@/store/slices/signIn';
-import { findSharedPagePath } from './linking';
+
+const SHARED_PAGE_PATH = /\/(film|person|studio)\/[^/?#]+/;
 
 /** Holds a shared link that arrives before sign-in, and opens it once `canOpenPages`. */
 export function usePendingLink(canOpenPages: boolean) {
@@ -12,7 +13,7 @@ export function usePendingLink(canOpenPages: boolean) {
   const pendingPath = useStoreSelector(state => state.signIn.pendingPath);
 
   const holdLink = useEffectEvent((url: string | null) => {
-    const path = url && findSharedPagePath(url);
+    const path = url?.match(SHARED_PAGE_PATH)?.[0];
     if (path && !canOpenPages) dispatch(signInChanged({ pendingPath: path }));
   });
 

@@ -10,8 +10,6 @@ import { queueAppleRequest } from './appleRequests';
 import { completeSignIn } from './signIn';
 import { hashToken } from './tokens';
 
-export { createAppleKeySet } from './appleJwt';
-
 const claimsSchema = z.object({
   sub: z.string().min(1),
   exp: z.number(),

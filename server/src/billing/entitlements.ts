@@ -74,5 +74,3 @@ export async function claimPurchase(
     throw error;
   }
 }
-
-export { verifyExpiredSubscriptions as downgradeExpiredEntitlements } from './renewals';

@@ -51,7 +51,7 @@ export function PaywallPage({ navigation }: PageProps<'Paywall'>) {
       >
         <Image
           source={postersImage}
-          accessibilityLabel=""
+          aria-hidden
           contentFit="contain"
           style={styles.posters}
         />

@@ -52,7 +52,7 @@ export function WelcomePage({ route, navigation }: PageProps<'Welcome'>) {
         <View style={styles.wall}>
           <Image
             source={wallImage}
-            accessibilityLabel=""
+            aria-hidden
             contentPosition="top"
             style={StyleSheet.absoluteFill}
           />
@@ -67,7 +67,7 @@ export function WelcomePage({ route, navigation }: PageProps<'Welcome'>) {
           <View style={tw`flex-row items-center gap-3`}>
             <Image
               source={markImage}
-              accessibilityLabel=""
+              aria-hidden
               contentFit="contain"
               style={styles.mark}
             />
