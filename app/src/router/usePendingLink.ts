@@ -1,8 +1,9 @@
-import { useLinkTo } from '@react-navigation/native';
+import { getStateFromPath, useLinkTo } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { Linking } from 'react-native';
 import { useStoreDispatch, useStoreSelector } from '@/hooks/useStore';
 import { signInChanged } from '@/store/slices/signIn';
+import { linking } from './linking';
 
 const SHARED_PAGE_PATH = /\/(film|person|studio)\/[^/?#]+/;
 
@@ -14,7 +15,9 @@ export function usePendingLink(canOpenPages: boolean) {
 
   const holdLink = useEffectEvent((url: string | null) => {
     const path = url?.match(SHARED_PAGE_PATH)?.[0];
-    if (path && !canOpenPages) dispatch(signInChanged({ pendingPath: path }));
+    if (!canOpenPages && path && getStateFromPath(path, linking.config)) {
+ dispatch(signInChanged({ pendingPath: path }));
+}
   });
 
   useEffect(() => {
