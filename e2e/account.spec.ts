@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import axe from 'axe-core';
 import { DEFAULT_SWITCHES } from '../dev/server/backend';
 import { setClock } from '../dev/server/scenarios';
 import { expectResponse, followPeople, test } from './support/fixtures';
@@ -95,6 +95,7 @@ test("deleting on the web page erases the phone's copy", async ({ app, backend, 
 for (const path of ['/privacy', '/delete-account']) {
   test(`${path} has no accessibility violation`, async ({ backend, page }) => {
     await page.goto(backend.state.apiUrl + path);
-    expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+    await page.evaluate(axe.source);
+    expect(await page.evaluate('axe.run()')).toHaveProperty('violations', []);
   });
 }

@@ -13,8 +13,6 @@ interface StoredData {
   tables: (keyof DB)[];
 }
 
-const UNTIL_DELETION = 'Kept until you delete your account.';
-
 function formatDays(durationMs: number) {
   return formatCount(durationMs / DAY_MS, 'day');
 }
@@ -24,22 +22,22 @@ export const STORED_DATA: StoredData[] = [
     title: 'Your account and settings',
     description:
       'Your email address, when you joined, your country and time zone, your choice of alerts and reminders, and your streaming services.',
-    retention: UNTIL_DELETION,
+    retention: 'Kept until you delete your account.',
     tables: ['users', 'settings'],
   },
   {
     title: 'Your lists',
     description:
       'The people, studios and films that you follow, the films that you save or hide, and when you did so.',
-    retention: UNTIL_DELETION,
+    retention: `Kept until you remove them. So that your phones agree, we keep a note of each removal for ${formatDays(TOMBSTONE_RETENTION_MS)}, and a random id of each change for ${formatDays(WRITE_ID_RETENTION_MS)}.`,
     tables: ['follows', 'film_states', 'follow_tombstones', 'applied_writes'],
   },
   {
     title: 'Your alerts',
     description:
       'The alerts planned for you and sent to you, when you read them, and the dates that you were last shown.',
-    retention: UNTIL_DELETION,
-    tables: ['reminders'],
+    retention: `An alert is kept for ${formatDays(ALERT_RETENTION_MS)} after it was due, or ${formatDays(CANCELLED_REMINDER_RETENTION_MS)} if it was cancelled. A film’s dates are kept until its alerts are gone and it has had no date for a year.`,
+    tables: ['reminders', 'known_facts'],
   },
   {
     title: 'Your phones',
