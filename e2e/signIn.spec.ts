@@ -56,9 +56,7 @@ test("a wrong code shows the server's message", async ({
   await page
     .getByLabel('Six-digit code')
     .fill(code === '000000' ? '111111' : '000000');
-  await expect(page.getByRole('alert')).toContainText(
-    'That code is wrong',
-  );
+  await expect(page.getByRole('alert')).toContainText('That code is wrong');
 });
 
 test('an invalid link stays on Welcome with a message', async ({
@@ -106,17 +104,28 @@ test("a launch sends the device's time zone and tracked country", async ({
   });
 });
 
-test('Retry signs in after the response to the right code was lost', async ({ app, backend, page, user }) => {
+test('Retry signs in after the response to the right code was lost', async ({
+  app,
+  backend,
+  page,
+  user,
+}) => {
   await page.goto('/');
   await dropNextResponse(page, '**/auth/verify');
   await requestMail(page, user.email);
   await expect(app.getText('We sent an email')).toBeVisible();
-  await page.getByLabel('Six-digit code').fill(backend.smtp.getLatestMail(user.email).code);
+  await page
+    .getByLabel('Six-digit code')
+    .fill(backend.smtp.getLatestMail(user.email).code);
   await app.pressButton('Retry');
   await expect(app.getText('Follow someone to build your feed')).toBeVisible();
 });
 
-test('a film link opens after a retried Apple sign-in and Country setup', async ({ app, backend, page }) => {
+test('a film link opens after a retried Apple sign-in and Country setup', async ({
+  app,
+  backend,
+  page,
+}) => {
   await page.route('**/apple-credentials', async route =>
     route.fulfill({ json: await backend.apple.createCredentials('linked') }),
   );

@@ -49,8 +49,10 @@ async function enterCode() {
 
 function openUrl(url: string) {
   return act(async () => {
-    for (const [, listener] of jest.mocked(Linking.addEventListener).mock.calls)
+    for (const [, listener] of jest.mocked(Linking.addEventListener).mock
+      .calls) {
       listener({ url });
+    }
   });
 }
 

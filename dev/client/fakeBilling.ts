@@ -1,5 +1,10 @@
 import once from 'lodash/once';
-import type { BillingService, Product, Purchase, Services } from '@/services/types';
+import type {
+  BillingService,
+  Product,
+  Purchase,
+  Services,
+} from '@/services/types';
 import { createFakeReceipt, readFakeReceipt } from '../fakeReceipt';
 import { type DevConsole, fetchDevState } from './devConsole';
 
@@ -40,7 +45,11 @@ export function createFakeBilling(
       [storeAccount],
     );
     if (!purchase) return null;
-    const { expiresAt } = readFakeReceipt(purchase.receipt, switches, clock.now());
+    const { expiresAt } = readFakeReceipt(
+      purchase.receipt,
+      switches,
+      clock.now(),
+    );
     return expiresAt > clock.now() ? purchase : null;
   }
 
@@ -55,7 +64,10 @@ export function createFakeBilling(
       const period = productId === 'pro_yearly' ? 'year' : 'month';
       const receipt = createFakeReceipt(createId(), period, clock.now());
       const database = await openReceipts();
-      await database.runAsync('replace into fake_receipts values (?, ?)', [storeAccount, receipt]);
+      await database.runAsync('replace into fake_receipts values (?, ?)', [
+        storeAccount,
+        receipt,
+      ]);
       return { receipt };
     },
     restore: findActivePurchase,

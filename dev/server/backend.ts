@@ -9,7 +9,11 @@ import {
   FAKE_PUSH_TOKEN,
   type Switches,
 } from '../protocol';
-import { APPLE_CLIENT_ID, createFakeApple, createFakeReceiptVerifier } from './fakes';
+import {
+  APPLE_CLIENT_ID,
+  createFakeApple,
+  createFakeReceiptVerifier,
+} from './fakes';
 
 export const DEFAULT_SWITCHES: Switches = {
   permission: 'granted',

@@ -56,7 +56,11 @@ async function prepareAccount(
   }
   if (login === 'pro') {
     await client.send('POST', '/entitlement', {
-      receipt: createFakeReceipt(client.id, 'month', backend.context.clock.now()),
+      receipt: createFakeReceipt(
+        client.id,
+        'month',
+        backend.context.clock.now(),
+      ),
     });
   }
 }

@@ -8,7 +8,11 @@ import { Touchable } from './Touchable';
 function LegalLink({ label, url }: { label: string; url: string }) {
   const openUrl = useOpenUrl();
   return (
-    <Touchable role="link" onPress={() => openUrl(url)} style={tw`justify-center`}>
+    <Touchable
+      role="link"
+      onPress={() => openUrl(url)}
+      style={tw`justify-center`}
+    >
       <Text variant="caption" color="muted" style={tw`underline`}>
         {label}
       </Text>

@@ -1,5 +1,8 @@
 import { eraseAccountIfDeleted } from '@/store/accountDeletion';
-import { claimStoredPurchase, selectUnclaimedReceipt } from '@/store/entitlement';
+import {
+  claimStoredPurchase,
+  selectUnclaimedReceipt,
+} from '@/store/entitlement';
 import { completeSignOut } from '@/store/signOut';
 import { selectIsSessionExpired } from '@/store/slices/session';
 import { useRetry } from './useRetry';
@@ -11,7 +14,8 @@ export function useAccountSync() {
     ({ session }) => !session.userId && session.endedToken !== null,
   );
   const canClaimPurchase = useStoreSelector(
-    state => state.session.token !== null && selectUnclaimedReceipt(state) !== null,
+    state =>
+      state.session.token !== null && selectUnclaimedReceipt(state) !== null,
   );
   useRetry(isSignOutPending, completeSignOut);
   useRetry(canClaimPurchase, claimStoredPurchase);

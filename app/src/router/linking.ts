@@ -1,4 +1,7 @@
-import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import {
+  getStateFromPath,
+  type LinkingOptions,
+} from '@react-navigation/native';
 import type { StackParams } from '@/constants/routes';
 
 /** Maps the API's link pages, under any base path, to the app's own paths. */
@@ -11,8 +14,7 @@ function toAppPath(path: string) {
 export const linking: LinkingOptions<StackParams> = {
   // The system hands over only the https hosts that app.config.ts claims.
   prefixes: ['forereel://', 'https://*'],
-  getStateFromPath: (path, config) =>
-    getStateFromPath(toAppPath(path), config),
+  getStateFromPath: (path, config) => getStateFromPath(toAppPath(path), config),
   config: {
     // Puts the tabs under a deep-linked page, so that Back has somewhere to go.
     initialRouteName: 'Tabs',

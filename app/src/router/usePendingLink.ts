@@ -16,8 +16,8 @@ export function usePendingLink(canOpenPages: boolean) {
   const holdLink = useEffectEvent((url: string | null) => {
     const path = url?.match(SHARED_PAGE_PATH)?.[0];
     if (!canOpenPages && path && getStateFromPath(path, linking.config)) {
- dispatch(signInChanged({ pendingPath: path }));
-}
+      dispatch(signInChanged({ pendingPath: path }));
+    }
   });
 
   useEffect(() => {

@@ -2,7 +2,7 @@ import type { Thunk } from '.';
 import { accountApi } from './accountApi';
 import { api } from './api';
 import { selectUnclaimedReceipt } from './entitlement';
-import type { RequestError } from './request';
+import type { RequestError } from './requestErrors';
 import { signOut } from './signOut';
 import { noticeShown } from './slices/overlays';
 import { unclaimedPurchaseChanged } from './slices/purchase';
@@ -29,7 +29,9 @@ export function eraseAccountIfDeleted(): Thunk<Promise<boolean | undefined>> {
     const { userId } = getState().session;
     if (!userId) return undefined;
     const { data } = await dispatch(
-      accountApi.endpoints.checkAccountStatus.initiate(userId, { track: false }),
+      accountApi.endpoints.checkAccountStatus.initiate(userId, {
+        track: false,
+      }),
     );
     if (data?.is_deleted) await dispatch(eraseLocalAccount(userId));
     return data?.is_deleted;

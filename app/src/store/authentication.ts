@@ -1,8 +1,14 @@
-import { type AppleSignIn, CODE_LIFETIME_MINUTES, emailSchema, type MailedProof, type Session } from '@forereel/core';
+import {
+  type AppleSignIn,
+  CODE_LIFETIME_MINUTES,
+  emailSchema,
+  type MailedProof,
+  type Session,
+} from '@forereel/core';
 import dayjs from 'dayjs';
 import type { Thunk } from '.';
 import { api } from './api';
-import type { RequestError } from './request';
+import type { RequestError } from './requestErrors';
 import { signOut } from './signOut';
 import { outboxLoaded } from './slices/outbox';
 import { endedTokenDiscarded, signedIn, tokenLoaded } from './slices/session';

@@ -1,18 +1,18 @@
 import type { BillingService, Purchase } from '@/services/types';
 import type { RootState, Thunk } from '.';
 import { api } from './api';
-import type { RequestError } from './request';
+import { hasErrorCode } from './requestErrors';
 import { selectIsPro } from './selectors';
 import { paywallDeclined } from './slices/blockedFollows';
 import { noticeShown } from './slices/overlays';
 import { unclaimedPurchaseChanged } from './slices/purchase';
 
 /** The answers to a claim that a retry cannot change. */
-const REFUSAL_CODES: RequestError['error'][] = [
+const REFUSAL_CODES = [
   'invalid_request',
   'invalid_receipt',
   'receipt_in_use',
-];
+] as const;
 
 export function selectUnclaimedReceipt({ purchase, session }: RootState) {
   return purchase.unclaimed?.userId === session.userId
@@ -29,9 +29,8 @@ export function claimStoredPurchase(): Thunk {
   return async (dispatch, getState) => {
     const receipt = selectUnclaimedReceipt(getState());
     if (!receipt) return;
-    const response = await dispatch(claimReceipt(receipt));
-    const error = response.error as RequestError | undefined;
-    if (error && !REFUSAL_CODES.includes(error.error)) return;
+    const { error } = await dispatch(claimReceipt(receipt));
+    if (error && !hasErrorCode(error, ...REFUSAL_CODES)) return;
     // A parallel claim has already told the user.
     if (selectUnclaimedReceipt(getState()) !== receipt) return;
     dispatch(unclaimedPurchaseChanged(null));

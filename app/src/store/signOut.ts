@@ -1,7 +1,7 @@
 import type { Thunk } from '.';
 import { accountApi } from './accountApi';
 import { api } from './api';
-import type { RequestError } from './request';
+import { hasErrorCode } from './requestErrors';
 import { endedTokenDiscarded, signedOut } from './slices/session';
 
 /** Removes everything of the user's from the device except their unsent writes. Needs no connection. */
@@ -29,7 +29,7 @@ export function completeSignOut(): Thunk {
     const { error } = await dispatch(
       accountApi.endpoints.endSession.initiate(endedToken, { track: false }),
     );
-    if (error && (error as RequestError).error !== 'unauthorized') return;
+    if (error && !hasErrorCode(error, 'unauthorized')) return;
     // A sign-in during the request has put a new token in the secure store.
     if (getState().session.endedToken !== endedToken) return;
     dispatch(endedTokenDiscarded());

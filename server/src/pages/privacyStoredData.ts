@@ -4,6 +4,12 @@ import { WRONG_CODE_RETENTION_MS } from '../auth/redemption';
 import { SESSION_LIFETIME_MS } from '../auth/sessions';
 import type { DB } from '../database/tables';
 import { DAY_MS } from '../time/durations';
+import {
+  ALERT_RETENTION_MS,
+  CANCELLED_REMINDER_RETENTION_MS,
+  TOMBSTONE_RETENTION_MS,
+  WRITE_ID_RETENTION_MS,
+} from '../time/retention';
 
 interface StoredData {
   title: string;

@@ -21,8 +21,9 @@ async function notifyAfterSignIn(
   await user.request('POST', '/auth/apple/notifications', {
     payload: await signJwt({ events }, privateKey),
   });
-  if ((await user.request('GET', '/account')).statusCode === 200)
+  if ((await user.request('GET', '/account')).statusCode === 200) {
     return 'signed in';
+  }
   const { is_deleted } = await user.send('POST', '/account/status', {
     user_id,
   });

@@ -27,10 +27,13 @@ export function CountrySetupPage() {
   // This is the stack's only page, so Android's Back would otherwise close the app.
   useEffect(() => {
     if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      dispatch(signOut());
-      return true;
-    });
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        dispatch(signOut());
+        return true;
+      },
+    );
     return () => subscription.remove();
   }, [dispatch]);
 
@@ -38,7 +41,13 @@ export function CountrySetupPage() {
     <View style={tw`flex-1`}>
       <Backdrop color={palette.accent} />
       <SafeAreaView style={tw`flex-1`}>
-        <IconButton icon="chevron-back" label="Back to sign-in" size={26} onPress={() => dispatch(signOut())} style={tw`m-1 mt-2.5 self-start`} />
+        <IconButton
+          icon="chevron-back"
+          label="Back to sign-in"
+          size={26}
+          onPress={() => dispatch(signOut())}
+          style={tw`m-1 mt-2.5 self-start`}
+        />
         <ScrollView
           contentContainerStyle={tw`grow justify-center gap-3 px-2 py-6`}
         >
@@ -54,7 +63,11 @@ export function CountrySetupPage() {
           </View>
           <OptionPicker
             label="Country"
-            options={deviceCountry ? getCountryOptions() : [NO_COUNTRY, ...getCountryOptions()]}
+            options={
+              deviceCountry
+                ? getCountryOptions()
+                : [NO_COUNTRY, ...getCountryOptions()]
+            }
             value={country}
             onChange={setCountry}
           />
@@ -63,7 +76,11 @@ export function CountrySetupPage() {
               icon="phone-portrait-outline"
               color="muted"
               variant="caption"
-              label={deviceCountry ? `Your phone is set to ${getCountryName(deviceCountry)}` : 'Your phone is not set to a country'}
+              label={
+                deviceCountry
+                  ? `Your phone is set to ${getCountryName(deviceCountry)}`
+                  : 'Your phone is not set to a country'
+              }
             />
           </View>
         </ScrollView>

@@ -9,7 +9,9 @@ import { selectBlockedFollows } from '@/store/slices/blockedFollows';
 
 // Hermes has no Intl.ListFormat.
 function formatList(names: string[]) {
-  return [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
+  return [names.slice(0, -1).join(', '), names.at(-1)]
+    .filter(Boolean)
+    .join(' and ');
 }
 
 function useSubtitle() {

@@ -3,13 +3,19 @@ import tw from 'twrnc';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DetailRow, type DetailRowProps } from '@/components/DetailRow';
-import { MANAGE_SUBSCRIPTION_URL, UNCLAIMED_PURCHASE_ROW } from '@/constants/subscriptions';
+import {
+  MANAGE_SUBSCRIPTION_URL,
+  UNCLAIMED_PURCHASE_ROW,
+} from '@/constants/subscriptions';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { useStoreDispatch, useStoreSelector } from '@/hooks/useStore';
 import { useServices } from '@/services/context';
 import { selectUnclaimedReceipt } from '@/store/entitlement';
 import { selectIsPro } from '@/store/selectors';
-import { cacheBrowsingChanged, selectIsSessionExpired } from '@/store/slices/session';
+import {
+  cacheBrowsingChanged,
+  selectIsSessionExpired,
+} from '@/store/slices/session';
 import { PurchaseForm } from './PurchaseForm';
 
 const SUBSCRIBED_ROW = {

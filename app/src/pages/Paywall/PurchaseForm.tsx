@@ -39,7 +39,9 @@ export function PurchaseForm({ billing, onFinish }: Props) {
   if (!yearly || !monthly) {
     return (
       <>
-        <ErrorText style={tw`text-center`}>We could not load prices from the store.</ErrorText>
+        <ErrorText style={tw`text-center`}>
+          We could not load prices from the store.
+        </ErrorText>
         <Button label="Retry" onPress={loadProducts} />
       </>
     );

@@ -28,9 +28,7 @@ export function PaywallPage({ navigation }: PageProps<'Paywall'>) {
 
   useEffect(
     () =>
-      navigation.addListener('beforeRemove', () =>
-        dispatch(leavePaywall()),
-      ),
+      navigation.addListener('beforeRemove', () => dispatch(leavePaywall())),
     [navigation, dispatch],
   );
 

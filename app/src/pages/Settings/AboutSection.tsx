@@ -6,7 +6,13 @@ import { LinkRow, Section } from './rows';
 
 export function AboutSection() {
   const openUrl = useOpenUrl();
-  const { privacy_url, terms_url, operator_name, operator_contact, catalogue_credit } = useAbout();
+  const {
+    privacy_url,
+    terms_url,
+    operator_name,
+    operator_contact,
+    catalogue_credit,
+  } = useAbout();
 
   return (
     <Section title="About">
@@ -31,7 +37,11 @@ export function AboutSection() {
         />
       ) : null}
       {catalogue_credit ? (
-        <DetailRow icon="film-outline" label="Film data" note={catalogue_credit} />
+        <DetailRow
+          icon="film-outline"
+          label="Film data"
+          note={catalogue_credit}
+        />
       ) : null}
       <DetailRow
         icon="information-circle-outline"

@@ -6,7 +6,10 @@ import { useStoreDispatch, useStoreSelector } from '@/hooks/useStore';
 import { deleteAccount } from '@/store/accountDeletion';
 import { selectUnsentWriteCount } from '@/store/selectors';
 import { signOut } from '@/store/signOut';
-import { cacheBrowsingChanged, selectIsSessionExpired } from '@/store/slices/session';
+import {
+  cacheBrowsingChanged,
+  selectIsSessionExpired,
+} from '@/store/slices/session';
 import { LinkRow, Section } from './rows';
 
 interface DialogProps {

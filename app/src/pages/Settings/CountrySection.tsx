@@ -19,19 +19,21 @@ export function CountrySection({ settings }: { settings: Settings }) {
         value={getCountryName(settings.country)}
         onPress={() => setIsPickerOpen(true)}
       />
-      {deviceCountry !== null && (<SwitchRow
-        icon="phone-portrait-outline"
-        label="Use my phone’s region"
-        note={`Now ${getCountryName(deviceCountry)}`}
-        isOn={settings.country_source === 'device'}
-        onChange={isOn =>
-          updateSettings(
-            isOn
-              ? { country_source: 'device', country: deviceCountry }
-              : { country_source: 'manual' },
-          )
-        }
-      />)}
+      {deviceCountry !== null && (
+        <SwitchRow
+          icon="phone-portrait-outline"
+          label="Use my phone’s region"
+          note={`Now ${getCountryName(deviceCountry)}`}
+          isOn={settings.country_source === 'device'}
+          onChange={isOn =>
+            updateSettings(
+              isOn
+                ? { country_source: 'device', country: deviceCountry }
+                : { country_source: 'manual' },
+            )
+          }
+        />
+      )}
       {isPickerOpen && (
         <PickerSheet
           title="Country"

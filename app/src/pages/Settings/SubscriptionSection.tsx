@@ -2,7 +2,10 @@ import { type Entitlement, formatDate, FREE_LIMITS } from '@forereel/core';
 import { useNavigation } from '@react-navigation/native';
 import dayjs from 'dayjs';
 import { DetailRow } from '@/components/DetailRow';
-import { MANAGE_SUBSCRIPTION_URL, UNCLAIMED_PURCHASE_ROW } from '@/constants/subscriptions';
+import {
+  MANAGE_SUBSCRIPTION_URL,
+  UNCLAIMED_PURCHASE_ROW,
+} from '@/constants/subscriptions';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { usePurchase } from '@/hooks/usePurchase';
 import { useDateLocale, useStoreSelector } from '@/hooks/useStore';
@@ -52,7 +55,11 @@ function PlanRow({ entitlement: { tier, expires_at } }: Props) {
       : `${follows} of ${FREE_LIMITS.follows} follows`,
   } as const;
   return billing ? (
-    <LinkRow {...row} value="Go Pro" onPress={() => navigation.navigate('Paywall')} />
+    <LinkRow
+      {...row}
+      value="Go Pro"
+      onPress={() => navigation.navigate('Paywall')}
+    />
   ) : (
     <DetailRow {...row} />
   );

@@ -29,7 +29,11 @@ export function LinkRow({
   isLocked,
   isDisabled,
   ...row
-}: DetailRowProps & { onPress(): void; isLocked?: boolean; isDisabled?: boolean }) {
+}: DetailRowProps & {
+  onPress(): void;
+  isLocked?: boolean;
+  isDisabled?: boolean;
+}) {
   return (
     <Touchable disabled={isDisabled} onPress={onPress}>
       <DetailRow {...row}>

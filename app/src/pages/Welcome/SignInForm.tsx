@@ -21,7 +21,9 @@ export function SignInForm({ step }: { step: SignInStep }) {
   if (hasToken) {
     return (
       <SignInProgress
-        errorMessage={accountQuery.isError ? accountQuery.error.message : undefined}
+        errorMessage={
+          accountQuery.isError ? accountQuery.error.message : undefined
+        }
         onRetry={() => dispatch(syncWithServer())}
         onCancel={() => dispatch(signOut())}
       />
@@ -39,6 +41,10 @@ export function SignInForm({ step }: { step: SignInStep }) {
   return mail ? (
     <CodeForm email={mail.email} step={step} />
   ) : (
-    <EmailForm email={typedEmail ?? account?.user.email ?? ''} onChangeEmail={setTypedEmail} step={step} />
+    <EmailForm
+      email={typedEmail ?? account?.user.email ?? ''}
+      onChangeEmail={setTypedEmail}
+      step={step}
+    />
   );
 }

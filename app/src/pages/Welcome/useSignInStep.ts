@@ -1,18 +1,10 @@
 import { useCallback, useState } from 'react';
-import type { RequestError } from '@/store/request';
+import { isTransientError, type RequestError } from '@/store/requestErrors';
 
 const UNEXPECTED_ERROR: RequestError = {
   error: 'internal_error',
   message: 'Signing in did not work. Try again.',
 };
-
-const TRANSIENT_CODES: RequestError['error'][] = [
-  'timeout',
-  'offline',
-  'unavailable',
-  'internal_error',
-  'rate_limited',
-];
 
 interface Step {
   /** A form step sends what the user typed; an external one sends a link's or Apple's credentials. */
@@ -38,15 +30,15 @@ export function useSignInStep() {
   }, []);
 
   const error = state?.error;
-  const canRetry =
-    error && TRANSIENT_CODES.includes(error.error) && !error.has_unused_mail;
+  const canRetry = error && isTransientError(error) && !error.has_unused_mail;
   return {
     source: state?.step.source,
     error,
     isRunning: state !== undefined && !error,
     retryStep: canRetry ? () => runStep(state.step) : undefined,
     runStep,
-    clearError: () => setState(current => (current?.error ? undefined : current)),
+    clearError: () =>
+      setState(current => (current?.error ? undefined : current)),
   };
 }
 

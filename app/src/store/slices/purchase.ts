@@ -30,9 +30,12 @@ export const purchaseSlice = createSlice({
       .addCase(signedOut, state => {
         state.claimedReceipt = null;
       })
-      .addMatcher(api.endpoints.claimPurchase.matchFulfilled, (state, { meta }) => {
-        state.claimedReceipt = meta.arg.originalArgs;
-      }),
+      .addMatcher(
+        api.endpoints.claimPurchase.matchFulfilled,
+        (state, { meta }) => {
+          state.claimedReceipt = meta.arg.originalArgs;
+        },
+      ),
 });
 
 export const { unclaimedPurchaseChanged } = purchaseSlice.actions;

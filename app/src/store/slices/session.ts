@@ -26,7 +26,10 @@ export const sessionSlice = createSlice({
       userId: payload.user_id,
       token: payload.token,
     }),
-    signedOut: ({ token, endedToken }) => ({ ...initialState, endedToken: token ?? endedToken }),
+    signedOut: ({ token, endedToken }) => ({
+      ...initialState,
+      endedToken: token ?? endedToken,
+    }),
     tokenLoaded(state, { payload }: PayloadAction<string | null>) {
       if (state.userId) state.token = payload;
       else state.endedToken = payload;
@@ -36,8 +39,8 @@ export const sessionSlice = createSlice({
       state.token = null;
     },
     endedTokenDiscarded(state) {
- state.endedToken = null;
- },
+      state.endedToken = null;
+    },
     cacheBrowsingChanged(state, { payload }: PayloadAction<boolean>) {
       state.isBrowsingCache = payload;
     },
