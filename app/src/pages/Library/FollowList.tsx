@@ -1,32 +1,84 @@
-import { type DateLocale, type Follow, sortFilms } from '@forereel/core';
+import {
+  type DateLocale,
+  type FilmSummary,
+  type Follow,
+  joinLabels,
+} from '@forereel/core';
+import { createSelector } from '@reduxjs/toolkit';
 import { EmptyState } from '@/components/EmptyState';
+import { FollowOptionsButton } from '@/components/FollowOptionsButton';
 import { FollowRow } from '@/components/FollowRow';
 import { List } from '@/components/List';
 import { SectionTitle } from '@/components/SectionTitle';
 import { useOpenSearch } from '@/hooks/useOpenSearch';
 import { useDateLocale, useStoreSelector } from '@/hooks/useStore';
-import { selectFilmSort, selectIsPro, selectLibrary } from '@/store/selectors';
-import { createFilmFollow } from '@/store/writes';
+import {
+  selectIsPro,
+  selectLibrary,
+  selectUpcomingFeedItems,
+} from '@/store/selectors';
+import { getTargetKey } from '@/store/writes';
 import { formatShortRelease } from '@/text/films';
-import { formatRoles } from '@/text/people';
+import { formatFollowOptions } from '@/text/follows';
 import { FreeLimitMeter } from './FreeLimitMeter';
+import {
+  filterByName,
+  type LibrarySort,
+  type ListOptions,
+  sortLibraryFilms,
+} from './listOptions';
+import { NoMatches } from './NoMatches';
 
-function formatCaption(
-  { target_type, film, roles }: Follow,
+const selectNextFilmsByFollow = createSelector(
+  [selectUpcomingFeedItems],
+  items => {
+    const nextFilms = new Map<string, FilmSummary>();
+    for (const item of items) {
+      for (const link of item.links) {
+        const key = getTargetKey(link);
+        if (!link.minor_kind && !nextFilms.has(key)) nextFilms.set(key, item);
+      }
+    }
+    return nextFilms;
+  },
+);
+
+function formatNextRelease(
+  { film }: Follow,
+  nextFilm: FilmSummary | undefined,
   locale: DateLocale,
 ) {
   if (film) return formatShortRelease(film, locale);
-  if (target_type === 'studio') return 'Every film';
-  return roles ? `Only as ${formatRoles(roles).toLowerCase()}` : 'Every role';
+  return nextFilm
+    ? joinLabels(
+        `Next: ${nextFilm.title}`,
+        formatShortRelease(nextFilm, locale),
+      )
+    : 'Nothing coming yet';
 }
 
-export function FollowList() {
+function sortProfileFollows(follows: Follow[], sort: LibrarySort) {
+  return sort === 'title'
+    ? [...follows].sort((a, b) => a.name.localeCompare(b.name))
+    : follows;
+}
+
+function sortFilmFollows(follows: Follow[], sort: LibrarySort) {
+  const followsByFilm = new Map(follows.map(follow => [follow.film, follow]));
+  const films = follows.flatMap(follow => follow.film ?? []);
+  return sortLibraryFilms(films, sort).flatMap(
+    film => followsByFilm.get(film) ?? [],
+  );
+}
+
+export function FollowList({ sort, query }: ListOptions) {
   const locale = useDateLocale();
   const openSearch = useOpenSearch();
   const isPro = useStoreSelector(selectIsPro);
-  const follows = useStoreSelector(state => selectLibrary(state).follows);
-  const sort = useStoreSelector(selectFilmSort);
-  const films = follows.flatMap(follow => follow.film ?? []);
+  const allFollows = useStoreSelector(state => selectLibrary(state).follows);
+  const nextFilms = useStoreSelector(selectNextFilmsByFollow);
+  const follows = filterByName(allFollows, query, follow => follow.name);
+  const profileFollows = sortProfileFollows(follows, sort);
 
   function renderSection(title: string, sectionFollows: Follow[]) {
     if (sectionFollows.length === 0) return null;
@@ -36,16 +88,25 @@ export function FollowList() {
         <FollowRow
           key={follow.target_id}
           target={follow}
-          caption={formatCaption(follow, locale)}
-        />
+          caption={joinLabels(
+            formatFollowOptions(follow),
+            formatNextRelease(
+              follow,
+              nextFilms.get(getTargetKey(follow)),
+              locale,
+            ),
+          )}
+        >
+          <FollowOptionsButton target={follow} />
+        </FollowRow>
       )),
     ];
   }
 
   return (
     <List>
-      {!isPro && <FreeLimitMeter />}
-      {follows.length === 0 && (
+      {!isPro && query === '' && <FreeLimitMeter />}
+      {allFollows.length === 0 && (
         <EmptyState
           icon="people-outline"
           title="Not following anyone yet"
@@ -53,15 +114,18 @@ export function FollowList() {
           action={{ label: 'Find people to follow', onPress: openSearch }}
         />
       )}
+      {allFollows.length > 0 && follows.length === 0 && (
+        <NoMatches query={query} />
+      )}
       {renderSection(
         'People',
-        follows.filter(follow => follow.target_type === 'person'),
+        profileFollows.filter(follow => follow.target_type === 'person'),
       )}
       {renderSection(
         'Studios',
-        follows.filter(follow => follow.target_type === 'studio'),
+        profileFollows.filter(follow => follow.target_type === 'studio'),
       )}
-      {renderSection('Films', sortFilms(films, sort).map(createFilmFollow))}
+      {renderSection('Films', sortFilmFollows(follows, sort))}
     </List>
   );
 }

@@ -7,10 +7,12 @@ import { DetailRow } from '@/components/DetailRow';
 import { TextButton } from '@/components/TextButton';
 import { palette, radius, space } from '@/constants/theme';
 import { useStoreSelector } from '@/hooks/useStore';
+import { useServices } from '@/services/context';
 import { selectFollowCounts } from '@/store/selectors';
 
 export function FreeLimitMeter() {
   const navigation = useNavigation();
+  const { billing } = useServices();
   const { follows, studios } = useStoreSelector(selectFollowCounts);
   return (
     <Card style={tw`pt-1 pb-3`}>
@@ -19,10 +21,12 @@ export function FreeLimitMeter() {
         label={`${follows} of ${FREE_LIMITS.follows} free follows`}
         note={`${studios} of ${FREE_LIMITS.studios} studios`}
       >
-        <TextButton
-          label="Go Pro"
-          onPress={() => navigation.navigate('Paywall')}
-        />
+        {billing && (
+          <TextButton
+            label="Go Pro"
+            onPress={() => navigation.navigate('Paywall')}
+          />
+        )}
       </DetailRow>
       <View style={styles.track}>
         <View

@@ -2,14 +2,19 @@ import { useState } from 'react';
 import { FollowRowSkeleton } from '@/components/FollowRow';
 import { PosterGridSkeleton } from '@/components/PosterGrid';
 import { QueryFallback } from '@/components/QueryFallback';
+import { SearchField } from '@/components/SearchField';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { SortButton } from '@/components/SortButton';
+import { FILM_SORT_OPTIONS, SortButton } from '@/components/SortButton';
 import { StatusBanner } from '@/components/StatusBanner';
 import { TabHeader } from '@/components/TabHeader';
 import type { FilmFlag } from '@/hooks/useFilmFlag';
+import { useStoreDispatch, useStoreSelector } from '@/hooks/useStore';
 import { api } from '@/store/api';
+import { selectFilmSort } from '@/store/selectors';
+import { filmSortChanged } from '@/store/slices/settings';
 import { FlaggedFilms } from './FlaggedFilms';
 import { FollowList } from './FollowList';
+import type { LibrarySort } from './listOptions';
 
 const SEGMENTS = [
   { value: 'saved', label: 'Saved' },
@@ -17,32 +22,66 @@ const SEGMENTS = [
   { value: 'following', label: 'Following' },
 ] as const;
 
+const SORT_OPTIONS: { value: LibrarySort; label: string }[] = [
+  ...FILM_SORT_OPTIONS,
+  { value: 'added', label: 'Recently added' },
+];
+
+/** The Feed shares every sort except "Recently added". */
+function useLibrarySort() {
+  const dispatch = useStoreDispatch();
+  const filmSort = useStoreSelector(selectFilmSort);
+  const [isByAddition, setIsByAddition] = useState(false);
+
+  function setSort(sort: LibrarySort) {
+    setIsByAddition(sort === 'added');
+    if (sort !== 'added') dispatch(filmSortChanged(sort));
+  }
+  return [isByAddition ? 'added' : filmSort, setSort] as const;
+}
+
 export function LibraryPage() {
-  const query = api.useGetLibraryQuery();
+  const libraryQuery = api.useGetLibraryQuery();
   const [segment, setSegment] = useState<FilmFlag | 'following'>('saved');
+  const [query, setQuery] = useState('');
+  const [sort, setSort] = useLibrarySort();
   const isFilmList = segment !== 'following';
 
   return (
     <>
       <TabHeader title="Library" />
-      <StatusBanner fetchedAt={query.data?.fetched_at} />
+      <StatusBanner fetchedAt={libraryQuery.data?.fetched_at} />
+      <SearchField
+        label="Search your library"
+        placeholder="Search your library"
+        value={query}
+        onChangeText={setQuery}
+        onClear={() => setQuery('')}
+      />
       <SegmentedControl
         options={SEGMENTS}
         value={segment}
         onChange={setSegment}
-        trailing={<SortButton />}
+        trailing={
+          <SortButton options={SORT_OPTIONS} value={sort} onChange={setSort} />
+        }
       />
-      {!query.data && (
+      {!libraryQuery.data && (
         <QueryFallback
-          query={query}
+          query={libraryQuery}
           skeleton={isFilmList ? <PosterGridSkeleton /> : <FollowRowSkeleton />}
         />
       )}
-      {query.data &&
+      {libraryQuery.data &&
         (isFilmList ? (
-          <FlaggedFilms key={segment} flag={segment} />
+          <FlaggedFilms
+            key={segment}
+            flag={segment}
+            sort={sort}
+            query={query}
+          />
         ) : (
-          <FollowList />
+          <FollowList sort={sort} query={query} />
         ))}
     </>
   );

@@ -1,0 +1,34 @@
+import { type FilmSort, type FilmSummary, sortFilms } from '@forereel/core';
+import deburr from 'lodash/deburr';
+
+export type LibrarySort = FilmSort | 'added';
+
+export interface ListOptions {
+  sort: LibrarySort;
+  query: string;
+}
+
+/** The library arrives with its latest additions first. */
+export function sortLibraryFilms(films: FilmSummary[], sort: LibrarySort) {
+  return sort === 'added' ? films : sortFilms(films, sort);
+}
+
+function normalizeText(text: string) {
+  return deburr(text)
+    .toLowerCase()
+    .replace(/['’.,:!?-]/g, '');
+}
+
+/** Keeps the entries whose name contains every word of `query`. */
+export function filterByName<Entry>(
+  entries: Entry[],
+  query: string,
+  getName: (entry: Entry) => string,
+) {
+  const words = normalizeText(query).split(/\s+/).filter(Boolean);
+  if (words.length === 0) return entries;
+  return entries.filter(entry => {
+    const name = normalizeText(getName(entry));
+    return words.every(word => name.includes(word));
+  });
+}
