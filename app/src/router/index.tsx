@@ -11,7 +11,9 @@ import { ProfilePage } from '@/pages/Profile';
 import { SettingsPage } from '@/pages/Settings';
 import { WelcomePage } from '@/pages/Welcome';
 import type { RootState } from '@/store';
+import { renderPageLayout } from './PageErrorBoundary';
 import { TabNavigator } from './TabNavigator';
+import { usePendingLink } from './usePendingLink';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -22,8 +24,12 @@ function selectStage({ session, settings: { account } }: RootState) {
 
 export function RootNavigator() {
   const stage = useStoreSelector(selectStage);
+  usePendingLink(stage === 'main');
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenLayout={renderPageLayout}
+      screenOptions={{ headerShown: false }}
+    >
       {stage === 'signIn' && (
         <Stack.Screen name="Welcome" component={WelcomePage} />
       )}

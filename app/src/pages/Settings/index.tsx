@@ -4,6 +4,7 @@ import { PageHeader } from '@/components/PageHeader';
 import { space } from '@/constants/theme';
 import { useStoreSelector } from '@/hooks/useStore';
 import { selectAccount, selectSettings } from '@/store/selectors';
+import { AboutSection } from './AboutSection';
 import { AccountSection } from './AccountSection';
 import { AlertsSection } from './AlertsSection';
 import { CountrySection } from './CountrySection';
@@ -31,6 +32,7 @@ export function SettingsPage() {
         <LibrarySection />
         <SubscriptionSection entitlement={account.entitlement} />
         <AccountSection email={account.user.email} />
+        <AboutSection />
       </ScrollView>
     </>
   );
