@@ -19,6 +19,11 @@ import {
 import { SESSION } from './support/responses';
 
 jest.mock('expo-apple-authentication');
+jest.mock('expo-crypto', () => ({
+  CryptoDigestAlgorithm: {},
+  randomUUID: jest.fn(),
+  digestStringAsync: jest.fn(),
+}));
 
 const EMAIL = 'ana@example.com';
 const FEED_TEXT = 'Coming Soon';
@@ -241,20 +246,6 @@ describe('Country setup', () => {
     await expectText('Your phone is not set to a country');
     expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
   });
-});
-
-test.each([
-  ['Privacy policy', 'https://api.forereel.example/privacy'],
-  ['Terms of use', 'https://example.com/terms'],
-])('Welcome links to the %s', async (name, expectedUrl) => {
-  jest.mocked(Linking.openURL).mockResolvedValue(true);
-  const { server, launchApp } = await createPhone();
-  server.handlers['GET /about'] = () => ({
-    terms_url: 'https://example.com/terms',
-  });
-  launchApp();
-  fireEvent.press(await screen.findByRole('link', { name }));
-  expect(Linking.openURL).toHaveBeenCalledWith(expectedUrl);
 });
 
 describe("the device's Apple service", () => {

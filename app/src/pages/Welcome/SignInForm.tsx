@@ -3,32 +3,31 @@ import { useStoreDispatch, useStoreSelector } from '@/hooks/useStore';
 import { api } from '@/store/api';
 import { selectAccount } from '@/store/selectors';
 import { signOut } from '@/store/signOut';
-import { syncWithServer } from '@/store/sync';
 import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
 import { SignInProgress } from './SignInProgress';
 import type { SignInStep } from './useSignInStep';
 
-export function SignInForm({ step }: { step: SignInStep }) {
+/** The last step: the Welcome page stays up until the account has loaded. */
+function AccountProgress() {
   const dispatch = useStoreDispatch();
+  const { isError, error, refetch } = api.useGetAccountQuery();
+  return (
+    <SignInProgress
+      errorMessage={isError ? error.message : undefined}
+      onRetry={refetch}
+      onCancel={() => dispatch(signOut())}
+    />
+  );
+}
+
+export function SignInForm({ step }: { step: SignInStep }) {
   const mail = useStoreSelector(state => state.signIn.mail);
   const hasToken = useStoreSelector(state => state.session.token !== null);
   const account = useStoreSelector(selectAccount);
-  const accountQuery = api.endpoints.getAccount.useQueryState();
   const [typedEmail, setTypedEmail] = useState(mail?.email);
 
-  // With a token, this page stays up only until the account has loaded.
-  if (hasToken) {
-    return (
-      <SignInProgress
-        errorMessage={
-          accountQuery.isError ? accountQuery.error.message : undefined
-        }
-        onRetry={() => dispatch(syncWithServer())}
-        onCancel={() => dispatch(signOut())}
-      />
-    );
-  }
+  if (hasToken) return <AccountProgress />;
   if (step.source === 'external' && (step.isRunning || step.retryStep)) {
     return (
       <SignInProgress
