@@ -15,11 +15,16 @@ export class InboxReader {
   /** `dates` lists every date that a history can use. */
   constructor(dates) {
     this.dates = dates;
+    this.forgetFilm();
   }
 
   setCountry(country) {
     if (country === this.country) return;
     this.country = country;
+    this.forgetFilm();
+  }
+
+  forgetFilm() {
     // Each maps a statement to whether an alert made it.
     this.beliefs = {
       cinema: new Map(),
@@ -129,7 +134,9 @@ export class InboxReader {
     if (subject === 'tickets') {
       return [
         ...believed,
-        ...ticket_sales.filter(sale => sale.is_open).map(sale => sale.format ?? ''),
+        ...ticket_sales
+          .filter(sale => sale.is_open)
+          .map(sale => sale.format ?? ''),
       ];
     }
     if (subject === 'digital' && digital_date) {

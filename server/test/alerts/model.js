@@ -1,4 +1,5 @@
 import { addDays, isExactDay } from '@forereel/core';
+import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 
 const MINUTE_MS = 60_000;
@@ -35,6 +36,8 @@ export class AlertModel {
   /** The film's targets, without those that have only a minor credit. */
   targets = new Set(['film', 'director', 'actor', 'studio']);
   isRemoved = false;
+
+  sentKeys = new Set();
 
   constructor(now) {
     this.now = now;
@@ -78,17 +81,26 @@ export class AlertModel {
       .map(subject => `${subject} ${this.settings.country}`);
   }
 
+  /** A reminder is sent once for a date, however the time or zone changes. */
+  getReminderKey(kind, page) {
+    const { country } = this.settings;
+    return kind === 'digital'
+      ? `${kind} ${country} ${page.digital_date}`
+      : `${kind} ${page.release?.country} ${page.theatrical_date}`;
+  }
+
   /** Lists the pending reminders as [kind, epoch milliseconds], given the film's page. */
-  listPending({
-    theatrical_date,
-    is_us_fallback,
-    digital_date,
-    ticket_sales = [],
-  }) {
+  listPending(page, openedFormats) {
     const { reminder_time, reminder_days, us_reminders } = this.settings;
     const pending = [];
     const addReminder = (kind, date, days) => {
-      if (!date || !isExactDay(date)) return;
+      if (
+        !date ||
+        !isExactDay(date) ||
+        this.sentKeys.has(this.getReminderKey(kind, page))
+      ) {
+        return;
+      }
       pending.push([
         kind,
         Date.parse(`${addDays(date, -days)}T${reminder_time}:00Z`) -
@@ -96,19 +108,20 @@ export class AlertModel {
       ]);
     };
 
-    if (this.isLinked && (us_reminders || !is_us_fallback)) {
+    if (this.isLinked && (us_reminders || !page.is_us_fallback)) {
       for (const days of reminder_days) {
-        addReminder(`d${days}`, theatrical_date, days);
+        addReminder(`d${days}`, page.theatrical_date, days);
       }
     }
     if (this.hasDigitalAlerts && (this.isLinked || this.isChosen)) {
-      addReminder('digital', digital_date, 0);
+      addReminder('digital', page.digital_date, 0);
     }
     if (this.isLinked && this.toggles.tickets) {
-      const sales = ticket_sales.toSorted((a, b) =>
-        a.on_sale.at.localeCompare(b.on_sale.at),
-      );
-      for (const { on_sale } of uniqBy(sales, 'format')) {
+      for (const { on_sale, format } of uniqBy(
+        sortBy(page.ticket_sales, 'on_sale.at'),
+        'format',
+      )) {
+        if (openedFormats.has(format ?? '')) continue;
         const opensAt = Date.parse(on_sale.at);
         pending.push(['tickets', opensAt]);
         if (this.isChosen) {

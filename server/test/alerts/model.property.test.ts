@@ -53,6 +53,7 @@ async function deliverAndCheck(subscriptions: string[], hasImported = false) {
   if (model.isLinked) reader.setCountry(model.settings.country);
   for (const alert of reader.readInbox(inbox)) {
     expectAlertAllowed(alert, page, hasImported);
+    model.sentKeys.add(model.getReminderKey(alert.kind, page));
     coveredKinds.add(alert.kind);
   }
   for (const subscription of intersection(
@@ -78,7 +79,7 @@ async function deliverAndCheck(subscriptions: string[], hasImported = false) {
     (await listReminders(user, 'pending'))
       .map(({ kind, fire_at }) => [kind, Date.parse(fire_at)])
       .sort(),
-  ).toEqual(model.listPending(page).sort());
+  ).toEqual(model.listPending(page, reader.beliefs.tickets).sort());
 }
 
 async function runStep(values) {
@@ -94,10 +95,14 @@ async function runStep(values) {
 
   // The user's change arrives before the job has processed the import.
   const subscriptions = model.listSubscriptions();
+  const wasLinked = model.isLinked;
   if (!model.isRemoved) {
     await USER_CHANGES[values.userChange]?.(user, model, values);
   }
   await deliverAndCheck(subscriptions, rows !== undefined);
+  if (wasLinked && !model.isLinked && reader.readIds.size === 0) {
+    reader.forgetFilm();
+  }
 
   model.now += values.hours * HOUR_MS;
   server.setTime(model.now);

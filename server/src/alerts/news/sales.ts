@@ -20,7 +20,7 @@ function findKnownSale(
   );
 }
 
-function listOpenedSales(known: KnownSale[], now: Date) {
+export function listOpenedSales(known: KnownSale[], now: Date) {
   return known.filter(sale => new Date(sale.on_sale_at) <= now);
 }
 

@@ -4,6 +4,7 @@ import {
   COUNTDOWN_KINDS,
   type CountdownKind,
   isExactDay,
+  TICKETS_SOON_MINUTES,
 } from '@forereel/core';
 import { addMilliseconds, MINUTE_MS } from '../../time/durations';
 import { toInstant } from '../../time/zones';
@@ -11,8 +12,6 @@ import { listUntoldOpenings } from '../news/sales';
 import type { AlertDetails, Facts } from '../types';
 import { getSendWindow } from './expiry';
 import type { PlanContext, PlannedAlert } from './types';
-
-const SALE_NOTICE_MS = 15 * MINUTE_MS;
 
 /** Plans the countdown and digital reminders, which fire at the user's reminder time. */
 export function planDateReminders({ cohort, film, today }: PlanContext) {
@@ -55,7 +54,7 @@ export function planSaleAlerts(
       return [
         {
           details: { kind: 'tickets_soon', ...opening },
-          fire_at: addMilliseconds(opensAt, -SALE_NOTICE_MS),
+          fire_at: addMilliseconds(opensAt, -TICKETS_SOON_MINUTES * MINUTE_MS),
           expires_at: opensAt,
         },
         {

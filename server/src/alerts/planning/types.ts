@@ -16,6 +16,7 @@ export interface PlanContext {
   film: CurrentFilm;
   /** The latest queued catalogue version of the film. */
   version: number;
+  source: ChangeSource;
   now: Date;
   today: string;
 }
