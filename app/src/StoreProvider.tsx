@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Provider } from 'react-redux';
 import tw from 'twrnc';
 import { EmptyState } from '@/components/EmptyState';
+import { useAccountSync } from '@/hooks/useAccountSync';
 import { useSync } from '@/hooks/useSync';
 import { useServices } from '@/services/context';
 import type { Store } from '@/store';
@@ -11,6 +12,7 @@ import { loadStore } from '@/store/loadStore';
 
 function SyncEffects() {
   useSync();
+  useAccountSync();
   return null;
 }
 

@@ -99,9 +99,6 @@ export const api = createApi({
         isPublic: true,
       }),
     }),
-    deleteSession: build.mutation<unknown, void>({
-      query: () => ({ method: 'DELETE', url: '/auth/session' }),
-    }),
 
     getSyncStatus: build.query<SyncStatus, void>({
       query: () => ({ url: '/sync' }),

@@ -17,7 +17,7 @@ export function removeWrites(ids: string[]): Thunk {
 }
 
 /** Loops, because a query that is invalidated in flight starts again when it settles. */
-function waitForQueries(): Thunk {
+export function waitForQueries(): Thunk {
   return async dispatch => {
     const listRunning = () => dispatch(api.util.getRunningQueriesThunk());
     while (listRunning().length > 0) await Promise.all(listRunning());

@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 import type { RootState, Thunk } from '.';
 import { ALL_TAGS, api, DEVICE_CACHE_KEY } from './api';
 import { sendQueuedWrites } from './drain';
+import { syncEntitlement } from './entitlement';
 import { fetchSyncStatus, refetchData } from './refetch';
 import { syncRegion } from './region';
 import { selectAccount, selectDeviceMutation } from './selectors';
@@ -16,21 +17,6 @@ export function updateToday(): Thunk<void> {
         today: dayjs(services.clock.now()).format('YYYY-MM-DD'),
       }),
     );
-  };
-}
-
-/** Passes a renewal on to the server, for an account that has subscribed before. */
-function syncEntitlement(): Thunk {
-  return async (dispatch, getState, { services }) => {
-    if (!selectAccount(getState())?.entitlement.expires_at) return;
-    const purchase = await services.billing?.getEntitlement();
-    if (purchase) {
-      await dispatch(
-        api.endpoints.claimPurchase.initiate(purchase.receipt, {
-          track: false,
-        }),
-      );
-    }
   };
 }
 

@@ -9,6 +9,7 @@ const TIME_STEP_MS = 15 * 60_000;
 
 const USER_TABLES = [
   'follows',
+  'follow_tombstones',
   'film_states',
   'reminders',
   'settings',

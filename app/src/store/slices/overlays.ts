@@ -1,4 +1,4 @@
-import type { Follow, FreeLimit } from '@forereel/core';
+import type { Follow } from '@forereel/core';
 import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 import type { Write } from '../writes';
 import { followBlocked } from './blockedFollows';
@@ -21,8 +21,6 @@ interface OverlaysState {
   optionsFollow: Follow | null;
   /** The follow whose removal could not be undone, and waits for confirmation. */
   unconfirmedUnfollow: Follow | null;
-  /** The follow that met a free limit, to be completed after a purchase. */
-  blockedFollow: { limit: FreeLimit; follow: Follow } | null;
 }
 
 const initialState: OverlaysState = {
@@ -30,7 +28,6 @@ const initialState: OverlaysState = {
   rolesFollow: null,
   optionsFollow: null,
   unconfirmedUnfollow: null,
-  blockedFollow: null,
 };
 
 export const overlaysSlice = createSlice({
@@ -58,13 +55,6 @@ export const overlaysSlice = createSlice({
     ) {
       state.unconfirmedUnfollow = payload;
     },
-    blockedFollowChanged(
-      state,
-      { payload }: PayloadAction<OverlaysState['blockedFollow']>,
-    ) {
-      state.blockedFollow = payload;
-      if (payload) state.notice = null;
-    },
   },
   extraReducers: builder =>
     builder
@@ -80,5 +70,4 @@ export const {
   rolesFollowChanged,
   optionsFollowChanged,
   unconfirmedUnfollowChanged,
-  blockedFollowChanged,
 } = overlaysSlice.actions;
