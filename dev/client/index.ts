@@ -22,7 +22,7 @@ async function createServices(): Promise<Services> {
   return {
     ...services,
     clock: devConsole.clock,
-    billing: createFakeBilling(devConsole, services.createId),
+    billing: createFakeBilling(devConsole, services),
   };
 }
 
