@@ -22,7 +22,7 @@ test('a plan that was cached for a small table is replaced when the table grows'
   `);
   expect(await explainLookup()).toContain('Seq Scan');
 
-  await analyzeGrownTables(server.context.db);
+  await analyzeGrownTables(server.context);
 
   expect(await explainLookup()).toContain('Index Scan');
 });

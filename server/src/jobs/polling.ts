@@ -1,6 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from 'pino';
 
+/** News passes through two jobs, and waits up to this long for each. */
+export const ALERT_POLL_INTERVAL_MS = 100;
+export const FAILURE_DELAY_MS = 1000;
+
 interface PollingOptions {
   name: string;
   intervalMs: number;
@@ -17,15 +21,17 @@ export function startPolling(
 ) {
   const controller = new AbortController();
   const { signal } = controller;
+  // sleep() rejects only when the signal aborts it.
+  const pause = (delayMs: number) =>
+    sleep(delayMs, undefined, { signal }).catch(() => {});
 
   async function runLoop() {
     while (!signal.aborted) {
-      const hasMoreWork = await task().catch((error: unknown) =>
-        logger.error({ err: error, job: name }, 'Job failed'),
-      );
-      // sleep() rejects only when the signal aborts it.
-      if (!hasMoreWork) {
-        await sleep(intervalMs, undefined, { signal }).catch(() => {});
+      try {
+        if (!(await task())) await pause(intervalMs);
+      } catch (error) {
+        logger.error({ err: error, job: name }, 'Job failed');
+        await pause(Math.max(intervalMs, FAILURE_DELAY_MS));
       }
     }
   }

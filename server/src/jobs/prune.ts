@@ -1,3 +1,4 @@
+import { pruneAlertState } from '../alerts/retention';
 import type { Database } from '../database/connection';
 import { getFirstActiveDay } from '../membership/refresh';
 import { addMilliseconds } from '../time/durations';
@@ -59,4 +60,5 @@ export async function pruneExpiredRows(db: Database, now: Date) {
       .where('last_event_day', '<', getFirstActiveDay(now)),
   ];
   for (const deletion of deletions) await deletion.execute();
+  await pruneAlertState(db);
 }

@@ -5,41 +5,31 @@ import { processInbox } from '../catalogue/inbox';
 import type { ServerContext } from '../context';
 import { startCron } from './cron';
 import { startDelivery } from './delivery';
-import { startPolling } from './polling';
+import { ALERT_POLL_INTERVAL_MS, startPolling } from './polling';
 import { analyzeGrownTables } from './statistics';
 
-const POLL_INTERVAL_MS = 500;
-const SLOW_POLL_INTERVAL_MS = 2000;
+const POLLING_JOBS = [
+  {
+    name: 'film_changes',
+    intervalMs: ALERT_POLL_INTERVAL_MS,
+    run: processFilmChanges,
+  },
+  { name: 'renewals', intervalMs: 500, run: verifyExpiredSubscriptions },
+  { name: 'statistics', intervalMs: 500, run: analyzeGrownTables },
+  { name: 'catalogue_inbox', intervalMs: 2000, run: processInbox },
+  { name: 'apple_requests', intervalMs: 2000, run: sendNextAppleRequest },
+];
 
 /**
  * Starts the background work and returns a function that stops it. Alerts poll their
  * own tables because a queue job stays locked for hours when its server is killed.
  */
 export async function startJobs(context: ServerContext) {
-  const options = { intervalMs: POLL_INTERVAL_MS, logger: context.logger };
   const stopFunctions = [
     await startCron(context),
-    startPolling({ ...options, name: 'film_changes' }, () =>
-      processFilmChanges(context),
-    ),
     startDelivery(context),
-    startPolling(
-      {
-        ...options,
-        name: 'catalogue_inbox',
-        intervalMs: SLOW_POLL_INTERVAL_MS,
-      },
-      () => processInbox(context),
-    ),
-    startPolling({ ...options, name: 'renewals' }, () =>
-      verifyExpiredSubscriptions(context),
-    ),
-    startPolling(
-      { ...options, name: 'apple_requests', intervalMs: SLOW_POLL_INTERVAL_MS },
-      () => sendNextAppleRequest(context),
-    ),
-    startPolling({ ...options, name: 'statistics' }, () =>
-      analyzeGrownTables(context.db),
+    ...POLLING_JOBS.map(({ run, ...options }) =>
+      startPolling({ ...options, logger: context.logger }, () => run(context)),
     ),
   ];
   return async function stopJobs() {

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Database } from '../database/connection';
+import type { ServerContext } from '../context';
 
 const MIN_GROWTH_ROW_COUNT = 1000;
 
@@ -7,7 +7,7 @@ const MIN_GROWTH_ROW_COUNT = 1000;
  * A plan that was cached while a table was small scans all of it, until the table is
  * analyzed. Autovacuum takes up to a minute to do that, so this analyzes those that have doubled.
  */
-export async function analyzeGrownTables(db: Database) {
+export async function analyzeGrownTables({ db }: ServerContext) {
   const { rows } = await sql<{ relname: string }>`
     select relname from pg_class
     where relkind = 'r' and relnamespace = current_schema::regnamespace

@@ -1,6 +1,7 @@
 import fastify from 'fastify';
 import once from 'lodash/once.js';
 import { collectDefaultMetrics, register } from 'prom-client';
+import { selectOldestDueTime } from '../alerts/delivery/claim';
 import type { ServerContext } from '../context';
 import { SECOND_MS } from '../time/durations';
 import {
@@ -19,12 +20,7 @@ async function updateDatabaseGauges({ db, clock }: ServerContext) {
   const now = clock.now();
   const { due_at, imported_at, change_count } = await db
     .selectNoFrom(({ selectFrom, fn }) => [
-      selectFrom('reminders')
-        .select('due_at')
-        .where('due_at', '<=', now)
-        .orderBy('due_at')
-        .limit(1)
-        .as('due_at'),
+      selectOldestDueTime(db, now).as('due_at'),
       selectFrom('last_import').select('imported_at').as('imported_at'),
       selectFrom('film_changes')
         .select(fn.countAll().as('count'))

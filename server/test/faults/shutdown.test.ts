@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { createLogger } from '../../src/logger';
 import { createContext, startServer } from '../../src/server';
 import { setUpServer } from '../support/fixtures';
-import { POLL_OPTIONS } from '../support/server';
+import { waitForLockWait } from './support';
 
 const server = await setUpServer({ PORT: '0' });
 
@@ -27,12 +27,7 @@ test('stopping finishes a request whose client has disconnected', async () => {
       const response = fetch(`${api.listeningOrigin}/feed`, {
         headers: { authorization: `Bearer ${user.token}` },
       });
-      await expect
-        .poll(
-          () => context.pool.totalCount - context.pool.idleCount,
-          POLL_OPTIONS,
-        )
-        .toBe(1);
+      await waitForLockWait(server, 'relation');
       api.server.closeAllConnections();
       await expect(response).rejects.toThrow();
       const stopping = stop();

@@ -7,8 +7,25 @@ import {
 } from '../support/films';
 import { setUpServer } from '../support/fixtures';
 import { type MockGateway, startMockGateway } from '../support/gateway';
-import { POLL_OPTIONS, type TestUser } from '../support/server';
+import {
+  POLL_OPTIONS,
+  type TestServer,
+  type TestUser,
+} from '../support/server';
 import { startServerProcess } from '../support/serverProcess';
+
+/** Waits until a connection waits for a lock of `lockType`. */
+export async function waitForLockWait(
+  { context }: TestServer,
+  lockType: string,
+) {
+  const query =
+    'select from pg_stat_activity where datname = current_database() and wait_event = $1';
+  await vi.waitUntil(
+    async () => (await context.pool.query(query, [lockType])).rowCount,
+    POLL_OPTIONS,
+  );
+}
 
 /** Gives each test a film, its follower and a push gateway, for server processes to work on. */
 export async function setUpProcesses() {

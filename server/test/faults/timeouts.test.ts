@@ -8,8 +8,7 @@ import {
   IDLE_TRANSACTION_TIMEOUT_MS,
 } from '../../src/database/connection';
 import { acquireLock, runWithLock } from '../../src/database/locks';
-import { POLL_OPTIONS } from '../support/server';
-import { setUpProcesses } from './support';
+import { setUpProcesses, waitForLockWait } from './support';
 
 const { server, getUser, startProcess, announceFilm, expectAnnouncementSent } =
   await setUpProcesses();
@@ -21,13 +20,6 @@ async function readTimeouts(connection: Database) {
       current_setting('idle_in_transaction_session_timeout') as idle
   `.execute(connection);
   return rows[0];
-}
-
-async function waitForBackend(condition: string) {
-  const query = `select from pg_stat_activity where datname = current_database() and ${condition}`;
-  await expect
-    .poll(async () => (await pool.query(query)).rowCount, POLL_OPTIONS)
-    .toBeGreaterThan(0);
 }
 
 function runWithUserLocked<Result>(task: () => Promise<Result>) {
@@ -46,11 +38,11 @@ test('a server keeps serving while another is frozen in mid-write and an import 
     frozen
       .sendRequest('PUT', '/film-state/film', { saved: true })
       .catch(() => {});
-    await waitForBackend("wait_event = 'transactionid'");
+    await waitForLockWait(server, 'transactionid');
     process.kill(frozen.pid, 'SIGSTOP');
   });
   const importing = announceFilm();
-  await waitForBackend("wait_event = 'advisory'");
+  await waitForLockWait(server, 'advisory');
 
   const responses = await Promise.all(
     users.flatMap(user => [

@@ -21,6 +21,15 @@ interface ClaimOptions {
   activeLeaseIds: string[];
 }
 
+export function selectOldestDueTime(db: Database, now: Date) {
+  return db
+    .selectFrom('reminders')
+    .select('due_at')
+    .where('due_at', '<=', now)
+    .orderBy('due_at')
+    .limit(1);
+}
+
 function isClaimable(
   eb: ExpressionBuilder<DB, 'reminders'>,
   { now, activeLeaseIds }: ClaimOptions,
@@ -50,7 +59,9 @@ async function listNextRecipients(db: Database, options: ClaimOptions) {
     .select('user_id')
     .where(eb => isClaimable(eb, options))
     .orderBy('due_at')
-    .limit(options.batchSize);
+    .limit(options.batchSize)
+    .forUpdate()
+    .skipLocked();
   // A generic plan can use the partial index only when the kinds are literals.
   const urgent = await earliest
     .where(
@@ -113,11 +124,14 @@ function leaseReminders(
  * Leases every due reminder of the users who have the next `batchSize` due reminders.
  * Servers claim in turn, so all of a user's due reminders go to one of them.
  */
-export function claimDueReminders(db: Database, options: ClaimOptions) {
+export async function claimDueReminders(db: Database, options: ClaimOptions) {
+  const id = randomUUID();
+  if (!(await selectOldestDueTime(db, options.now).executeTakeFirst())) {
+    return { id, reminders: [] };
+  }
   return db.transaction().execute(async transaction => {
     await acquireLock(transaction, 'reminderClaim');
     const userIds = await listNextRecipients(transaction, options);
-    const id = randomUUID();
     const reminders = await leaseReminders(transaction, id, userIds, options);
     return { id, reminders: sortBy(reminders, 'fire_at', 'id') };
   });
