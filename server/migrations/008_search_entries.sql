@@ -21,7 +21,6 @@ create table search_entries (
   names text[] not null,
   -- Roles, and jobs in place of the role "other", the main one first.
   professions text[],
-  roles credit_role[],
   known_for_film_id text collate "C",
   primary key (target_id, target_type)
 );

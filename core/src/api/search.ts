@@ -33,6 +33,9 @@ export const searchResultsSchema = z.object({
   people: z.array(personSummarySchema),
   studios: z.array(studioSummarySchema),
   films: z.array(filmSummarySchema),
+  group_order: z
+    .array(searchGroupSchema)
+    .describe('The groups, those with the better matches first'),
   next_offsets: z
     .record(searchGroupSchema, z.int().nullable())
     .describe('Per group, the offset of its next page, or null after the last'),

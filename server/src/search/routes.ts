@@ -10,7 +10,9 @@ import { searchCatalogue } from './search';
 import { getSuggestions } from './suggestions/suggestions';
 
 export function registerSearchRoutes(api: Api, context: ServerContext) {
-  api.addHook('onListen', () => getSearchIndex(context.db).getLatestSegments());
+  api.addHook('onListen', async () => {
+    await getSearchIndex(context.db).getLatestSegments();
+  });
 
   api.get(
     '/search',

@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import { sql } from 'kysely';
 import times from 'lodash/times.js';
 import { expect, test } from 'vitest';
 import { setUpServer } from '../support/fixtures';

@@ -1,13 +1,14 @@
-import type { SearchGroup, SearchResults } from '@forereel/core';
-import uniqBy from 'lodash/uniqBy';
+import type { SearchGroup } from '@forereel/core';
+import { StyleSheet, View } from 'react-native';
+import tw from 'twrnc';
 import { EmptyState } from '@/components/EmptyState';
 import { FollowRowSkeleton } from '@/components/FollowRow';
-import { List } from '@/components/List';
-import { PosterGridSkeleton, renderPosterRows } from '@/components/PosterGrid';
+import { PosterGridSkeleton } from '@/components/PosterGrid';
 import { QueryFallback } from '@/components/QueryFallback';
-import { SectionTitle } from '@/components/SectionTitle';
-import { api } from '@/store/api';
-import { renderPersonRow, renderStudioRow } from './rows';
+import { Spinner } from '@/components/Spinner';
+import { space } from '@/constants/theme';
+import { searchApi } from '@/store/searchApi';
+import { ResultList } from './ResultList';
 
 interface Props {
   query: string;
@@ -18,8 +19,10 @@ interface Props {
 
 export function Results({ query, group, onSelectGroup, onClear }: Props) {
   // `data` holds the previous query's results until the current query's arrive.
-  const search = api.useSearchCatalogueInfiniteQuery({ q: query, group });
+  const search = searchApi.useSearchCatalogueInfiniteQuery({ q: query, group });
   const pages = search.data?.pages ?? [];
+  const top = pages[0]?.top;
+  const isOutdated = !search.currentData;
   const skeleton =
     group === 'films' ? (
       <PosterGridSkeleton rowCount={1} />
@@ -27,37 +30,14 @@ export function Results({ query, group, onSelectGroup, onClear }: Props) {
       <FollowRowSkeleton count={4} />
     );
 
-  function listResults<Group extends SearchGroup>(name: Group) {
-    if (group && group !== name) return [];
-    return uniqBy(
-      pages.flatMap<SearchResults[Group][number]>(page => page[name]),
-      'id',
-    );
-  }
-
-  function renderTitle(name: SearchGroup, title: string) {
-    const hasMore = !group && typeof pages[0]?.next_offsets[name] === 'number';
-    const action = {
-      label: 'See all',
-      'aria-label': `See all ${name}`,
-      onPress: () => onSelectGroup(name),
-    };
-    return <SectionTitle title={title} action={hasMore ? action : undefined} />;
-  }
-
-  const people = listResults('people');
-  const studios = listResults('studios');
-  const films = listResults('films');
-  const isEmpty = people.length + studios.length + films.length === 0;
-
-  if (!search.currentData && (isEmpty || search.isError)) {
+  if (isOutdated && (!top || search.isError)) {
     return <QueryFallback query={search} skeleton={skeleton} />;
   }
-  if (isEmpty) {
+  if (!top) {
     return (
       <EmptyState
         icon="search-outline"
-        title={`No ${group ?? 'results'} for “${query}”`}
+        title={`No ${group ?? 'results'} for “${query.trim()}”`}
         message="Try another spelling, or just part of the name."
         action={
           group
@@ -71,20 +51,31 @@ export function Results({ query, group, onSelectGroup, onClear }: Props) {
     );
   }
   return (
-    // The key returns the list to its top when other results replace these.
-    <List
-      key={[group, people[0]?.id, studios[0]?.id, films[0]?.id].join()}
-      onEndReached={
-        group && search.hasNextPage ? search.fetchNextPage : undefined
-      }
-    >
-      {people.length > 0 && renderTitle('people', 'People')}
-      {people.map(renderPersonRow)}
-      {studios.length > 0 && renderTitle('studios', 'Studios')}
-      {studios.map(renderStudioRow)}
-      {films.length > 0 && renderTitle('films', 'Films')}
-      {renderPosterRows(films)}
-      {search.isFetchingNextPage && skeleton}
-    </List>
+    <View style={tw`flex-1`}>
+      <View
+        aria-hidden={isOutdated}
+        style={[tw`flex-1`, isOutdated && styles.outdated]}
+      >
+        <ResultList
+          // The key returns the list to its top when other results replace these.
+          key={top.target_id}
+          pages={pages}
+          isPreview={!group}
+          pagination={group && { query: search, skeleton }}
+          onSelectGroup={onSelectGroup}
+        />
+      </View>
+      {isOutdated && (
+        // The overlay takes the touches that would reach the previous query's rows.
+        <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+          <Spinner color="text" />
+        </View>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  outdated: { opacity: 0.35 },
+  overlay: { alignItems: 'center', paddingTop: space.lg },
+});

@@ -1,16 +1,15 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { FollowRowSkeleton } from '@/components/FollowRow';
 import { List } from '@/components/List';
 import { Pill } from '@/components/Pill';
+import { renderPersonRow, renderStudioRow } from '@/components/profileRows';
 import { QueryFallback } from '@/components/QueryFallback';
 import { Rail } from '@/components/Rail';
 import { SectionTitle } from '@/components/SectionTitle';
 import { useStoreDispatch, useStoreSelector } from '@/hooks/useStore';
-import { api } from '@/store/api';
+import { useSuggestions } from '@/hooks/useSuggestions';
 import { recentSearchesCleared } from '@/store/slices/settings';
-import { renderPersonRow, renderStudioRow } from './rows';
+import { OpeningSoon } from './OpeningSoon';
 
 export function Suggestions({
   onSelectRecent,
@@ -21,16 +20,9 @@ export function Suggestions({
   const recentSearches = useStoreSelector(
     state => state.settings.recentSearches,
   );
-  const query = api.useGetSuggestionsQuery();
-  const { data, refetch } = query;
-  const { people = [], studios = [] } = data ?? {};
-
-  // Refetched on focus and not after a follow, so that rows stay put under the thumb.
-  useFocusEffect(
-    useCallback(() => {
-      refetch();
-    }, [refetch]),
-  );
+  const query = useSuggestions();
+  const { data } = query;
+  const { people = [], studios = [], opening_soon: films = [] } = data ?? {};
 
   return (
     <List>
@@ -56,6 +48,7 @@ export function Suggestions({
           </Rail>
         </>
       )}
+      {films.length > 0 && <OpeningSoon films={films} />}
       {(query.isLoading || people.length > 0) && (
         <SectionTitle title="People to follow" />
       )}
@@ -65,7 +58,7 @@ export function Suggestions({
       {people.map(renderPersonRow)}
       {studios.length > 0 && <SectionTitle title="Studios to follow" />}
       {studios.map(renderStudioRow)}
-      {data && people.length + studios.length === 0 && (
+      {data && people.length + studios.length + films.length === 0 && (
         <EmptyState
           icon="search-outline"
           title="Find someone to follow"

@@ -1,4 +1,8 @@
-import { type SearchGroup, searchQuerySchema } from '@forereel/core';
+import {
+  MIN_QUERY_LENGTH,
+  type SearchGroup,
+  searchQuerySchema,
+} from '@forereel/core';
 import {
   type NavigationProp,
   type RouteProp,
@@ -31,6 +35,11 @@ const GROUP_OPTIONS = [
   { value: 'films', label: 'Films' },
 ] as const;
 
+/** Trims `text`, but keeps the space that makes one character a query, as for the film X. */
+function toQuery(text: string) {
+  return text.trim().padEnd(Math.min(text.length, MIN_QUERY_LENGTH));
+}
+
 export function SearchPage() {
   const route = useRoute<RouteProp<TabParams, 'Search'>>();
   const navigation = useNavigation<NavigationProp<TabParams, 'Search'>>();
@@ -39,7 +48,7 @@ export function SearchPage() {
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState('');
   const [group, setGroup] = useState<SearchGroup>();
-  const query = useDebouncedValue(text.trim(), DEBOUNCE_MS);
+  const query = useDebouncedValue(toQuery(text), DEBOUNCE_MS);
   const hasQuery = [text, query].every(
     q => searchQuerySchema.safeParse({ q }).success,
   );
@@ -48,10 +57,14 @@ export function SearchPage() {
     if (hasQuery) dispatch(searchRecorded(query));
   }, [hasQuery, query, dispatch]);
 
+  function changeText(newText: string) {
+    setText(newText);
+    if (newText.trim() === '') setGroup(undefined);
+  }
+
   function clearSearch() {
     recordSearch();
-    setText('');
-    setGroup(undefined);
+    changeText('');
     inputRef.current?.focus();
   }
 
@@ -75,7 +88,7 @@ export function SearchPage() {
           label="Search people, studios and films"
           placeholder={SEARCH_PLACEHOLDER}
           value={text}
-          onChangeText={setText}
+          onChangeText={changeText}
           onSubmit={recordSearch}
           onClear={clearSearch}
         />
@@ -89,6 +102,7 @@ export function SearchPage() {
       </View>
       {isOffline && (
         <EmptyState
+          isError
           icon="cloud-offline-outline"
           title="Search needs a connection"
           message="Your feed, calendar and library still work offline."
@@ -97,6 +111,7 @@ export function SearchPage() {
       )}
       {!isOffline && hasQuery && (
         <Results
+          key={group}
           query={query}
           group={group}
           onSelectGroup={setGroup}

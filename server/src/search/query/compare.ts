@@ -1,8 +1,9 @@
 import type { Segment } from '../indexing/segment';
-import { PREFIX_COST, type WordRange } from './corrections';
+import type { WordRange } from './corrections';
 import type { Term } from './readings';
 
 export const PARTIAL_NAME_COST = 4;
+export const PREFIX_COST = 1.5;
 const UNMATCHED_WORD_COST = 0.3;
 const REORDERED_WORD_COST = 1.5;
 

@@ -1,19 +1,25 @@
-import type { TargetType } from '@forereel/core';
-import { ENTRY_TYPES, getTargetId, type Segment } from '../indexing/segment';
+import type { Segment } from '../indexing/segment';
 import { TYPO_COST } from '../text/editCosts';
 import { splitWords } from '../text/words';
-import { collectMatches, SCORE_MARGIN, TIERS } from './collector';
+import { collectMatches, SCORE_MARGIN } from './collector';
 import { DROPPED_WORD_COST } from './readings';
 
+/** With this many matches as typed, there are no guesses. */
+export const ENOUGH_MATCHES = 4;
 const MAX_GUESS_COST = 2 * DROPPED_WORD_COST + TYPO_COST;
 
-function collectWithGuesses(
+/**
+ * Returns the best matches of `query` for each of ENTRY_TYPES, up to its item of `counts`. When a
+ * name matches as typed, a guess may cost only one typo.
+ */
+export function findMatches(
   segments: Segment[],
-  words: string[],
+  query: string,
   counts: number[],
 ) {
+  const words = splitWords(query);
   const asTyped = collectMatches(segments, words, { counts, maxGuessCost: 0 });
-  if (asTyped.every((matches, index) => matches.length === counts[index])) {
+  if (asTyped.flat().length >= ENOUGH_MATCHES) {
     return asTyped;
   }
 
@@ -30,26 +36,5 @@ function collectWithGuesses(
           maxGuessScore: bestScore + SCORE_MARGIN,
         }
       : { counts, maxGuessCost: MAX_GUESS_COST },
-  );
-}
-
-/** Returns the best matches of `query`, grouped by type. Smaller `counts` give a prefix of each group. */
-export function findMatches(
-  segments: Segment[],
-  query: string,
-  counts: Record<TargetType, number>,
-) {
-  const groups = collectWithGuesses(
-    segments,
-    splitWords(query),
-    ENTRY_TYPES.map(type => counts[type]),
-  );
-  return ENTRY_TYPES.flatMap((type, index) =>
-    (groups[index] ?? []).map(({ segment, name, tier, score }) => ({
-      type,
-      id: getTargetId(segment, name),
-      isGuess: tier === TIERS.guess,
-      score,
-    })),
   );
 }

@@ -1,13 +1,15 @@
+import clamp from 'lodash/clamp.js';
 import sumBy from 'lodash/sumBy.js';
 import { countPostings, type Segment } from '../indexing/segment';
-import { findNode, findPath, getSubtreeEnd } from '../indexing/trie';
+import { findNode, findPath, getSubtreeEnd, ROOT_NODE } from '../indexing/trie';
 import { TYPO_COST } from '../text/editCosts';
 import { FILLER_WORDS, listSynonyms } from '../text/vocabulary';
 import { findSimilarWords, type WordRange } from './corrections';
 
 export const DROPPED_WORD_COST = 9;
 export const DROPPED_FILLER_COST = 2;
-const MAX_EDIT_COST = 2 * TYPO_COST;
+const COMMON_WORD_COUNT = 10;
+const MIN_CORRECTABLE_QUERY_LENGTH = 4;
 const MAX_SPLIT_COUNT = 3;
 const CORRECTABLE_WORD = /^\D{3,}$/;
 
@@ -87,6 +89,22 @@ function listSplits(
   });
 }
 
+function getMaxEditCost(segment: Segment, word: string, queryLength: number) {
+  if (
+    !CORRECTABLE_WORD.test(word) ||
+    FILLER_WORDS.has(word) ||
+    queryLength < MIN_CORRECTABLE_QUERY_LENGTH
+  ) {
+    return 0;
+  }
+  const node = findNode(segment.trie, word) ?? ROOT_NODE;
+  const isCommon = countPostings(segment, node, node + 1) >= COMMON_WORD_COUNT;
+  return Math.min(
+    queryLength - 1,
+    isCommon ? TYPO_COST : clamp(word.length, TYPO_COST, 2 * TYPO_COST),
+  );
+}
+
 function createTypedTerms(
   segment: Segment,
   words: string[],
@@ -95,14 +113,8 @@ function createTypedTerms(
   const queryLength = words.join('').length;
   return words.map((word, index) => {
     const maxCost =
-      CORRECTABLE_WORD.test(word) && queryLength > 3
-        ? Math.min(
-            maxGuessCost,
-            MAX_EDIT_COST,
-            Math.max(TYPO_COST, word.length),
-            queryLength - 1,
-          )
-        : 0;
+      maxGuessCost &&
+      Math.min(maxGuessCost, getMaxEditCost(segment, word, queryLength));
     // Only the last word can be both misspelt and unfinished.
     const maxPrefixCost =
       index === words.length - 1 ? Math.min(maxCost, TYPO_COST) : 0;

@@ -3,8 +3,8 @@ import {
   type PersonSummary,
   type StudioSummary,
 } from '@forereel/core';
-import { FollowRow } from '@/components/FollowRow';
 import { createFollow } from '@/store/writes';
+import { FollowRow } from './FollowRow';
 
 interface Suggested {
   works_with?: string | null;
