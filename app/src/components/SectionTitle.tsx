@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import tw from 'twrnc';
 import { layout, space } from '@/constants/theme';
 import { Text } from './Text';
 import { TextButton, type TextButtonProps } from './TextButton';
@@ -13,7 +12,7 @@ export function SectionTitle({
 }) {
   return (
     <View style={styles.row}>
-      <Text role="heading" variant="section" style={tw`flex-1`}>
+      <Text role="heading" variant="section" style={styles.title}>
         {title}
       </Text>
       {action && <TextButton {...action} />}
@@ -29,4 +28,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingTop: space.xs,
   },
+  title: { flex: 1 },
 });

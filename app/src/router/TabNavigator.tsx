@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AfterFirstFrame } from '@/components/AfterFirstFrame';
 import { BarBackground } from '@/components/BarBackground';
 import { Icon } from '@/components/Icon';
 import type { TabParams } from '@/constants/routes';
@@ -59,7 +60,9 @@ export function TabNavigator() {
           />
         ))}
       </Tabs.Navigator>
-      <SignedInEffects />
+      <AfterFirstFrame>
+        <SignedInEffects />
+      </AfterFirstFrame>
     </>
   );
 }

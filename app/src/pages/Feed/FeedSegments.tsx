@@ -1,10 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import type { FilmSort } from '@forereel/core';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { FILM_SORT_OPTIONS, SortButton } from '@/components/SortButton';
 import { palette, space } from '@/constants/theme';
-import { useStoreDispatch, useStoreSelector } from '@/hooks/useStore';
-import { selectFilmSort } from '@/store/selectors';
-import { filmSortChanged } from '@/store/slices/settings';
 
 const SEGMENTS = [
   { value: 'coming_soon', label: 'Coming Soon' },
@@ -13,26 +11,34 @@ const SEGMENTS = [
 
 export type FeedSegment = (typeof SEGMENTS)[number]['value'];
 
-interface Props {
-  value: FeedSegment;
-  onChange(segment: FeedSegment): void;
+export interface FeedSelection {
+  segment: FeedSegment;
+  sort: FilmSort;
+  onSegmentChange(segment: FeedSegment): void;
+  onSortChange(sort: FilmSort): void;
 }
 
-export function FeedSegments(props: Props) {
-  const dispatch = useStoreDispatch();
-  const sort = useStoreSelector(selectFilmSort);
+export function FeedSegments({
+  segment,
+  sort,
+  onSegmentChange,
+  onSortChange,
+  style,
+  ...viewProps
+}: FeedSelection & ViewProps) {
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, style]} {...viewProps}>
       <SegmentedControl
         options={SEGMENTS}
+        value={segment}
+        onChange={onSegmentChange}
         trailing={
           <SortButton
             options={FILM_SORT_OPTIONS}
             value={sort}
-            onChange={value => dispatch(filmSortChanged(value))}
+            onChange={onSortChange}
           />
         }
-        {...props}
       />
     </View>
   );
