@@ -1,161 +1,267 @@
+import { filmSummarySchema } from '@forereel/core';
 import { setUpServer } from '@forereel/server/test/support/fixtures';
-import type { TestUser } from '@forereel/server/test/support/server';
+import { getDay } from '@forereel/server/test/support/server';
 import fc from 'fast-check';
-import { expect, test, vi } from 'vitest';
-import { api } from '../app/src/store/api';
-import { startSession } from '../app/src/store/authentication';
-import { loadStore } from '../app/src/store/loadStore';
-import { selectLibrary } from '../app/src/store/selectors';
+import { expect, test } from 'vitest';
+import {
+  selectCalendarEntries,
+  selectFeed,
+  selectLibrary,
+  selectNeedsRetry,
+  selectReminders,
+} from '../app/src/store/selectors';
 import { submitWrite } from '../app/src/store/submitWrite';
-import { syncWithServer } from '../app/src/store/sync';
 import { createFilmFollow, createFollow } from '../app/src/store/writes';
-import { createTestServices } from '../app/test/support/services';
+import {
+  createTestPhone,
+  NETWORK_MODES,
+  type TestPhone,
+} from './support/testPhone';
 
-// Three studios exceed the free limit, so some writes are refused.
-const IDS = ['a', 'b', 'c'];
-const YEAR_MS = 365 * 86_400_000;
+// Three studios exceed the free limit, so some follows are refused.
+const NAMES = ['a', 'b', 'c'];
+const TABLES = { person: 'people', studio: 'studios', film: 'films' };
+const MINUTE_MS = 60_000;
+const YEAR_MS = 365 * 24 * 60 * MINUTE_MS;
 
 const server = await setUpServer();
 
-/** Runs the app's real store and SQLite outbox against the real server. */
-async function createDevice(user: TestUser, clockSkewMs: number) {
-  const device = { network: 'online', store: null, restart };
-  const services = await createTestServices({
-    clock: {
-      now: () => new Date(server.context.clock.now().getTime() + clockSkewMs),
-    },
-    async fetch(request: Request) {
-      if (device.network === 'offline') {
-        throw new TypeError('Network request failed');
-      }
-      const { body, statusCode } = await server.api.inject({
-        method: request.method,
-        url: request.url,
-        headers: Object.fromEntries(request.headers),
-        payload: await request.text(),
-      });
-      if (device.network === 'dropResponses') {
-        throw new TypeError('Network request failed');
-      }
-      return new Response(body, { status: statusCode });
-    },
-  });
-
-  async function restart() {
-    device.store = await loadStore(services);
-    await device.store.dispatch(
-      startSession({ token: user.token, user_id: user.id }),
-    );
-    await device.store.dispatch(api.endpoints.getLibrary.initiate());
-  }
-
-  await restart();
-  return device;
+function getTargetType(record: string) {
+  return record in TABLES ? record : 'film';
 }
 
-function createWrite({ action, id, value }) {
-  const film = { id, title: id };
-  if (action === 'saved' || action === 'hidden') {
-    return { type: action, film, value };
+/** A row keeps its name when a merge gives it a new id, so results are compared by name. */
+async function createCatalogue() {
+  const namedRows = NAMES.map(name => ({ id: name, name }));
+  await server.importRows({
+    people: namedRows,
+    studios: namedRows,
+    films: NAMES.map(name => ({ id: name, title: name, studio_ids: name })),
+    credits: NAMES.map(name => ({
+      film_id: name,
+      person_id: name,
+      role: 'director',
+    })),
+    release_dates: NAMES.map(name => ({
+      film_id: name,
+      country: 'GB',
+      type: 'theatrical',
+      date: getDay(40),
+    })),
+  });
+  const currentIds = new Map<string, string>();
+  const removedKeys = new Set<string>();
+  const getId = (type, name) => currentIds.get(`${type} ${name}`) ?? name;
+
+  async function applyChange({ action, record, name, dayOffset }) {
+    const type = action === 'move' ? 'film' : getTargetType(record);
+    const key = `${type} ${name}`;
+    if (removedKeys.has(key)) return;
+    const id = getId(type, name);
+    if (action === 'move') {
+      await server.importRows({
+        release_dates: [
+          {
+            film_id: id,
+            country: 'GB',
+            type: 'theatrical',
+            date: getDay(dayOffset),
+          },
+        ],
+      });
+    } else if (action === 'merge') {
+      const newId = `${id}-merged`;
+      const nameColumn = type === 'film' ? 'title' : 'name';
+      await server.importRows({
+        [TABLES[type]]: [
+          { id: newId, [nameColumn]: name },
+          { id, merged_into: newId },
+        ],
+      });
+      currentIds.set(key, newId);
+    } else {
+      await server.importRows({ [TABLES[type]]: [{ id, remove: 'yes' }] });
+      removedKeys.add(key);
+    }
+    await server.runJobs();
   }
+
+  return { getId, removedKeys, applyChange };
+}
+
+function createWrite({ record, name, value }, id: string, summary) {
+  const film = { ...summary, id, title: name };
+  if (record === 'saved' || record === 'hidden')
+    {return { type: record, film, value };}
   const follow =
-    action === 'film'
+    record === 'film'
       ? createFilmFollow(film)
-      : createFollow(action, id, id, null);
+      : createFollow(record, id, name, null);
   return { type: value ? 'follow' : 'unfollow', follow };
 }
 
 function summarizeLibrary({ follows, saved, hidden }) {
   return [
-    ...follows.map(follow => `${follow.target_type} ${follow.target_id}`),
-    ...saved.map(film => `saved ${film.id}`),
-    ...hidden.map(film => `hidden ${film.id}`),
+    ...follows.map(follow => `${follow.target_type} ${follow.name}`),
+    ...saved.map(film => `saved ${film.title}`),
+    ...hidden.map(film => `hidden ${film.title}`),
   ].sort();
 }
 
-/** Plays `steps`, reconnects both devices, checks that they converge and returns the result. */
-async function playSteps(steps, clockSkewMs: number) {
+/** Whatever the connection, a page never contradicts a feed that the phone presents as current. */
+async function expectPageToMatchFeed(phone: TestPhone, id: string) {
+  const page = await phone.openFilm(id);
+  const item = phone
+    .select(selectFeed)
+    .coming_soon.find(film => film.id === page?.id);
+  const isCurrent =
+    !phone.select(selectNeedsRetry) &&
+    phone.select(state => state.outbox.length === 0);
+  if (item && isCurrent) expect(page.release).toEqual(item.release);
+}
+
+/** Uses only the polls of an open app, so a change marker that misses a change fails here. */
+async function expectConvergence(user, phones: TestPhone[]) {
+  for (const phone of [...phones, ...phones, ...phones]) {
+    phone.network = 'online';
+    await phone.poll();
+    await expect
+      .poll(() => phone.select(state => state.outbox), { timeout: 20_000 })
+      .toEqual([]);
+  }
+  const [library, feed, calendar, reminders] = await Promise.all(
+    ['/library', '/feed', '/calendar', '/reminders?status=pending'].map(
+      user.get,
+    ),
+  );
+  for (const phone of phones) {
+    expect(phone.select(selectLibrary)).toMatchObject(library);
+    expect(phone.select(selectFeed)).toEqual(feed);
+    expect(phone.select(selectCalendarEntries)).toEqual(calendar.items);
+    expect(
+      phone
+        .select(selectReminders)
+        .filter(({ status }) => status === 'pending'),
+    ).toEqual(reminders.items);
+
+    phone.network = 'offline';
+    await phone.restart();
+    expect(phone.select(selectFeed)).toEqual(feed);
+    for (const { id, release } of feed.coming_soon) {
+      const storedPage = await phone.openFilm(id);
+      if (storedPage) expect(storedPage.release).toEqual(release);
+    }
+  }
+  return summarizeLibrary(library);
+}
+
+async function playSteps(steps, clockSkews: number[]) {
+  await server.reset();
+  const catalogue = await createCatalogue();
   const user = await server.createUser({ country: 'GB' });
-  const devices = [
-    await createDevice(user, 0),
-    await createDevice(user, clockSkewMs),
-  ];
+  const summary = filmSummarySchema.parse(await user.get('/films/a'));
+  const phones: TestPhone[] = [];
+  for (const clockSkewMs of clockSkews) {
+    phones.push(await createTestPhone(server, user, { clockSkewMs }));
+  }
+
   for (const step of steps) {
     server.setTime(server.context.clock.now().getTime() + 1000);
-    const device = devices[step.deviceIndex];
-    device.network = step.network;
-    await (step.action === 'restart'
-      ? device.restart()
-      : device.store.dispatch(submitWrite(createWrite(step))));
+    const phone = phones[step.phoneIndex];
+    phone.network = step.network;
+    const id = step.hasOriginalId
+      ? step.name
+      : catalogue.getId(getTargetType(step.record), step.name);
+    if (step.action === 'write')
+      {await phone.run(submitWrite(createWrite(step, id, summary)));}
+    else if (step.action === 'restart') await phone.restart();
+    else if (step.action === 'poll') await phone.poll();
+    else if (step.action === 'open')
+      {await expectPageToMatchFeed(phone, catalogue.getId('film', step.name));}
+    else await catalogue.applyChange(step);
   }
-  for (const device of [...devices, ...devices]) {
-    device.network = 'online';
-    await device.store.dispatch(syncWithServer());
-  }
-
-  const serverLibrary = summarizeLibrary(await user.get('/library'));
-  for (const { store } of devices) {
-    await Promise.all(store.dispatch(api.util.getRunningQueriesThunk()));
-    expect(store.getState().outbox).toEqual([]);
-    await vi.waitFor(
-      () =>
-        expect(summarizeLibrary(selectLibrary(store.getState()))).toEqual(
-          serverLibrary,
-        ),
-      { timeout: 20_000, interval: 5 },
-    );
-  }
-  return serverLibrary;
+  return { user, phones, removedKeys: catalogue.removedKeys };
 }
 
-function createStepsArbitrary(actions: string[]) {
+function createHistoryArbitraries(records: string[]) {
   const step = fc.record({
-    deviceIndex: fc.constantFrom(0, 1),
-    network: fc.constantFrom('online', 'offline', 'offline', 'dropResponses'),
-    action: fc.constantFrom('restart', ...actions),
-    id: fc.constantFrom(...IDS),
+    phoneIndex: fc.constantFrom(0, 1),
+    network: fc.constantFrom('online', ...NETWORK_MODES),
+    action: fc.oneof(
+      { weight: 7, arbitrary: fc.constant('write') },
+      {
+        weight: 4,
+        arbitrary: fc.constantFrom('restart', 'poll', 'open', 'open'),
+      },
+      {
+        weight: 2,
+        arbitrary: fc.constantFrom('move', 'move', 'merge', 'remove'),
+      },
+    ),
+    record: fc.constantFrom(...records),
+    name: fc.constantFrom(...NAMES),
+    hasOriginalId: fc.boolean(),
     value: fc.constantFrom(true, true, false),
+    dayOffset: fc.integer({ min: 2, max: 90 }),
   });
-  return fc.array(step, { minLength: 10, maxLength: 24 });
+  const clockSkew = fc.constantFrom(-YEAR_MS, -5 * MINUTE_MS, 0, 5 * MINUTE_MS);
+  return [
+    fc.array(step, { minLength: 20, maxLength: 36 }),
+    fc.tuple(clockSkew, clockSkew),
+  ];
 }
 
-test.beforeEach(() => {
-  const namedRows = IDS.map(id => ({ id, name: id }));
-  return server.importRows({
-    people: namedRows,
-    studios: namedRows,
-    films: IDS.map(id => ({ id, title: id })),
-  });
-});
+/** The records whose last write set them, apart from those of rows that were removed. */
+function listExpectedRecords(steps, removedKeys: Set<string>) {
+  const lastValues = new Map(
+    steps
+      .filter(
+        ({ action, record, name }) =>
+          action === 'write' &&
+          !removedKeys.has(`${getTargetType(record)} ${name}`),
+      )
+      .map(({ record, name, value }) => [`${record} ${name}`, value]),
+  );
+  return [...lastValues.keys()].filter(key => lastValues.get(key)).sort();
+}
 
-test('two devices end equal to the server despite refusals and a wrong clock', async () => {
-  const property = fc.asyncProperty(
-    createStepsArbitrary(['studio', 'studio', 'film', 'saved', 'hidden']),
-    fc.constantFrom(-YEAR_MS, 0, 5 * YEAR_MS),
-    async (steps, clockSkewMs) => {
-      const library = await playSteps(steps, clockSkewMs);
+function assertProperty(records: string[], predicate) {
+  return fc.assert(
+    fc.asyncProperty(...createHistoryArbitraries(records), predicate),
+    {
+      seed: 2027,
+      numRuns: 8,
+      endOnFailure: true,
+    },
+  );
+}
+
+test('two phones end equal to the server, within the free limit', () =>
+  assertProperty(
+    ['studio', 'studio', 'person', 'film', 'saved', 'hidden'],
+    async (steps, clockSkews) => {
+      const { user, phones } = await playSteps(steps, clockSkews);
+      const records = await expectConvergence(user, phones);
       expect(
-        library.filter(entry => entry.startsWith('studio')).length,
+        records.filter(record => record.startsWith('studio')).length,
       ).toBeLessThanOrEqual(2);
     },
-  );
-  await fc.assert(property, { seed: 2027, numRuns: 20, endOnFailure: true });
-});
+  ));
 
-test('with correct clocks the last action on each record wins', async () => {
-  const property = fc.asyncProperty(
-    createStepsArbitrary(['person', 'saved', 'hidden']),
-    async steps => {
-      const lastValues = new Map(
-        steps
-          .filter(step => step.action !== 'restart')
-          .map(step => [`${step.action} ${step.id}`, step.value]),
-      );
-      const expectedLibrary = [...lastValues.keys()]
-        .filter(key => lastValues.get(key))
-        .sort();
-      expect(await playSteps(steps, 0)).toEqual(expectedLibrary);
-    },
-  );
-  await fc.assert(property, { seed: 2027, numRuns: 20, endOnFailure: true });
-});
+test('the last write to each record wins, whatever the clocks', () =>
+  assertProperty(['person', 'saved', 'hidden'], async (steps, clockSkews) => {
+    const { user, phones, removedKeys } = await playSteps(steps, clockSkews);
+    expect(await expectConvergence(user, phones)).toEqual(
+      listExpectedRecords(steps, removedKeys),
+    );
+  }));
+
+test('a purchase completes every follow that the free limit refused', () =>
+  assertProperty(['studio'], async (steps, clockSkews) => {
+    const { user, phones, removedKeys } = await playSteps(steps, clockSkews);
+    await expectConvergence(user, phones);
+    await user.buyPro();
+    expect(await expectConvergence(user, phones)).toEqual(
+      expect.arrayContaining(listExpectedRecords(steps, removedKeys)),
+    );
+  }));

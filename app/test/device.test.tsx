@@ -21,6 +21,7 @@ jest.mock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: {},
   addNotificationReceivedListener: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
+  addPushTokenListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
@@ -72,6 +73,29 @@ describe('the push service', () => {
     expect(await createPushService().getToken()).toBeNull();
   });
 
+  test('returns null when the request for a token never settles', async () => {
+    jest.useFakeTimers();
+    jest
+      .mocked(Notifications.getDevicePushTokenAsync)
+      .mockReturnValueOnce(new Promise(() => {}));
+    const token = createPushService().getToken();
+    await jest.advanceTimersByTimeAsync(10_000);
+    jest.useRealTimers();
+    expect(await token).toBeNull();
+  });
+
+  test('reports a rotated token', () => {
+    const handler = jest.fn();
+    createPushService().onTokenChange(handler);
+    const [listener] = jest.mocked(Notifications.addPushTokenListener).mock
+      .lastCall;
+    listener({ data: 'rotated' });
+    expect(handler).toHaveBeenCalledWith({
+      push_token: 'rotated',
+      platform: Platform.OS,
+    });
+  });
+
   test('creates its channels on Android only', async () => {
     await createPushService().getToken();
     expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(
@@ -91,7 +115,7 @@ describe('the push service', () => {
     ).toMatchObject([
       {
         identifier: 'id',
-        content: { data: { film_id: 'film' } },
+        content: { data: { id: 'id', film_id: 'film' } },
         trigger: { date: new Date('2027-02-12T09:00:00Z') },
       },
     ]);

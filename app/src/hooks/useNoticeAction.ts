@@ -1,4 +1,4 @@
-import { rolesFollowChanged } from '@/store/slices/overlays';
+import { optionsFollowChanged } from '@/store/slices/overlays';
 import { cacheBrowsingChanged } from '@/store/slices/session';
 import { submitWrite } from '@/store/submitWrite';
 import { useStoreDispatch, useStoreSelector } from './useStore';
@@ -10,7 +10,7 @@ export function useNoticeAction() {
   const isBrowsingCache = useStoreSelector(
     state => state.session.isBrowsingCache,
   );
-  const { undoWrite, offeredFollow, rolesFollow } = notice ?? {};
+  const { undoWrite, offeredFollow, optionsFollow } = notice ?? {};
 
   if (undoWrite) {
     return { label: 'Undo', onPress: () => dispatch(submitWrite(undoWrite)) };
@@ -22,10 +22,10 @@ export function useNoticeAction() {
         dispatch(submitWrite({ type: 'follow', follow: offeredFollow })),
     };
   }
-  if (rolesFollow) {
+  if (optionsFollow) {
     return {
-      label: 'Roles',
-      onPress: () => dispatch(rolesFollowChanged(rolesFollow)),
+      label: 'Options',
+      onPress: () => dispatch(optionsFollowChanged(optionsFollow)),
     };
   }
   // Without a session, whatever needs the server fails with "Sign in again".

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { FollowOptionsSheet } from '@/components/FollowOptionsSheet';
 import { PermissionPrompt } from '@/components/PermissionPrompt';
-import { RolesSheet } from '@/components/RolesSheet';
 import { UnfollowDialog } from '@/components/UnfollowDialog';
 import { useLocalReminders } from '@/hooks/useLocalReminders';
 import { useNotificationRouting } from '@/hooks/useNotificationRouting';
@@ -25,7 +24,6 @@ export function SignedInEffects() {
     state => state.overlays.unconfirmedUnfollow,
   );
   const optionsFollow = useStoreSelector(state => state.overlays.optionsFollow);
-  const rolesFollow = useStoreSelector(state => state.overlays.rolesFollow);
 
   useEffect(() => {
     if (!shouldOpenPaywall) return;
@@ -37,7 +35,6 @@ export function SignedInEffects() {
     <>
       <PermissionPrompt />
       {optionsFollow && <FollowOptionsSheet follow={optionsFollow} />}
-      {rolesFollow && <RolesSheet follow={rolesFollow} />}
       {unconfirmedUnfollow && <UnfollowDialog follow={unconfirmedUnfollow} />}
     </>
   );

@@ -15,20 +15,16 @@ import {
   type FollowResult,
   type Library,
   librarySchema,
-  type MarkAlertsRead,
   type PersonDetail,
   personDetailSchema,
   type Reminder,
   remindersSchema,
   type Role,
-  type SearchQuery,
-  type SearchResults,
   type Session,
   type Settings,
   type SettingsUpdate,
   type StudioDetail,
   studioDetailSchema,
-  type Suggestions,
   type SyncStatus,
   type VerifySignIn,
 } from '@forereel/core';
@@ -195,10 +191,6 @@ export const api = createApi({
       }),
       providesTags: ['Alerts'],
     }),
-    markAlertsRead: build.mutation<unknown, MarkAlertsRead>({
-      query: body => ({ method: 'POST', url: '/alerts/read', body }),
-      invalidatesTags: ['Alerts'],
-    }),
 
     getProfile: build.infiniteQuery<
       Fetched<PersonDetail | StudioDetail>,
@@ -213,28 +205,6 @@ export const api = createApi({
           queryArg.type === 'person' ? personDetailSchema : studioDetailSchema,
         ),
       }),
-      providesTags: ['Catalogue'],
-    }),
-    searchCatalogue: build.infiniteQuery<
-      SearchResults,
-      Omit<SearchQuery, 'offset'>,
-      number
-    >({
-      infiniteQueryOptions: {
-        initialPageParam: 0,
-        // Only the requested group of a paged search has a next offset.
-        getNextPageParam: ({ next_offsets }) =>
-          next_offsets.people ?? next_offsets.studios ?? next_offsets.films,
-      },
-      query: ({ queryArg, pageParam }) => ({
-        url: '/search',
-        params: { ...queryArg, offset: pageParam },
-      }),
-      providesTags: ['Catalogue'],
-      keepUnusedDataFor: 0,
-    }),
-    getSuggestions: build.query<Suggestions, void>({
-      query: () => ({ url: '/suggestions' }),
       providesTags: ['Catalogue'],
     }),
   }),

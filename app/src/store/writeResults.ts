@@ -5,6 +5,7 @@ import {
   joinLabels,
 } from '@forereel/core';
 import type { Thunk } from '.';
+import { api } from './api';
 import type { RequestError } from './requestErrors';
 import { selectFollowCounts, selectIsNearLimit } from './selectors';
 import { followBlocked } from './slices/blockedFollows';
@@ -24,13 +25,9 @@ export function showFollowResult(
       selectIsNearLimit(state) &&
         `${selectFollowCounts(state).follows} of ${FREE_LIMITS.follows}`,
     );
-    const canNarrowRoles =
-      follow.target_type === 'person' && follow.roles === null;
+    const isNarrowed = follow.roles !== null || !follow.alerts;
     dispatch(
-      noticeShown({
-        message,
-        rolesFollow: canNarrowRoles ? follow : undefined,
-      }),
+      noticeShown({ message, optionsFollow: isNarrowed ? undefined : follow }),
     );
   };
 }
@@ -52,6 +49,8 @@ export function handleRefusal(
       );
       return;
     }
+    // The phone allowed the follow, so it may not know that Pro has lapsed.
+    dispatch(api.util.invalidateTags(['Account']));
     const latest = getState().outbox.findLast(
       other =>
         'follow' in other.write &&

@@ -7,8 +7,6 @@ import { signedOut } from './session';
 interface Notice {
   message: string;
   undoWrite?: Write;
-  /** Offers to narrow this follow to some roles. */
-  rolesFollow?: Follow;
   /** Offers this follow's options. */
   optionsFollow?: Follow;
   /** Offers to make this follow. */
@@ -17,7 +15,6 @@ interface Notice {
 
 interface OverlaysState {
   notice: (Notice & { id: string }) | null;
-  rolesFollow: Follow | null;
   optionsFollow: Follow | null;
   /** The follow whose removal could not be undone, and waits for confirmation. */
   unconfirmedUnfollow: Follow | null;
@@ -25,7 +22,6 @@ interface OverlaysState {
 
 const initialState: OverlaysState = {
   notice: null,
-  rolesFollow: null,
   optionsFollow: null,
   unconfirmedUnfollow: null,
 };
@@ -42,9 +38,6 @@ export const overlaysSlice = createSlice({
     },
     noticeDismissed(state) {
       state.notice = null;
-    },
-    rolesFollowChanged(state, { payload }: PayloadAction<Follow | null>) {
-      state.rolesFollow = payload;
     },
     optionsFollowChanged(state, { payload }: PayloadAction<Follow | null>) {
       state.optionsFollow = payload;
@@ -67,7 +60,6 @@ export const overlaysSlice = createSlice({
 export const {
   noticeShown,
   noticeDismissed,
-  rolesFollowChanged,
   optionsFollowChanged,
   unconfirmedUnfollowChanged,
 } = overlaysSlice.actions;
