@@ -35,8 +35,9 @@ test('without push, a moved date reaches the inbox, Feed, Calendar and reminders
   page,
   user,
 }) => {
-  for (const title of ['First', 'Second'])
-    {await importFilm(title, [{ date: '2027-03-19' }]);}
+  for (const title of ['First', 'Second']) {
+    await importFilm(title, [{ date: '2027-03-19' }]);
+  }
   await expectResponse(user, '/alerts').toMatchObject({ unread_count: 2 });
   await page.clock.runFor(POLL_INTERVAL_MS);
 

@@ -91,8 +91,9 @@ async function createCatalogue() {
 
 function createWrite({ record, name, value }, id: string, summary) {
   const film = { ...summary, id, title: name };
-  if (record === 'saved' || record === 'hidden')
-    {return { type: record, film, value };}
+  if (record === 'saved' || record === 'hidden') {
+    return { type: record, film, value };
+  }
   const follow =
     record === 'film'
       ? createFilmFollow(film)
@@ -172,13 +173,13 @@ async function playSteps(steps, clockSkews: number[]) {
     const id = step.hasOriginalId
       ? step.name
       : catalogue.getId(getTargetType(step.record), step.name);
-    if (step.action === 'write')
-      {await phone.run(submitWrite(createWrite(step, id, summary)));}
-    else if (step.action === 'restart') await phone.restart();
+    if (step.action === 'write') {
+      await phone.run(submitWrite(createWrite(step, id, summary)));
+    } else if (step.action === 'restart') await phone.restart();
     else if (step.action === 'poll') await phone.poll();
-    else if (step.action === 'open')
-      {await expectPageToMatchFeed(phone, catalogue.getId('film', step.name));}
-    else await catalogue.applyChange(step);
+    else if (step.action === 'open') {
+      await expectPageToMatchFeed(phone, catalogue.getId('film', step.name));
+    } else await catalogue.applyChange(step);
   }
   return { user, phones, removedKeys: catalogue.removedKeys };
 }

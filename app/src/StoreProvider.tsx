@@ -1,8 +1,8 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Provider } from 'react-redux';
-import tw from 'twrnc';
+import { AfterFirstFrame } from '@/components/AfterFirstFrame';
 import { EmptyState } from '@/components/EmptyState';
 import { useAccountSync } from '@/hooks/useAccountSync';
 import { useSync } from '@/hooks/useSync';
@@ -35,14 +35,16 @@ export function StoreProvider({ children }: { children: ReactNode }) {
   if (store) {
     return (
       <Provider store={store}>
-        <SyncEffects />
+        <AfterFirstFrame>
+          <SyncEffects />
+        </AfterFirstFrame>
         {children}
       </Provider>
     );
   }
   if (!hasFailed) return null;
   return (
-    <View style={tw`flex-1 justify-center`}>
+    <View style={styles.error}>
       <EmptyState
         isError
         icon="alert-circle-outline"
@@ -53,3 +55,7 @@ export function StoreProvider({ children }: { children: ReactNode }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  error: { flex: 1, justifyContent: 'center' },
+});

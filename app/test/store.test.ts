@@ -66,8 +66,9 @@ test('a slow change of a setting is not overtaken by the next', async () => {
   const settings = selectSettings(store.getState());
   const appliedValues = [];
   server.handlers['PUT /settings'] = async ({ body }) => {
-    if (!body.us_reminders)
-      {await new Promise(resolve => setTimeout(resolve, 2000));}
+    if (!body.us_reminders) {
+      await new Promise(resolve => setTimeout(resolve, 2000));
+    }
     appliedValues.push(body.us_reminders);
     return { ...settings, ...body };
   };

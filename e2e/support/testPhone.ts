@@ -116,8 +116,9 @@ export async function createTestPhone(
         headers: Object.fromEntries(request.headers),
         payload: await request.text(),
       });
-      if (mode === 'dropResponses')
-        {throw new TypeError('Network request failed');}
+      if (mode === 'dropResponses') {
+        throw new TypeError('Network request failed');
+      }
       return new Response(body, { status: statusCode });
     },
   });

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { View } from 'react-native';
-import tw from 'twrnc';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { PageHeader } from '@/components/PageHeader';
 import { useStoreDispatch } from '@/hooks/useStore';
@@ -17,7 +16,7 @@ function ErrorPage({ resetErrorBoundary }: FallbackProps) {
   return (
     <>
       {isPushedPage && <PageHeader />}
-      <View style={tw`flex-1 justify-center`}>
+      <View style={styles.error}>
         <EmptyState
           isError
           icon="alert-circle-outline"
@@ -49,3 +48,7 @@ function PageErrorBoundary({ children }: { children: ReactElement }) {
 export function renderPageLayout({ children }: { children: ReactElement }) {
   return <PageErrorBoundary>{children}</PageErrorBoundary>;
 }
+
+const styles = StyleSheet.create({
+  error: { flex: 1, justifyContent: 'center' },
+});

@@ -6,7 +6,7 @@ import {
 } from '@reduxjs/toolkit';
 import { type Persistor, persistStore } from 'redux-persist';
 import { z } from 'zod';
-import type { Services } from '@/services/types';
+import type { Services, SqliteDatabase } from '@/services/types';
 import { api } from './api';
 import { createListeners } from './listeners';
 import { persistSlice } from './persistence';
@@ -61,8 +61,11 @@ function createReducer(storage: Storage) {
 }
 
 /** Resolves to a store whose persisted slices are loaded. */
-export async function createStore(services: Services) {
-  const database = await services.openDatabase();
+export async function createStore(
+  services: Services,
+  openingDatabase: Promise<SqliteDatabase>,
+) {
+  const database = await openingDatabase;
   await migrateDatabase(database);
   const storage = createStorage(database);
   const dependencies: ThunkDependencies = {

@@ -26,7 +26,9 @@ function restoreLists(): Thunk {
 
 /** Resolves to a store that holds everything the first screen needs from the device. */
 export async function loadStore(services: Services) {
-  const store = await createStore(services);
+  // Modules load on first use, so SQLite opens while the store's code loads.
+  const openingDatabase = services.openDatabase();
+  const store = await createStore(services, openingDatabase);
   store.dispatch(updateToday());
   await Promise.all([
     store.dispatch(restoreSession()),
