@@ -31,25 +31,28 @@ export function RootNavigator() {
       screenOptions={{ headerShown: false }}
     >
       {stage === 'signIn' && (
-        <Stack.Screen name="Welcome" component={WelcomePage} />
+        <Stack.Screen name="Welcome" getComponent={() => WelcomePage} />
       )}
       {stage === 'countrySetup' && (
-        <Stack.Screen name="CountrySetup" component={CountrySetupPage} />
+        <Stack.Screen
+          name="CountrySetup"
+          getComponent={() => CountrySetupPage}
+        />
       )}
       {stage === 'main' && (
         <>
-          <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen name="Film" component={FilmPage} />
-          <Stack.Screen name="Credits" component={CreditsPage} />
-          <Stack.Screen name="Person" component={ProfilePage} />
-          <Stack.Screen name="Studio" component={ProfilePage} />
-          <Stack.Screen name="Alerts" component={AlertsPage} />
-          <Stack.Screen name="Settings" component={SettingsPage} />
-          <Stack.Screen name="ListImport" component={ListImportPage} />
+          <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
+          <Stack.Screen name="Film" getComponent={() => FilmPage} />
+          <Stack.Screen name="Credits" getComponent={() => CreditsPage} />
+          <Stack.Screen name="Person" getComponent={() => ProfilePage} />
+          <Stack.Screen name="Studio" getComponent={() => ProfilePage} />
+          <Stack.Screen name="Alerts" getComponent={() => AlertsPage} />
+          <Stack.Screen name="Settings" getComponent={() => SettingsPage} />
+          <Stack.Screen name="ListImport" getComponent={() => ListImportPage} />
           {/* A native modal would cover the snackbar on iOS. */}
           <Stack.Screen
             name="Paywall"
-            component={PaywallPage}
+            getComponent={() => PaywallPage}
             options={{ animation: 'slide_from_bottom' }}
           />
         </>
