@@ -48,7 +48,7 @@ test('narrowing a follow to one role removes the other films from the feed', asy
 }) => {
   await app.signIn('/person/ines-marlowe');
   await app.pressButton('Follow');
-  await app.pressButton('Roles');
+  await app.pressButton('Options');
   await page.getByRole('checkbox', { name: 'Director' }).click();
   await app.pressButton('Save');
   await app.pressButton('Back');
