@@ -7,23 +7,27 @@ import {
   formatReason,
   getFeedSection,
   NEWLY_RELEASED_DAYS,
-  resolveSchedule,
   sortFilms,
   sortLinks,
 } from '@forereel/core';
 import partition from 'lodash/partition.js';
 import type { Config } from '../config';
 import type { ServerContext } from '../context';
+import { joinCachedFilms, type ScheduledFilm } from '../films/filmCache';
 import { toFilmSummary } from '../films/summary';
 import type { Viewer } from '../http/types';
 import { findLatestNews, getNewsStartTime } from './news';
 import { type FeedRow, loadFeedRows } from './query';
 
 /** Drops the rows that are in no section of the feed. */
-function toFeedItems(config: Config, viewer: Viewer, rows: FeedRow[]) {
+function toFeedItems(
+  config: Config,
+  viewer: Viewer,
+  rows: (FeedRow & { film: ScheduledFilm })[],
+) {
   return rows.flatMap((row): FeedItem | [] => {
-    const schedule = resolveSchedule(row, viewer.country);
-    const summary = toFilmSummary(config, viewer, row, schedule);
+    const { schedule } = row.film;
+    const summary = toFilmSummary(config, viewer, row.film.row, schedule);
     const links = sortLinks(row.links);
     if (!links[0] || !getFeedSection(summary, viewer.today)) return [];
     return {
@@ -48,7 +52,10 @@ export async function getFeed(
     firstAbroadDay: addDays(today, -ABROAD_DAYS),
     newsStartTime: getNewsStartTime(viewer.now),
   });
-  const [hidden, visible] = partition(rows, row => row.is_hidden);
+  const [hidden, visible] = partition(
+    await joinCachedFilms(db, country, rows),
+    row => row.is_hidden,
+  );
   return {
     hidden: query.hidden
       ? sortFilms(toFeedItems(config, viewer, hidden), 'title')

@@ -1,11 +1,10 @@
-import { jsonArrayFrom, jsonBuildObject } from 'kysely/helpers/postgres';
-import { compileJsonQuery, type Placeholders } from '../database/compiledQuery';
-import { selectFilmSummaries } from '../films/summary';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import {
-  joinActiveTargets,
-  selectIsHidden,
-  TARGET_NAME,
-} from '../membership/queries';
+  compileJsonQuery,
+  type Placeholders,
+  queryBuilder,
+} from '../database/compiledQuery';
+import { selectLinkedFilms } from '../membership/linkedFilms';
 
 interface FeedParameters {
   userId: string;
@@ -17,14 +16,14 @@ interface FeedParameters {
   newsStartTime: Date;
 }
 
-function selectLinkedFilms({
+/** Every linked film that getFeedSection may accept. */
+function selectCandidates({
   userId,
   country,
   firstLocalDay,
   firstAbroadDay,
 }: Placeholders<FeedParameters>) {
-  return joinActiveTargets(firstAbroadDay)
-    .where('follow.user_id', '=', userId)
+  return selectLinkedFilms(userId, firstAbroadDay)
     .where(({ eb, or, not, exists, selectFrom }) =>
       or([
         eb('target.last_event_day', '>=', firstLocalDay),
@@ -38,51 +37,29 @@ function selectLinkedFilms({
         ),
       ]),
     )
-    .groupBy('target.film_id')
-    .select(({ fn, ref }) => [
-      'target.film_id',
+    .select(({ fn }) => [
       fn.min('follow.created_at').as('followed_at'),
       fn
         .min(fn<Date>('greatest', ['follow.created_at', 'target.added_at']))
         .as('linked_at'),
-      fn
-        .jsonAgg(
-          jsonBuildObject({
-            target_type: ref('follow.target_type'),
-            target_id: ref('follow.target_id'),
-            name: TARGET_NAME,
-            role: ref('target.role'),
-            jobs: ref('target.jobs'),
-            minor_kind: ref('target.minor_kind'),
-          }),
-        )
-        .as('links'),
     ]);
 }
 
-/** Loads every film that getFeedSection may accept. */
 export const loadFeedRows = compileJsonQuery(
   (parameters: Placeholders<FeedParameters>) =>
-    selectFilmSummaries(parameters.country)
-      .innerJoin(
-        selectLinkedFilms(parameters).as('linked'),
-        'linked.film_id',
-        'films.id',
-      )
-      .select(({ selectFrom }) => [
-        'linked.links',
-        'linked.linked_at',
-        'linked.followed_at',
-        selectIsHidden(parameters.userId).as('is_hidden'),
+    queryBuilder
+      .selectFrom(selectCandidates(parameters).as('linked'))
+      .selectAll()
+      .select(({ selectFrom }) =>
         jsonArrayFrom(
           selectFrom('release_date_changes as change')
             .select(['country', 'type', 'previous_date', 'changed_at'])
-            .whereRef('change.film_id', '=', 'films.id')
+            .whereRef('change.film_id', '=', 'linked.film_id')
             .whereRef('changed_at', '>=', 'linked.linked_at')
             .where('changed_at', '>=', parameters.newsStartTime)
             .orderBy('change.id'),
         ).as('date_changes'),
-      ]),
+      ),
 );
 
 export type FeedRow = Awaited<ReturnType<typeof loadFeedRows>>[number];

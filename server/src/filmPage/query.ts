@@ -14,13 +14,13 @@ export const loadFilmPageRows = compileQuery(
   ({ id, userId, country, now }: Placeholders<FilmPageParameters>) =>
     selectFilmSummaries(country)
       .where('films.id', '=', selectResolvedId('film', id))
-      .select(({ selectFrom, fn }) => [
+      .select(({ selectFrom, fn, ref }) => [
         'films.original_title',
         'films.synopsis',
         'films.runtime_min',
         'films.genres',
         selectFileName('films.trailer_url').as('trailer_file'),
-        selectPendingReminders(userId, now).as('reminders'),
+        selectPendingReminders(userId, ref('films.id'), now).as('reminders'),
         jsonArrayFrom(
           selectFrom('studios')
             .select([

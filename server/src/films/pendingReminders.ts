@@ -1,7 +1,7 @@
 import type { ReminderKind, ScheduledReminder } from '@forereel/core';
-import { type Expression, expressionBuilder } from 'kysely';
+import type { Expression } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import type { DB } from '../database/tables';
+import { queryBuilder } from '../database/compiledQuery';
 import { toLocalTime } from '../time/zones';
 
 export interface PendingReminder {
@@ -9,17 +9,18 @@ export interface PendingReminder {
   fire_at: string;
 }
 
-/** The user's future reminders for `films`, soonest first. */
+/** The user's future reminders for a film, soonest first. */
 export function selectPendingReminders(
   userId: Expression<string>,
+  filmId: Expression<string>,
   now: Expression<Date>,
 ) {
   return jsonArrayFrom(
-    expressionBuilder<DB, 'films'>()
+    queryBuilder
       .selectFrom('reminders')
       .select(['kind', 'fire_at'])
       .where('user_id', '=', userId)
-      .whereRef('film_id', '=', 'films.id')
+      .where('film_id', '=', filmId)
       .where('reminders.status', '=', 'pending')
       .where('fire_at', '>', now)
       .orderBy('fire_at'),

@@ -71,7 +71,7 @@ export function toFilmSummary(
   };
 }
 
-const loadSummaryRows = compileJsonQuery(
+export const loadSummaryRows = compileJsonQuery(
   ({ ids, country }: Placeholders<{ ids: string[]; country: string }>) =>
     selectFilmSummaries(country).where(({ eb, fn }) =>
       eb('films.id', '=', fn.any(ids)),

@@ -88,13 +88,3 @@ export function selectActiveMemberships(firstDay: SqlValue<string>) {
     .where(eb.not(IS_HIDDEN))
     .select(MEMBERSHIP_COLUMNS);
 }
-
-/** Whether the user has hidden the row of `films`. */
-export function selectIsHidden(userId: SqlValue<string>) {
-  const hiddenIds = queryBuilder
-    .selectFrom('film_states')
-    .select('film_id')
-    .where('user_id', '=', userId)
-    .where(({ ref }) => ref('hidden'));
-  return expressionBuilder<DB, 'films'>()('films.id', 'in', hiddenIds);
-}

@@ -1,0 +1,37 @@
+import type { Expression } from 'kysely';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
+import { joinActiveTargets, TARGET_NAME } from './queries';
+
+/** A row for each film that the user's follows link, hidden or not, with an event from `firstDay` on. */
+export function selectLinkedFilms(
+  userId: Expression<string>,
+  firstDay: Expression<string>,
+) {
+  return joinActiveTargets(firstDay)
+    .where('follow.user_id', '=', userId)
+    .groupBy('target.film_id')
+    .select(({ eb, fn, ref, selectFrom }) => [
+      'target.film_id',
+      fn
+        .jsonAgg(
+          jsonBuildObject({
+            target_type: ref('follow.target_type'),
+            target_id: ref('follow.target_id'),
+            name: TARGET_NAME,
+            role: ref('target.role'),
+            jobs: ref('target.jobs'),
+            minor_kind: ref('target.minor_kind'),
+          }),
+        )
+        .as('links'),
+      eb(
+        'target.film_id',
+        'in',
+        selectFrom('film_states as state')
+          .select('state.film_id')
+          .where('state.user_id', '=', userId)
+          .where('state.hidden', '=', true),
+      ).as('is_hidden'),
+      selectFrom('last_import').select('imported_at').as('imported_at'),
+    ]);
+}
