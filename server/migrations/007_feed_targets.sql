@@ -31,3 +31,8 @@ where not exists (select from active_film_targets active where active.film_id = 
 drop index active_film_targets_by_target;
 create index active_film_targets_by_target
   on active_film_targets (target_id, target_type, last_event_day) include (film_id, role, minor_kind);
+
+-- A feed reads only the recent changes of each film.
+alter table release_date_changes
+  drop constraint release_date_changes_pkey,
+  add primary key (film_id, changed_at, id);

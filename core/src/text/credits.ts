@@ -20,9 +20,9 @@ const MINOR_CREDIT_LABELS: Record<MinorCreditKind, string> = {
 
 const MAX_REASON_JOBS = 2;
 
-/** Catalogues call a film's composer by a longer name than people do. */
+/** Catalogues have several names for the job that people call Composer. */
 function formatJob(job: string) {
-  return /^(original )?music composer$/i.test(job) ? 'Composer' : job;
+  return /^(original )?music( composer)?$/i.test(job) ? 'Composer' : job;
 }
 
 export function formatProfession(roleOrJob: string) {

@@ -13,7 +13,7 @@ import type { FilmPageRow } from './query';
 
 const LEADING_CAST_SIZE = 8;
 /** Keeps a dozen producers from filling the page. Every director is key crew. */
-const MAX_KEY_CREW_PER_JOB = 2;
+const MAX_KEY_CREW_PER_JOB = 3;
 
 type CreditRow = FilmPageRow['credits'][number];
 
