@@ -22,7 +22,7 @@ const AGGREGATES: Record<
  */
 export function combineRepeatedKeys({ table, valueColumns }: StagedFile) {
   const stagingTable = getStagingTable(table.name);
-  const keys = Object.keys(table.keys);
+  const keys = listColumns(Object.keys(table.keys));
   const aggregates = new Map([['line', sql`min(line)`]]);
   for (const [name, schema] of Object.entries(table.values)) {
     const { aggregate, storedName = name } = schema;
@@ -30,36 +30,35 @@ export function combineRepeatedKeys({ table, valueColumns }: StagedFile) {
       aggregates.set(storedName, AGGREGATES[aggregate](sql.id(storedName)));
     }
   }
-  const aggregatedColumns = listColumns([...aggregates.keys()]);
   const equalColumns = ['merged_into', 'remove', ...valueColumns].filter(
     column => !aggregates.has(column),
   );
+  const getOriginal = (column: string) => sql`(original).${sql.id(column)}`;
   const differences = equalColumns.map(
-    column => sql`
-      when ${sql.id('duplicate', column)} is distinct from ${sql.id('original', column)} then ${column}`,
+    column =>
+      sql` when ${sql.id(column)} is distinct from ${getOriginal(column)} then ${column}`,
   );
+  // A window finds the first row: the planner expects few duplicates, and would join them in a nested loop.
   return sql`
-    with duplicate as (
+    with deleted as (
       delete from ${stagingTable} staged
-      using (select ${listColumns(keys)} from ${stagingTable} group by ${listColumns(keys)} having count(*) > 1) repeated
+      using (select ${keys} from ${stagingTable} group by ${keys} having count(*) > 1) repeated
       where ${matchKey(table, 'repeated')}
-      returning staged.*
+      returning staged.*, staged as whole_row
     ),
-    aggregated (${aggregatedColumns}) as (
-      select ${sql.join([...aggregates.values()])} from duplicate group by ${listColumns(keys)}
+    duplicates as (
+      select *, first_value(whole_row) over (partition by ${keys} order by line) as original from deleted
     ),
-    original as (
-      insert into ${stagingTable} (${listColumns([...keys, ...equalColumns])}, ${aggregatedColumns})
-      select ${listColumns([...keys, ...equalColumns])}, aggregated.*
-      from aggregated join duplicate using (line)
-      returning *
+    combined as (
+      insert into ${stagingTable} (${keys}, ${listColumns([...equalColumns, ...aggregates.keys()])})
+      select ${keys}, ${sql.join([...equalColumns.map(getOriginal), ...aggregates.values()])}
+      from duplicates group by ${keys}, original
     )
-    select duplicate.line, difference.column, format(
+    select line, difference.column, format(
       'conflicts with line %s, a different row with the same key (%s)',
-      original.line, rtrim(concat_ws(', ', ${listColumns(keys)}), ', ')
+      (original).line, rtrim(concat_ws(', ', ${keys}), ', ')
     ) as cause
-    from duplicate
-    join original using (${listColumns(keys)})
+    from duplicates
     cross join lateral (select case ${sql.join(differences, sql``)} end as column) difference
     where difference.column is not null`;
 }

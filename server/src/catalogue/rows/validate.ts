@@ -39,7 +39,7 @@ async function resolveIds(
   if (file.hasMergeColumn) {
     await runCheck(run, file, clearMerges(target), 'warning');
     await runCheck(run, file, storeMerges(target));
-    await sql`analyze new_merges`.execute(run.transaction);
+    await sql`analyze merged_ids, new_merges`.execute(run.transaction);
   }
   await runCheck(run, file, skipMergedRows(target), 'warning');
   // Not an error, since importing the same removal twice must succeed.
