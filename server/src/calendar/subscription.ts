@@ -45,7 +45,7 @@ export async function renderSubscription(
 ) {
   const now = context.clock.now();
   const { rows } = await sql<ViewerRow>`
-    select ${selectViewerColumns(now)}
+    select ${selectViewerColumns()}
     from calendar_subscriptions join settings using (user_id)
     where token = ${token}
   `.execute(context.db);
