@@ -10,7 +10,6 @@ import { api } from './api';
 export type SuggestionsKey = DateLocale & { screen: string };
 
 export const searchApi = api.injectEndpoints({
-  overrideExisting: true,
   endpoints: build => ({
     searchCatalogue: build.infiniteQuery<
       SearchResults,

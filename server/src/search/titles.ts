@@ -1,11 +1,10 @@
 import minBy from 'lodash/minBy.js';
 import uniq from 'lodash/uniq.js';
 import type { Database } from '../database/connection';
+import { countPostings, getTypeIndex } from './indexing/postings';
 import { getSearchIndex } from './indexing/searchIndex';
 import {
-  countPostings,
   ENTRY_TYPES,
-  getPostings,
   getTargetId,
   isReplaced,
   type Segment,
@@ -14,16 +13,19 @@ import { findNode, ROOT_NODE } from './indexing/trie';
 import { listSpellings } from './text/words';
 
 function findEqualFilmNames(segment: Segment, titleWords: string[]) {
-  const { trie, types, words, wordOffsets } = segment;
-  const nodes = titleWords.map(word => findNode(trie, word) ?? ROOT_NODE);
+  const { trie, postings, words, wordOffsets } = segment;
+  const nodes = titleWords.map(word => findNode(trie, word));
   const rarest =
-    minBy(nodes, node => countPostings(segment, node, node + 1)) ?? ROOT_NODE;
-  return getPostings(segment, rarest, rarest + 1).filter(name => {
+    minBy(nodes, node => countPostings(postings, node)) ?? ROOT_NODE;
+  const start = postings.offsets[rarest] ?? 0;
+  const names = postings.names.subarray(start, postings.offsets[rarest + 1]);
+  return names.filter((name, index) => {
+    const typeIndex = getTypeIndex(postings.headers[start + index] ?? 0);
     const offset = wordOffsets[name] ?? 0;
     return (
-      ENTRY_TYPES[types[name] ?? 0] === 'film' &&
+      ENTRY_TYPES[typeIndex] === 'film' &&
       wordOffsets[name + 1] === offset + nodes.length &&
-      nodes.every((node, index) => words[offset + index] === node)
+      nodes.every((node, position) => words[offset + position] === node)
     );
   });
 }

@@ -1,16 +1,12 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { TargetType } from '@forereel/core';
 import sortedIndexOf from 'lodash/sortedIndexOf.js';
-import { ARTICLES } from '../text/vocabulary';
 import { listSpellings, MAX_WORD_COUNT } from '../text/words';
-import { buildTrie, findNode } from './trie';
+import { buildPostings, encodeHeader, toInitialMask } from './postings';
+import { buildTrie } from './trie';
 import { Uint32List } from './uint32List';
 
 export const ENTRY_TYPES = ['person', 'studio', 'film'] as const;
-
-/** A prior is the logarithm of popularity, stored in fixed point. */
-export const PRIOR_SCALE = 1e6;
-const MIN_POPULARITY = 0.05;
 
 export interface EntryRow {
   entry_number: number;
@@ -34,36 +30,14 @@ function listIndexedNames({ target_type, names }: EntryRow) {
   return spellings;
 }
 
-/** Lists the names of each trie node, so that a range of nodes is a range of postings. */
-function invertNames(
-  words: Uint32Array,
-  wordOffsets: Uint32Array,
-  nodeCount: number,
-) {
-  const counts = new Uint32Array(nodeCount + 1);
-  for (const node of words) counts[node] = (counts[node] ?? 0) + 1;
-  let total = 0;
-  const postingOffsets = counts.map(count => (total += count));
-  const postings = new Uint32Array(words.length);
-  let name = wordOffsets.length - 1;
-  for (let index = words.length - 1; index >= 0; index--) {
-    while ((wordOffsets[name] ?? 0) > index) name--;
-    const node = words[index] ?? 0;
-    const offset = (postingOffsets[node] ?? 0) - 1;
-    postingOffsets[node] = offset;
-    postings[offset] = name;
-  }
-  return { postings, postingOffsets };
-}
-
 export async function buildSegment(
   batches: AsyncIterable<EntryRow[]> | Iterable<EntryRow[]>,
 ) {
   // Each of these has an item per name. An entry has a name for each spelling of each alias.
   const entryNumbers = new Uint32List();
-  const types = new Uint32List();
+  const headers = new Uint32List();
   const years = new Uint32List();
-  const priors = new Uint32List();
+  const initialMasks = new Uint32List();
   const wordOffsets = new Uint32List();
   const idOffsets = new Uint32List();
 
@@ -79,8 +53,7 @@ export async function buildSegment(
     let ids = '';
     for (const row of rows) {
       loadedEntryNumbers.push(row.entry_number);
-      const prior =
-        Math.log(row.popularity + MIN_POPULARITY) - Math.log(MIN_POPULARITY);
+      const typeIndex = ENTRY_TYPES.indexOf(row.target_type);
       for (const words of listIndexedNames(row)) {
         for (const word of words) {
           const wordNumber = vocabulary.get(word) ?? vocabulary.size;
@@ -88,9 +61,9 @@ export async function buildSegment(
           wordNumbers.push(wordNumber);
         }
         entryNumbers.push(row.entry_number);
-        types.push(ENTRY_TYPES.indexOf(row.target_type));
+        headers.push(encodeHeader(typeIndex, row.popularity, words));
         years.push(row.year ?? 0);
-        priors.push(prior * PRIOR_SCALE);
+        initialMasks.push(toInitialMask(words));
         wordOffsets.push(wordNumbers.length);
         idOffsets.push((idByteCount += Buffer.byteLength(row.target_id)));
         ids += row.target_id;
@@ -103,44 +76,33 @@ export async function buildSegment(
   const trie = await buildTrie([...vocabulary.keys()], (word, node) => {
     nodes[vocabulary.get(word) ?? 0] = node;
   });
-  const words = wordNumbers.toArray().map(wordNumber => nodes[wordNumber] ?? 0);
+  const names = {
+    words: wordNumbers.toArray().map(wordNumber => nodes[wordNumber] ?? 0),
+    wordOffsets: wordOffsets.toArray(),
+  };
   await yieldToEventLoop();
   return {
     trie,
-    articleNodes: ARTICLES.map(article => findNode(trie, article)),
+    postings: buildPostings(
+      {
+        headers: headers.toArray(),
+        initialMasks: initialMasks.toArray(),
+        ...names,
+      },
+      trie.edgeOffsets.length,
+    ),
     entryNumbers: entryNumbers.toArray(),
-    types: new Uint8Array(types.toArray()),
     years: new Uint16Array(years.toArray()),
-    priors: priors.toArray(),
-    words,
-    wordOffsets: wordOffsets.toArray(),
     ids: Buffer.concat(idChunks),
     idOffsets: idOffsets.toArray(),
     /** Sorted, and with removed entries, which have no names. */
     loadedEntryNumbers: loadedEntryNumbers.toArray().sort(),
-    ...invertNames(words, wordOffsets.toArray(), trie.letters.length),
+    ...names,
   };
 }
 
 export function getTargetId({ ids, idOffsets }: Segment, name: number) {
   return ids.toString('utf8', idOffsets[name], idOffsets[name + 1]);
-}
-
-/** Returns the names that have a word in the node range from `start` to before `end`. */
-export function getPostings(
-  { postings, postingOffsets }: Segment,
-  start: number,
-  end: number,
-) {
-  return postings.subarray(postingOffsets[start], postingOffsets[end]);
-}
-
-export function countPostings(
-  { postingOffsets }: Segment,
-  start: number,
-  end: number,
-) {
-  return (postingOffsets[end] ?? 0) - (postingOffsets[start] ?? 0);
 }
 
 /** True when a later one of `segments` has a newer version of the entry of `name`. */

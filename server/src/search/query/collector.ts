@@ -1,22 +1,14 @@
-import { isReplaced, PRIOR_SCALE, type Segment } from '../indexing/segment';
-import { compareName, PARTIAL_NAME_COST, PREFIX_COST } from './compare';
+import { getKeyWordCount, getPrior, getTypeIndex } from '../indexing/postings';
+import { isReplaced, type Segment } from '../indexing/segment';
+import { compareName, getGapCost, getMinGuessCost } from './compare';
 import type { WordRange } from './corrections';
-import { DROPPED_FILLER_COST, listReadings, type Term } from './readings';
+import { Ranking, TIERS } from './ranking';
+import { listReadings } from './readings';
+import { DROPPED_FILLER_COST, type Term } from './terms';
 
 /** A guess is dropped when its score is this far behind the best match's. */
 export const SCORE_MARGIN = 8;
 const GUESS_WEIGHT = 1.5;
-
-export const TIERS = { wholeName: 0, asTyped: 1, guess: 2 };
-
-export interface Match {
-  segment: Segment;
-  name: number;
-  entryNumber: number;
-  tier: number;
-  /** The costs less the logarithm of popularity, so lower is better. */
-  score: number;
-}
 
 interface Limits {
   /** The number of matches to keep, for each of ENTRY_TYPES. */
@@ -29,38 +21,6 @@ interface Limits {
 function getTier(guessCost: number, gapCost: number) {
   if (guessCost > 0) return TIERS.guess;
   return gapCost > 0 ? TIERS.asTyped : TIERS.wholeName;
-}
-
-function compareMatches(a: Match, b: Match) {
-  return a.tier - b.tier || a.score - b.score || a.entryNumber - b.entryNumber;
-}
-
-/** The best entries of one type, each by its best name. */
-class Ranking {
-  readonly matches: Match[] = [];
-  private worst?: Match;
-
-  constructor(private readonly maxCount: number) {}
-
-  hasRoomFor(tier: number, score: number) {
-    const { worst } = this;
-    return (
-      !worst || (tier === worst.tier ? score <= worst.score : tier < worst.tier)
-    );
-  }
-
-  addMatch(match: Match) {
-    const { matches, maxCount } = this;
-    const twin = matches.find(other => other.entryNumber === match.entryNumber);
-    if (twin && compareMatches(twin, match) <= 0) return;
-    if (twin) matches.splice(matches.indexOf(twin), 1);
-    const index = matches.findLastIndex(
-      other => compareMatches(other, match) < 0,
-    );
-    matches.splice(index + 1, 0, match);
-    matches.splice(maxCount);
-    this.worst = matches[maxCount - 1];
-  }
 }
 
 class Collector {
@@ -86,9 +46,8 @@ class Collector {
       (a, b) => a.postingCount - b.postingCount,
     )) {
       for (const range of term.ranges) {
-        const minGuessCost = dropCost + range.editCost;
-        if (minGuessCost <= this.limits.maxGuessCost) {
-          this.scanRange(segment, terms, range, minGuessCost);
+        if (dropCost + range.editCost <= this.limits.maxGuessCost) {
+          this.scanRange(segment, terms, range, dropCost);
         }
       }
       dropCost += term.dropCost;
@@ -107,22 +66,40 @@ class Collector {
     segment: Segment,
     terms: Term[],
     range: WordRange,
-    minGuessCost: number,
+    minDropCost: number,
   ) {
-    const { postings, postingOffsets, types, priors } = segment;
-    const minGapCost = range.isPrefix ? PARTIAL_NAME_COST + PREFIX_COST : 0;
-    const minTier = getTier(minGuessCost, minGapCost);
-    const minCost = GUESS_WEIGHT * minGuessCost + minGapCost;
-    const end = postingOffsets[range.end] ?? 0;
-    for (let index = postingOffsets[range.start] ?? 0; index < end; index++) {
-      const name = postings[index] ?? 0;
-      const ranking = this.rankings[types[name] ?? 0];
-      const prior = (priors[name] ?? 0) / PRIOR_SCALE;
-      if (!ranking || !this.canRank(ranking, minTier, minCost - prior)) {
+    const { offsets, names, headers, initialMasks } = segment.postings;
+    const maxMatchCount = terms.length - Math.sign(minDropCost);
+    const end = offsets[range.end] ?? 0;
+    for (let index = offsets[range.start] ?? 0; index < end; index++) {
+      const minGuessCost =
+        range.editCost +
+        Math.max(minDropCost, getMinGuessCost(initialMasks[index] ?? 0, terms));
+      if (minGuessCost > this.limits.maxGuessCost) continue;
+
+      const header = headers[index] ?? 0;
+      const ranking = this.rankings[getTypeIndex(header)];
+      const prior = getPrior(header);
+      const wordCount = getKeyWordCount(header);
+      const minGapCost = getGapCost(
+        Number(range.isPrefix),
+        Math.max(0, wordCount - maxMatchCount),
+      );
+      const minScore = GUESS_WEIGHT * minGuessCost + minGapCost - prior;
+      if (
+        !ranking ||
+        !this.canRank(ranking, getTier(minGuessCost, minGapCost), minScore)
+      ) {
         continue;
       }
 
-      const { guessCost, gapCost } = compareName(segment, name, terms);
+      const name = names[index] ?? 0;
+      const { guessCost, gapCost } = compareName(
+        segment,
+        name,
+        wordCount,
+        terms,
+      );
       if (guessCost > this.limits.maxGuessCost) continue;
       const tier = getTier(guessCost, gapCost);
       const score = GUESS_WEIGHT * guessCost + gapCost - prior;

@@ -1,11 +1,29 @@
 import type { Segment } from '../indexing/segment';
 import type { WordRange } from './corrections';
-import type { Term } from './readings';
+import type { Term } from './terms';
 
-export const PARTIAL_NAME_COST = 4;
-export const PREFIX_COST = 1.5;
+// A cost of 1 weighs as much as being e times less popular.
+const PARTIAL_NAME_COST = 4;
+const INEXACT_WORD_COST = 1.5;
 const UNMATCHED_WORD_COST = 0.3;
-const REORDERED_WORD_COST = 1.5;
+
+/** An inexact word is one that the query leaves unfinished or has out of order. */
+export function getGapCost(inexactCount: number, unmatchedCount: number) {
+  return inexactCount + unmatchedCount === 0
+    ? 0
+    : PARTIAL_NAME_COST +
+        inexactCount * INEXACT_WORD_COST +
+        unmatchedCount * UNMATCHED_WORD_COST;
+}
+
+/** Returns the cost of the `terms` that no name with `initialMask` can match. */
+export function getMinGuessCost(initialMask: number, terms: Term[]) {
+  let cost = 0;
+  for (const term of terms) {
+    if (!(term.initialMask & initialMask)) cost += term.dropCost;
+  }
+  return cost;
+}
 
 function findRange(ranges: WordRange[], node: number) {
   let low = 0;
@@ -22,7 +40,7 @@ function findRange(ranges: WordRange[], node: number) {
 
 function isCloser(a: WordRange, b: WordRange) {
   return a.editCost === b.editCost
-    ? a.isPrefix < b.isPrefix
+    ? b.isPrefix && !a.isPrefix
     : a.editCost < b.editCost;
 }
 
@@ -30,12 +48,17 @@ function isCloser(a: WordRange, b: WordRange) {
  * Gives each of `terms` its closest unused word of a name. `guessCost` is for what was typed and
  * is not in the name, and `gapCost` for what is in the name and was not typed.
  */
-export function compareName(segment: Segment, name: number, terms: Term[]) {
+export function compareName(
+  segment: Segment,
+  name: number,
+  keyWordCount: number,
+  terms: Term[],
+) {
   const { words, wordOffsets } = segment;
   const offset = wordOffsets[name] ?? 0;
   const wordCount = (wordOffsets[name + 1] ?? 0) - offset;
   let guessCost = 0;
-  let gapCost = 0;
+  let inexactCount = 0;
   let usedPositions = 0;
   let unmatchedCount = wordCount;
   let previousPosition = -1;
@@ -53,20 +76,20 @@ export function compareName(segment: Segment, name: number, terms: Term[]) {
       }
     }
     if (!closest) {
-      if (term.year !== segment.years[name]) guessCost += term.dropCost;
+      if (!term.year || term.year !== segment.years[name]) {
+        guessCost += term.dropCost;
+      }
       continue;
     }
     guessCost += closest.editCost;
-    if (closest.isPrefix) gapCost += PREFIX_COST;
-    if (closestPosition < previousPosition) gapCost += REORDERED_WORD_COST;
+    if (closest.isPrefix) inexactCount++;
+    if (closestPosition < previousPosition) inexactCount++;
     usedPositions |= 1 << closestPosition;
     previousPosition = closestPosition;
     unmatchedCount--;
   }
 
-  if (!(usedPositions & 1) && segment.articleNodes.includes(words[offset])) {
-    unmatchedCount--;
-  }
-  gapCost += unmatchedCount * UNMATCHED_WORD_COST;
-  return { guessCost, gapCost: gapCost > 0 ? gapCost + PARTIAL_NAME_COST : 0 };
+  const hasArticle = keyWordCount < wordCount;
+  if (hasArticle && !(usedPositions & 1)) unmatchedCount--;
+  return { guessCost, gapCost: getGapCost(inexactCount, unmatchedCount) };
 }

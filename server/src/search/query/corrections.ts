@@ -1,11 +1,10 @@
-import { getSubtreeEnd, ROOT_NODE, type Trie } from '../indexing/trie';
+import { type NodeRange, ROOT_NODE, type Trie } from '../indexing/trie';
 import { toLetterBit, TYPO_COST } from '../text/editCosts';
 import { EditDistanceMatrix } from '../text/editDistance';
 
-/** Trie nodes, from `start` to before `end`, that match a query word equally well. */
-export interface WordRange {
-  start: number;
-  end: number;
+/** Words that match a query word equally well. */
+export interface WordRange extends NodeRange {
+  initial: number;
   editCost: number;
   isPrefix: boolean;
 }
@@ -27,7 +26,9 @@ export function findSimilarWords(
   maxCost: number,
   maxPrefixCost: number,
 ) {
+  const { edgeOffsets, edgeLetters, edgeEnds } = trie;
   const ranges: WordRange[] = [];
+  let initial = 0;
   // Leaves out the thousands of initials of later Unicode blocks.
   const maxInitial = word.charCodeAt(0) | 0xff;
 
@@ -44,22 +45,31 @@ export function findSimilarWords(
       last.isPrefix === isPrefix
     ) {
       last.end = end;
-    } else ranges.push({ start, end, editCost, isPrefix });
+    } else ranges.push({ start, end, initial, editCost, isPrefix });
   }
 
-  function visitChildren(parent: number, depth: number, prefixCost: number) {
-    const parentEnd = getSubtreeEnd(trie, parent);
-    const parentLetter = trie.letters[parent] ?? 0;
+  function visitChildren(
+    parent: number,
+    parentLetter: number,
+    depth: number,
+    prefixCost: number,
+  ) {
     const hasPrefix = prefixCost <= maxPrefixCost;
     const mask = matrix.getNextLetterMask(
       depth,
       parentLetter,
       getAllowedCost(depth, maxCost),
     );
-    for (let node = parent + 1, end; node < parentEnd; node = end) {
-      end = getSubtreeEnd(trie, node);
-      const letter = trie.letters[node] ?? 0;
-      if (depth === 0 && letter > maxInitial) break;
+    const edgeEnd = edgeOffsets[parent + 1] ?? 0;
+    let end = parent + 1;
+    for (let edge = edgeOffsets[parent] ?? 0; edge < edgeEnd; edge++) {
+      const node = end;
+      const letter = edgeLetters[edge] ?? 0;
+      end = edgeEnds[edge] ?? 0;
+      if (depth === 0) {
+        if (letter > maxInitial) break;
+        initial = letter;
+      }
       if (!(mask & toLetterBit(letter))) {
         if (hasPrefix) addRange(node, end, prefixCost, true);
         continue;
@@ -69,12 +79,12 @@ export function findSimilarWords(
         addRange(node, node + 1, prefixCost, true);
       } else if (cost <= maxCost) addRange(node, node + 1, cost, false);
       if (end > node + 1) {
-        visitChildren(node, depth + 1, Math.min(prefixCost, cost));
+        visitChildren(node, letter, depth + 1, Math.min(prefixCost, cost));
       }
     }
   }
 
   matrix.setQueryWord(word);
-  visitChildren(ROOT_NODE, 0, maxCost + 1);
+  visitChildren(ROOT_NODE, 0, 0, maxCost + 1);
   return ranges;
 }

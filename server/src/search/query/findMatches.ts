@@ -2,11 +2,10 @@ import type { Segment } from '../indexing/segment';
 import { TYPO_COST } from '../text/editCosts';
 import { splitWords } from '../text/words';
 import { collectMatches, SCORE_MARGIN } from './collector';
-import { DROPPED_WORD_COST } from './readings';
+import { MAX_GUESS_COST } from './terms';
 
 /** With this many matches as typed, there are no guesses. */
 export const ENOUGH_MATCHES = 4;
-const MAX_GUESS_COST = 2 * DROPPED_WORD_COST + TYPO_COST;
 
 /**
  * Returns the best matches of `query` for each of ENTRY_TYPES, up to its item of `counts`. When a

@@ -4,8 +4,8 @@ import mapValues from 'lodash/mapValues.js';
 import sortBy from 'lodash/sortBy.js';
 import { toPage } from '../../http/pagination';
 import { ENTRY_TYPES, getTargetId, type Segment } from '../indexing/segment';
-import { type Match, TIERS } from './collector';
 import { ENOUGH_MATCHES, findMatches } from './findMatches';
+import { type Match, TIERS } from './ranking';
 
 const GROUPS = {
   person: { name: 'people', previewSize: 5 },

@@ -1,64 +1,18 @@
-import clamp from 'lodash/clamp.js';
-import sumBy from 'lodash/sumBy.js';
-import { countPostings, type Segment } from '../indexing/segment';
-import { findNode, findPath, getSubtreeEnd, ROOT_NODE } from '../indexing/trie';
-import { TYPO_COST } from '../text/editCosts';
-import { FILLER_WORDS, listSynonyms } from '../text/vocabulary';
-import { findSimilarWords, type WordRange } from './corrections';
+import { countPostings } from '../indexing/postings';
+import type { Segment } from '../indexing/segment';
+import { findPath } from '../indexing/trie';
+import { SWAP_COST, TYPO_COST } from '../text/editCosts';
+import { listSynonyms } from '../text/vocabulary';
+import {
+  createTerm,
+  createTypedTerms,
+  findCompletions,
+  type Term,
+} from './terms';
 
-export const DROPPED_WORD_COST = 9;
-export const DROPPED_FILLER_COST = 2;
-const COMMON_WORD_COUNT = 10;
-const MIN_CORRECTABLE_QUERY_LENGTH = 4;
 const MAX_SPLIT_COUNT = 3;
-const CORRECTABLE_WORD = /^\D{3,}$/;
-
-/** What one word of a query can match. */
-export interface Term {
-  ranges: WordRange[];
-  postingCount: number;
-  /** The cost of matching no word of a name. */
-  dropCost: number;
-  /** The term's word must come right after that of the previous term. */
-  isAttached?: boolean;
-  /** A film of this year matches the term without a word. */
-  year?: number;
-}
-
-function createTerm(
-  segment: Segment,
-  ranges: WordRange[],
-  options?: Partial<Term>,
-): Term {
-  return {
-    ranges,
-    postingCount: sumBy(ranges, ({ start, end }) =>
-      countPostings(segment, start, end),
-    ),
-    dropCost: options?.dropCost ?? Infinity,
-    isAttached: options?.isAttached,
-    year: options?.year,
-  };
-}
-
-function toWordRange(node: number, editCost = 0): WordRange {
-  return { start: node, end: node + 1, editCost, isPrefix: false };
-}
-
-/** Returns the range of `text` itself, and then that of its completions. */
-function findCompletions({ trie }: Segment, text: string): WordRange[] {
-  const node = findNode(trie, text);
-  if (!node) return [];
-  return [
-    toWordRange(node),
-    {
-      start: node + 1,
-      end: getSubtreeEnd(trie, node),
-      editCost: 0,
-      isPrefix: true,
-    },
-  ];
-}
+const LETTERS_PER_SPLIT = 5;
+const MIN_MISTYPED_SPACE_LENGTH = 7;
 
 /** Returns the ways to read `text` as adjacent words, such as "shah" and "rukh" for "shahrukh". */
 function listSplits(
@@ -68,70 +22,35 @@ function listSplits(
   isAttached = false,
 ): Term[][] {
   if (maxSplitCount < 1) return [];
-  return findPath(segment.trie, text.slice(0, -1)).flatMap((node, index) => {
-    if (countPostings(segment, node, node + 1) === 0) return [];
-    const createHead = (editCost: number) =>
-      createTerm(segment, [toWordRange(node, editCost)], { isAttached });
-    const createTail = (tail: string) =>
-      createTerm(segment, findCompletions(segment, tail), { isAttached: true });
+  const splits: Term[][] = [];
+  findPath(segment.trie, text.slice(0, -1)).forEach(({ start }, index) => {
+    if (countPostings(segment.postings, start) === 0) return;
+    const head = createWordTerm(segment, text.slice(0, index + 1), isAttached);
     const rest = text.slice(index + 1);
-    return [
-      [createHead(0), createTail(rest)],
-      // A letter may have been typed in place of the space.
-      ...(isAttached || index < 2 || rest.length < 4
-        ? []
-        : [[createHead(TYPO_COST), createTail(rest.slice(1))]]),
-      ...listSplits(segment, rest, maxSplitCount - 1, true).map(terms => [
-        createHead(0),
-        ...terms,
-      ]),
-    ];
+    splits.push([head, createTailTerm(segment, rest, 0)]);
+    if (text.length >= MIN_MISTYPED_SPACE_LENGTH) {
+      splits.push([head, createTailTerm(segment, rest.slice(1), TYPO_COST)]);
+    }
+    for (const terms of listSplits(segment, rest, maxSplitCount - 1, true)) {
+      splits.push([head, ...terms]);
+    }
+  });
+  return splits;
+}
+
+function createWordTerm(segment: Segment, word: string, isAttached = false) {
+  return createTerm(segment, findCompletions(segment, word).slice(0, 1), {
+    isAttached,
   });
 }
 
-function getMaxEditCost(segment: Segment, word: string, queryLength: number) {
-  if (
-    !CORRECTABLE_WORD.test(word) ||
-    FILLER_WORDS.has(word) ||
-    queryLength < MIN_CORRECTABLE_QUERY_LENGTH
-  ) {
-    return 0;
-  }
-  const node = findNode(segment.trie, word) ?? ROOT_NODE;
-  const isCommon = countPostings(segment, node, node + 1) >= COMMON_WORD_COUNT;
-  return Math.min(
-    queryLength - 1,
-    isCommon ? TYPO_COST : clamp(word.length, TYPO_COST, 2 * TYPO_COST),
-  );
-}
-
-function createTypedTerms(
-  segment: Segment,
-  words: string[],
-  maxGuessCost: number,
-) {
-  const queryLength = words.join('').length;
-  return words.map((word, index) => {
-    const maxCost =
-      maxGuessCost &&
-      Math.min(maxGuessCost, getMaxEditCost(segment, word, queryLength));
-    // Only the last word can be both misspelt and unfinished.
-    const maxPrefixCost =
-      index === words.length - 1 ? Math.min(maxCost, TYPO_COST) : 0;
-    const ranges =
-      maxCost > 0
-        ? findSimilarWords(segment.trie, word, maxCost, maxPrefixCost)
-        : findCompletions(segment, word);
-    return createTerm(segment, ranges, {
-      dropCost: FILLER_WORDS.has(word)
-        ? DROPPED_FILLER_COST
-        : DROPPED_WORD_COST,
-      year: Number(word) || undefined,
-    });
+function createTailTerm(segment: Segment, text: string, editCost: number) {
+  return createTerm(segment, findCompletions(segment, text, editCost), {
+    isAttached: true,
   });
 }
 
-/** Returns the terms of `words` as typed, and with one word split, joined to the next or replaced by a synonym. */
+/** Returns the terms of `words` as typed, with one space added, removed or moved, and with one synonym. */
 export function listReadings(
   segment: Segment,
   words: string[],
@@ -140,29 +59,33 @@ export function listReadings(
   const typedTerms = createTypedTerms(segment, words, maxGuessCost);
   const readings = [typedTerms];
 
-  function addReading(index: number, replacedCount: number, terms: Term[]) {
-    if (terms.every(term => term.postingCount > 0)) {
-      readings.push(typedTerms.toSpliced(index, replacedCount, ...terms));
-    }
-  }
-
   words.forEach((word, index) => {
-    const maxSplitCount = Math.min(MAX_SPLIT_COUNT, Math.ceil(word.length / 5));
+    function addReading(replacedCount: number, ...terms: Term[]) {
+      if (terms.every(term => term.postingCount > 0)) {
+        readings.push(typedTerms.toSpliced(index, replacedCount, ...terms));
+      }
+    }
+
+    const maxSplitCount = Math.min(
+      MAX_SPLIT_COUNT,
+      Math.ceil(word.length / LETTERS_PER_SPLIT),
+    );
     for (const terms of listSplits(segment, word, maxSplitCount)) {
-      addReading(index, 1, terms);
+      addReading(1, ...terms);
     }
-
-    const nextWord = words[index + 1];
-    if (nextWord) {
-      addReading(index, 2, [
-        createTerm(segment, findCompletions(segment, word + nextWord)),
-      ]);
-    }
-
     for (const synonym of listSynonyms(word, index === 0)) {
-      addReading(index, 1, [
-        createTerm(segment, findCompletions(segment, synonym).slice(0, 1)),
-      ]);
+      addReading(1, createWordTerm(segment, synonym));
+    }
+    if (index === words.length - 1) return;
+
+    const pair = word + words[index + 1];
+    addReading(2, createTerm(segment, findCompletions(segment, pair)));
+    for (const length of [word.length - 1, word.length + 1]) {
+      addReading(
+        2,
+        createWordTerm(segment, pair.slice(0, length)),
+        createTailTerm(segment, pair.slice(length), SWAP_COST),
+      );
     }
   });
   return readings;

@@ -1,0 +1,111 @@
+import clamp from 'lodash/clamp.js';
+import { countPostings } from '../indexing/postings';
+import type { Segment } from '../indexing/segment';
+import { findNode, findPath } from '../indexing/trie';
+import { toLetterBit, TYPO_COST } from '../text/editCosts';
+import { FILLER_WORDS } from '../text/vocabulary';
+import { findSimilarWords, type WordRange } from './corrections';
+
+const DROPPED_WORD_COST = 9;
+export const DROPPED_FILLER_COST = 2;
+export const MAX_GUESS_COST = 2 * DROPPED_WORD_COST + TYPO_COST;
+/** A word of this many names is probably spelt right. */
+const COMMON_WORD_COUNT = 10;
+const MIN_CORRECTABLE_QUERY_LENGTH = 4;
+const CORRECTABLE_WORD = /^\D{3,}$/;
+const YEAR = /^(18|19|20)\d\d$/;
+
+/** What one word of a query can match. */
+export interface Term {
+  ranges: WordRange[];
+  postingCount: number;
+  /** A name needs one of these initials to match. */
+  initialMask: number;
+  /** The cost of matching no word of a name. */
+  dropCost: number;
+  /** The term's word must come right after that of the previous term. */
+  isAttached: boolean;
+  /** A film of this year matches the term without a word. 0 for none. */
+  year: number;
+}
+
+export function createTerm(
+  { postings }: Segment,
+  ranges: WordRange[],
+  { dropCost = MAX_GUESS_COST + 1, isAttached = false, year = 0 } = {},
+): Term {
+  let postingCount = 0;
+  let initialMask = year ? ~0 : 0;
+  for (const { start, end, initial } of ranges) {
+    const count = countPostings(postings, start, end);
+    postingCount += count;
+    if (count > 0) initialMask |= toLetterBit(initial);
+  }
+  return { ranges, postingCount, initialMask, dropCost, isAttached, year };
+}
+
+/** Returns the range of `text` itself, and then that of its completions. */
+export function findCompletions(
+  { trie }: Segment,
+  text: string,
+  editCost = 0,
+): WordRange[] {
+  const subtree = findPath(trie, text)[text.length - 1];
+  if (!subtree) return [];
+  const { start, end } = subtree;
+  const initial = text.charCodeAt(0);
+  return [
+    { start, end: start + 1, initial, editCost, isPrefix: false },
+    { start: start + 1, end, initial, editCost, isPrefix: true },
+  ];
+}
+
+function getMaxEditCost(
+  { trie, postings }: Segment,
+  word: string,
+  queryLength: number,
+) {
+  if (
+    !CORRECTABLE_WORD.test(word) ||
+    FILLER_WORDS.has(word) ||
+    queryLength < MIN_CORRECTABLE_QUERY_LENGTH
+  ) {
+    return 0;
+  }
+  const isCommon =
+    countPostings(postings, findNode(trie, word)) >= COMMON_WORD_COUNT;
+  return Math.min(
+    queryLength - 1,
+    isCommon ? TYPO_COST : clamp(word.length, TYPO_COST, 2 * TYPO_COST),
+  );
+}
+
+/** Returns a term for each of `words`, with the corrections that cost up to `maxGuessCost`. */
+export function createTypedTerms(
+  segment: Segment,
+  words: string[],
+  maxGuessCost: number,
+) {
+  const queryLength = words.join('').length;
+  return words.map((word, index) => {
+    const maxCost = Math.min(
+      maxGuessCost,
+      getMaxEditCost(segment, word, queryLength),
+    );
+    // Only the last word can be both misspelt and unfinished.
+    const maxPrefixCost =
+      index === words.length - 1
+        ? Math.min(maxCost, TYPO_COST, word.length)
+        : 0;
+    const ranges =
+      maxCost > 0
+        ? findSimilarWords(segment.trie, word, maxCost, maxPrefixCost)
+        : findCompletions(segment, word);
+    return createTerm(segment, ranges, {
+      dropCost: FILLER_WORDS.has(word)
+        ? DROPPED_FILLER_COST
+        : DROPPED_WORD_COST,
+      year: YEAR.test(word) ? Number(word) : 0,
+    });
+  });
+}
