@@ -98,11 +98,11 @@ test('an export imports back', async ({ app, page, user }) => {
 
 test.describe('saved films', () => {
   test.beforeEach(async ({ app, user }) => {
-    await user.send('PUT', '/film-state/q1', { saved: true });
     await user.send('PUT', '/film-state/q2', { saved: true });
+    await user.send('PUT', '/film-state/q1', { saved: true });
     await user.send('PUT', '/settings', { services: ['Umbra'] });
     await app.signIn('/library');
-    await expect(app.getButton(/^Quartz/)).toHaveText([/Morning/, /Noon/]);
+    await expect(app.getButton(/^Quartz/)).toHaveText([/Noon/, /Morning/]);
   });
 
   test('are searched by title', async ({ app, page }) => {
@@ -115,7 +115,7 @@ test.describe('saved films', () => {
   test('are sorted by the time of saving', async ({ app, page }) => {
     await app.pressButton('Sort');
     await page.getByRole('radio', { name: 'Recently added' }).click();
-    await expect(app.getButton(/^Quartz/)).toHaveText([/Noon/, /Morning/]);
+    await expect(app.getButton(/^Quartz/)).toHaveText([/Morning/, /Noon/]);
   });
 
   test("are filtered by the user's services", async ({ app, page }) => {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { createSelector } from '@reduxjs/toolkit';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { List } from '@/components/List';
 import { renderPosterRows } from '@/components/PosterGrid';
@@ -62,10 +62,7 @@ export function FlaggedFilms({
   const allFilms = useStoreSelector(state => selectLibrary(state)[flag]);
   const streamingIds = useStoreSelector(selectStreamingFilmIds);
   const [isStreamingOnly, setIsStreamingOnly] = useState(false);
-  const sortedFilms = useMemo(
-    () => sortLibraryFilms(allFilms, sort),
-    [allFilms, sort],
-  );
+  const sortedFilms = sortLibraryFilms(allFilms, sort, locale.today);
   const namedFilms = filterByName(sortedFilms, query, film => film.title);
   const films = namedFilms.filter(
     film => !isStreamingOnly || streamingIds.has(film.id),

@@ -1,13 +1,6 @@
-import {
-  type DateLocale,
-  type FilmSummary,
-  type Follow,
-  joinLabels,
-} from '@forereel/core';
+import type { FilmSummary, Follow } from '@forereel/core';
 import { createSelector } from '@reduxjs/toolkit';
 import { EmptyState } from '@/components/EmptyState';
-import { FollowOptionsButton } from '@/components/FollowOptionsButton';
-import { FollowRow } from '@/components/FollowRow';
 import { List } from '@/components/List';
 import { SectionTitle } from '@/components/SectionTitle';
 import { useOpenSearch } from '@/hooks/useOpenSearch';
@@ -18,8 +11,7 @@ import {
   selectUpcomingFeedItems,
 } from '@/store/selectors';
 import { getTargetKey } from '@/store/writes';
-import { formatShortRelease } from '@/text/films';
-import { formatFollowOptions } from '@/text/follows';
+import { FollowCard } from './FollowCard';
 import { FreeLimitMeter } from './FreeLimitMeter';
 import {
   filterByName,
@@ -43,36 +35,22 @@ const selectNextFilmsByFollow = createSelector(
   },
 );
 
-function formatNextRelease(
-  { film }: Follow,
-  nextFilm: FilmSummary | undefined,
-  locale: DateLocale,
-) {
-  if (film) return formatShortRelease(film, locale);
-  return nextFilm
-    ? joinLabels(
-        `Next: ${nextFilm.title}`,
-        formatShortRelease(nextFilm, locale),
-      )
-    : 'Nothing coming yet';
-}
-
 function sortProfileFollows(follows: Follow[], sort: LibrarySort) {
   return sort === 'title'
     ? [...follows].sort((a, b) => a.name.localeCompare(b.name))
     : follows;
 }
 
-function sortFilmFollows(follows: Follow[], sort: LibrarySort) {
+function sortFilmFollows(follows: Follow[], sort: LibrarySort, today: string) {
   const followsByFilm = new Map(follows.map(follow => [follow.film, follow]));
   const films = follows.flatMap(follow => follow.film ?? []);
-  return sortLibraryFilms(films, sort).flatMap(
+  return sortLibraryFilms(films, sort, today).flatMap(
     film => followsByFilm.get(film) ?? [],
   );
 }
 
 export function FollowList({ sort, query }: ListOptions) {
-  const locale = useDateLocale();
+  const { today } = useDateLocale();
   const openSearch = useOpenSearch();
   const isPro = useStoreSelector(selectIsPro);
   const allFollows = useStoreSelector(state => selectLibrary(state).follows);
@@ -85,20 +63,11 @@ export function FollowList({ sort, query }: ListOptions) {
     return [
       <SectionTitle key={title} title={title} />,
       sectionFollows.map(follow => (
-        <FollowRow
+        <FollowCard
           key={follow.target_id}
-          target={follow}
-          caption={joinLabels(
-            formatFollowOptions(follow),
-            formatNextRelease(
-              follow,
-              nextFilms.get(getTargetKey(follow)),
-              locale,
-            ),
-          )}
-        >
-          <FollowOptionsButton target={follow} />
-        </FollowRow>
+          follow={follow}
+          nextFilm={nextFilms.get(getTargetKey(follow))}
+        />
       )),
     ];
   }
@@ -125,7 +94,7 @@ export function FollowList({ sort, query }: ListOptions) {
         'Studios',
         profileFollows.filter(follow => follow.target_type === 'studio'),
       )}
-      {renderSection('Films', sortFilmFollows(follows, sort))}
+      {renderSection('Films', sortFilmFollows(follows, sort, today))}
     </List>
   );
 }

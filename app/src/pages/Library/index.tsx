@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { View } from 'react-native';
+import tw from 'twrnc';
 import { FollowRowSkeleton } from '@/components/FollowRow';
 import { PosterGridSkeleton } from '@/components/PosterGrid';
 import { QueryFallback } from '@/components/QueryFallback';
@@ -51,13 +53,15 @@ export function LibraryPage() {
     <>
       <TabHeader title="Library" />
       <StatusBanner fetchedAt={libraryQuery.data?.fetched_at} />
-      <SearchField
-        label="Search your library"
-        placeholder="Search your library"
-        value={query}
-        onChangeText={setQuery}
-        onClear={() => setQuery('')}
-      />
+      <View style={tw`pb-2`}>
+        <SearchField
+          label="Search your library"
+          placeholder="Search your library"
+          value={query}
+          onChangeText={setQuery}
+          onClear={() => setQuery('')}
+        />
+      </View>
       <SegmentedControl
         options={SEGMENTS}
         value={segment}

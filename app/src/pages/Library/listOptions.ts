@@ -1,5 +1,12 @@
-import { type FilmSort, type FilmSummary, sortFilms } from '@forereel/core';
+import {
+  type FilmSort,
+  type FilmSummary,
+  getLastDay,
+  isUpcoming,
+  sortFilms,
+} from '@forereel/core';
 import deburr from 'lodash/deburr';
+import partition from 'lodash/partition';
 
 export type LibrarySort = FilmSort | 'added';
 
@@ -8,9 +15,24 @@ export interface ListOptions {
   query: string;
 }
 
-/** The library arrives with its latest additions first. */
-export function sortLibraryFilms(films: FilmSummary[], sort: LibrarySort) {
-  return sort === 'added' ? films : sortFilms(films, sort);
+/** Dates run from today forwards, and then backwards, so that old films do not bury the next ones. */
+export function sortLibraryFilms(
+  films: FilmSummary[],
+  sort: LibrarySort,
+  today: string,
+) {
+  // The library arrives with its latest additions first.
+  if (sort === 'added') return films;
+  if (sort === 'title') return sortFilms(films, sort);
+  const [upcoming, others] = partition(films, film =>
+    sort === 'digital'
+      ? film.digital_date !== null && getLastDay(film.digital_date) >= today
+      : isUpcoming(film, today),
+  );
+  return [
+    ...sortFilms(upcoming, sort),
+    ...sortFilms(others, sort, 'descending'),
+  ];
 }
 
 function normalizeText(text: string) {

@@ -5,6 +5,8 @@ import { OptionRow } from '@/components/OptionRow';
 import { Text } from '@/components/Text';
 import { formatRuntime } from '@/text/films';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface Props {
   name: string;
   candidates: WatchlistCandidate[];
@@ -16,7 +18,8 @@ function formatCandidate(film: WatchlistCandidate) {
   return joinLabels(
     film.year ?? 'No year yet',
     film.directors.join(', ') || film.title,
-    film.runtime_min && formatRuntime(film.runtime_min),
+    film.runtime_min &&
+      formatRuntime(film.runtime_min).replaceAll(' ', NO_BREAK_SPACE),
   );
 }
 
