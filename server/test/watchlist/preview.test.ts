@@ -127,6 +127,7 @@ test.each([
   ['a Letterboxd watchlist', WATCHLIST],
   ['a byte-order mark and CRLF', '\ufeffName,Year\r\nThe Kiln,2027\r\n'],
   ['semicolons and empty rows', 'NAME;YEAR\n;\nThe Kiln;2027.0\n\n'],
+  ['mixed line endings', 'My films\r\nMay\nName,Year\r\nThe Kiln,2027\n'],
   ['a title row', 'My films\nTitle\tYear\nThe Kiln\t2027'],
   [
     'a list named like a film',

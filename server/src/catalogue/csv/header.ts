@@ -37,13 +37,15 @@ function* listCandidates<Column>(
   text: string,
   columnsByName: Map<string, Column>,
 ): Generator<Header<Column>> {
+  // Splitting CRLF at its LF also reads a file that mixes the two; trimming drops the CR.
+  const { linebreak } = Papa.parse(text, { preview: 1 }).meta;
+  const newline = linebreak === '\r' ? '\r' : '\n';
   for (const delimiter of DELIMITERS) {
-    const { data, meta } = Papa.parse<string[]>(text, {
+    const { data } = Papa.parse<string[]>(text, {
       delimiter,
+      newline,
       preview: MAX_HEADER_ROW,
     });
-    // Splitting CRLF at its LF also reads a file that mixes the two; trimming drops the CR.
-    const newline = meta.linebreak === '\r' ? '\r' : '\n';
     let line = 1;
     for (const rawCells of data) {
       const cells = dropRightWhile(rawCells.map(trimCell), cell => !cell);
