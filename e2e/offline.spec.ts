@@ -12,7 +12,7 @@ function blockApi(page: Page, backend: DevBackend) {
 
 test.beforeEach(async ({ app, importFilm, page, user }) => {
   await importFilm('Doomed', [{ date: getDay(3) }]);
-  await user.follow('film', 'Doomed');
+  await user.follow('person', 'Doomed-Director');
   await user.follow('film', 'low-orbit');
   await Promise.all([
     page.waitForEvent('requestfinished', request =>
@@ -51,18 +51,17 @@ test('a queued write survives a restart and is sent once', async ({
   page,
   user,
 }) => {
+  const responseUrls: string[] = [];
+  page.on('response', response => responseUrls.push(response.url()));
   await blockApi(page, backend);
   await Promise.all([
-    page.waitForRequest('**/film-state/*'),
+    page.waitForEvent('requestfailed', request => request.url().includes('/film-state/')),
     app.pressButton('Save Low Orbit'),
   ]);
   await page.reload();
   await expect(app.getButton('Unsave Low Orbit')).toBeVisible();
 
-  const responseUrls: string[] = [];
-  page.on('response', response => responseUrls.push(response.url()));
-  await page.unrouteAll();
-  await page.waitForResponse('**/account');
+  await Promise.all([page.waitForResponse('**/account'), page.unrouteAll()]);
   await expectResponse(user, '/library').toMatchObject({
     saved: [{ id: 'low-orbit' }],
   });

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { waitForEffects } from './support/effects';
 import {
   createAlert,
   createFilm,
@@ -27,8 +28,8 @@ async function launchWithFeed(overrides = {}) {
   const phone = await createPhone(overrides);
   serveFeed(phone.server, [FILM]);
   await phone.launchSignedIn();
+  await waitForEffects();
   // Long enough for the film's page to be stored ahead.
-  await advanceTime(1000);
   await advanceTime(2000);
   return phone;
 }
@@ -77,7 +78,7 @@ describe('an app that is left open', () => {
     const { server, launchSignedIn } = await createPhone();
     await launchSignedIn();
     await expectText(/12 Feb/);
-    await advanceTime(500);
+    await waitForEffects();
     moveFilm(server);
     await openFilmFromFeed();
     await advanceTime(1000);
@@ -179,6 +180,7 @@ describe('a failing server', () => {
       phone.server.handlers[route] = handler;
       await phone.restartApp();
       await expectText(/12 Feb/);
+      await waitForEffects();
       await advanceTime(20_000);
       await expectText(/last updated/);
 
@@ -209,7 +211,7 @@ describe('a failing server', () => {
     const phone = await createPhone();
     phone.server.handlers['GET /films/film'] = stallRequest;
     await phone.launchSignedIn();
-    await advanceTime(500);
+    await waitForEffects();
     await openFilmFromFeed();
     await advanceTime(15_100);
     await expectText('Forereel is taking too long to answer.');
@@ -259,8 +261,8 @@ describe('while browsing saved data after the session has ended', () => {
 
   test('a setting that cannot be saved offers Sign in', async () => {
     await pressButton('Settings');
-    fireEvent.press(await screen.findByRole('switch', { name: /Re-releases/ }));
-    await expectText(/Sign in again/);
+    fireEvent.press(await screen.findByText('Re-releases'));
+    await expectText(/not saved.*Sign in again/);
     await pressButton('Sign in');
     expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
   });

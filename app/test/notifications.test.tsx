@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { waitForEffects } from './support/effects';
 import {
   createAlert,
   createFilm,
@@ -54,11 +55,6 @@ async function launchPhone({
   await phone.launchSignedIn();
   await waitForEffects();
   return { ...phone, push };
-}
-
-/** Each round lets React run the effects that the last one's responses caused. */
-async function waitForEffects() {
-  for (let round = 0; round < 4; round++) await advanceTime(100);
 }
 
 describe('local reminders', () => {
