@@ -88,7 +88,7 @@ test('Apple sign-in leads to Country setup', async ({ app, page }) => {
   await expect(app.getText('Where do you watch films?')).toBeVisible();
 });
 
-test("a launch sends the device's time zone and tracked country", async ({
+test('signing in on another phone sends its time zone and keeps the country', async ({
   app,
   user,
 }) => {
@@ -100,7 +100,7 @@ test("a launch sends the device's time zone and tracked country", async ({
   await app.signIn();
   await expectResponse(user, '/settings').toMatchObject({
     timezone: 'Europe/London',
-    country: 'GB',
+    country: 'JP',
   });
 });
 

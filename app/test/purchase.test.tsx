@@ -82,9 +82,9 @@ async function launchWithRefusedFollows() {
   return phone;
 }
 
-async function openPaywallByLink(phone) {
+function openPaywallByLink(phone) {
   jest.mocked(Linking.getInitialURL).mockResolvedValueOnce('forereel://pro');
-  await phone.launchSignedIn();
+  return phone.launchSignedIn();
 }
 
 test('the Paywall names three refused follows, and buying completes them', async () => {

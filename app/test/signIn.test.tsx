@@ -105,7 +105,8 @@ describe('Retry', () => {
       },
     });
     server.handlers['POST /auth/apple'] = failOnce(dropConnection);
-    await pressButton(/^apple$/i);
+    const button = await screen.findByRole('button', { name: /^apple$/i });
+    await act(async () => fireEvent.press(button));
     await pressButton('Retry');
     await expectText(FEED_TEXT);
     expectIdenticalRetry(server.listRequests('POST /auth/apple'));
@@ -206,6 +207,13 @@ describe('a film link', () => {
       await expectText(FILM_TEXT);
     },
   );
+
+  test('is not displaced by the sign-in link', async () => {
+    await launchWelcome();
+    await openUrl('forereel://film/film');
+    await openUrl(SIGN_IN_URL);
+    await expectText(FILM_TEXT);
+  });
 
   test('with a malformed id leads to the Feed', async () => {
     await launchWelcome();

@@ -72,15 +72,13 @@ describe('signing out on a stalled connection', () => {
   test('is completed at the server after a restart', async () => {
     const { server, services, restartApp } = await signOutStalled();
     await restartApp();
-    await screen.findByLabelText('Email address');
     await advanceTime(5000);
+    const endSession = jest.fn(() => ({}));
+    server.handlers['DELETE /auth/session'] = ({ request }) =>
+      endSession(request.headers.get('authorization'));
     delete server.handlers['*'];
     await advanceTime(30_000);
-    const expectedRequest = { authorization: `Bearer ${SESSION.token}` };
-    expect(server.listRequests('DELETE /auth/session')).toMatchObject([
-      expectedRequest,
-      expectedRequest,
-    ]);
+    expect(endSession.mock.calls).toEqual([[`Bearer ${SESSION.token}`]]);
     expect(await services.tokenStore.get()).toBeNull();
   });
 

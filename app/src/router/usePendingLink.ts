@@ -1,23 +1,31 @@
-import { getStateFromPath, useLinkTo } from '@react-navigation/native';
+import { findFocusedRoute, useLinkTo } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { Linking } from 'react-native';
 import { useStoreDispatch, useStoreSelector } from '@/hooks/useStore';
 import { signInChanged } from '@/store/slices/signIn';
 import { linking } from './linking';
 
-const SHARED_PAGE_PATH = /\/(film|person|studio)\/[^/?#]+/;
+const URL_ORIGIN = /^(forereel:\/|https?:\/\/[^/]+)/;
+/** The pages that signing in leads through anyway. */
+const SIGN_IN_ROUTES = ['Welcome', 'CountrySetup', 'Feed'];
 
-/** Holds a shared link that arrives before sign-in, and opens it once `canOpenPages`. */
+/** Returns the path of `url` if it names a page beyond sign-in. */
+function findPagePath(url: string) {
+  const path = url.replace(URL_ORIGIN, '');
+  const state = linking.getStateFromPath?.(path, linking.config);
+  const route = state && findFocusedRoute(state);
+  return route && !SIGN_IN_ROUTES.includes(route.name) ? path : null;
+}
+
+/** Holds a link that arrives before sign-in, and opens it once `canOpenPages`. */
 export function usePendingLink(canOpenPages: boolean) {
   const dispatch = useStoreDispatch();
   const openPath = useLinkTo();
   const pendingPath = useStoreSelector(state => state.signIn.pendingPath);
 
   const holdLink = useEffectEvent((url: string | null) => {
-    const path = url?.match(SHARED_PAGE_PATH)?.[0];
-    if (!canOpenPages && path && getStateFromPath(path, linking.config)) {
-      dispatch(signInChanged({ pendingPath: path }));
-    }
+    const path = url && !canOpenPages && findPagePath(url);
+    if (path) dispatch(signInChanged({ pendingPath: path }));
   });
 
   useEffect(() => {

@@ -3,7 +3,7 @@ import { accountApi } from './accountApi';
 import { api } from './api';
 import { selectUnclaimedReceipt } from './entitlement';
 import type { RequestError } from './requestErrors';
-import { signOut } from './signOut';
+import { clearLocalSession } from './signOut';
 import { noticeShown } from './slices/overlays';
 import { unclaimedPurchaseChanged } from './slices/purchase';
 import { endedTokenDiscarded } from './slices/session';
@@ -16,7 +16,7 @@ function eraseLocalAccount(userId: string): Thunk {
     if (selectUnclaimedReceipt(getState())) {
       dispatch(unclaimedPurchaseChanged(null));
     }
-    await dispatch(signOut());
+    await dispatch(clearLocalSession());
     dispatch(endedTokenDiscarded());
     dispatch(noticeShown({ message: 'Your account has been deleted.' }));
     await services.tokenStore.clear();

@@ -9,7 +9,7 @@ import dayjs from 'dayjs';
 import type { Thunk } from '.';
 import { api } from './api';
 import type { RequestError } from './requestErrors';
-import { signOut } from './signOut';
+import { clearLocalSession } from './signOut';
 import { outboxLoaded } from './slices/outbox';
 import { endedTokenDiscarded, signedIn, tokenLoaded } from './slices/session';
 import { signInChanged } from './slices/signIn';
@@ -33,14 +33,15 @@ export function restoreSession(): Thunk {
 }
 
 export function startSession(session: Session): Thunk {
-  return async (dispatch, getState, { services, storage }) => {
+  return async (dispatch, getState, { services, storage, flushState }) => {
     if (getState().session.userId !== session.user_id) {
-      await dispatch(signOut());
+      await dispatch(clearLocalSession());
     }
     dispatch(endedTokenDiscarded());
     await services.tokenStore.set(session.token);
     dispatch(outboxLoaded(await storage.outbox.list(session.user_id)));
     dispatch(signedIn(session));
+    await flushState();
   };
 }
 
@@ -83,6 +84,3 @@ export function signIn(credentials: MailedProof | AppleSignIn): Thunk {
     await dispatch(startSession(session));
   };
 }
-
-export { deleteAccount } from './accountDeletion';
-export { signOut };

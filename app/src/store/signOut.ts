@@ -4,8 +4,8 @@ import { api } from './api';
 import { hasErrorCode } from './requestErrors';
 import { endedTokenDiscarded, signedOut } from './slices/session';
 
-/** Removes everything of the user's from the device except their unsent writes. Needs no connection. */
-export function signOut(): Thunk {
+/** Removes everything of the user's from the device except their unsent writes. */
+export function clearLocalSession(): Thunk {
   return async (dispatch, getState, { services, storage, flushState }) => {
     const { userId } = getState().session;
     if (!userId) return;
@@ -34,5 +34,13 @@ export function completeSignOut(): Thunk {
     if (getState().session.endedToken !== endedToken) return;
     dispatch(endedTokenDiscarded());
     await services.tokenStore.clear();
+  };
+}
+
+/** Takes effect on the device at once. If the request fails, useAccountSync retries it. */
+export function signOut(): Thunk {
+  return async dispatch => {
+    await dispatch(clearLocalSession());
+    await dispatch(completeSignOut());
   };
 }

@@ -64,6 +64,9 @@ function registerRoutes(api: Api, context: ServerContext) {
     (_request, body, done) =>
       done(null, Object.fromEntries(new URLSearchParams(body))),
   );
+  api.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
 
   api.get(
     '/delete-account',

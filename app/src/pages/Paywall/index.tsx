@@ -72,6 +72,7 @@ export function PaywallPage({ navigation }: PageProps<'Paywall'>) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: space.md, paddingHorizontal: space.lg },
-  posters: { height: 160 },
+  content: { flexGrow: 1, gap: space.md, paddingHorizontal: space.lg },
+  // Gives way to Continue on a short screen.
+  posters: { flexGrow: 1, minHeight: 72, maxHeight: 160 },
 });
