@@ -2,6 +2,8 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { CohortPlan } from './plan';
 
+const KEY = sql`user_id, film_id, kind, event_key`;
+
 /** Writes every plan for each of its users in one statement. An alert in the inbox is never reset. */
 export async function applyPlans(
   transaction: Database,
@@ -15,27 +17,31 @@ export async function applyPlans(
         user_ids uuid[], film_id text, cancellations jsonb, upserts jsonb, has_new_facts boolean, facts jsonb
       )
     ),
+    cancellation as (
+      select unnest(user_ids) as user_id, film_id, alert.*
+      from plan, jsonb_to_recordset(cancellations) as alert (kind reminder_kind, event_key text, is_told boolean)
+    ),
     cancelled as (
       update reminders
       set due_at = null, status = case
-        when is_told or is_read or status = 'failed' then 'failed' else 'cancelled'
+        when is_read or status = 'failed' or (${KEY}) in (select ${KEY} from cancellation where is_told)
+        then 'failed' else 'cancelled'
       end::reminder_status
-      from plan,
-        jsonb_to_recordset(cancellations) as alert (event_key text, details jsonb, is_told boolean),
-        unnest(user_ids) as recipient (user_id)
-      where (reminders.user_id, reminders.film_id, reminders.kind, reminders.event_key)
-          = (recipient.user_id, plan.film_id, (alert.details ->> 'kind')::reminder_kind, alert.event_key)
+      where user_id = any(array(select unnest(user_ids) from plan where cancellations <> '[]'))
         and status in ('pending', 'failed')
+        and (${KEY}) in (select ${KEY} from cancellation)
     ),
     upserted as (
-      insert into reminders (id, user_id, film_id, kind, event_key, status, fire_at, due_at, expires_at, details)
+      insert into reminders (id, ${KEY}, status, fire_at, due_at, expires_at, details)
       select
-        md5(concat_ws('/', user_id, film_id, details ->> 'kind', event_key))::uuid, user_id, film_id,
-        (details ->> 'kind')::reminder_kind, event_key, 'pending', fire_at, fire_at, expires_at, details
+        md5(concat_ws('/', ${KEY}))::uuid, ${KEY}, 'pending', fire_at, fire_at, expires_at, details
       from plan,
-        jsonb_to_recordset(upserts) as alert (event_key text, fire_at timestamptz, expires_at timestamptz, details jsonb),
+        jsonb_to_recordset(upserts) as alert (
+          kind reminder_kind, event_key text, fire_at timestamptz, expires_at timestamptz, details jsonb
+        ),
         unnest(user_ids) as user_id
-      on conflict (user_id, film_id, kind, event_key) do update
+      order by user_id
+      on conflict (${KEY}) do update
       set (status, fire_at, due_at, expires_at, details, attempt_count, retry_tokens, is_read) =
         ('pending', excluded.fire_at, excluded.due_at, excluded.expires_at, excluded.details, 0, null, false)
       where reminders.status = 'cancelled' or (reminders.status = 'pending' and reminders.fire_at > ${now})

@@ -1,6 +1,12 @@
-import { type Expression, type InferResult, sql } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import {
+  type Expression,
+  expressionBuilder,
+  type InferResult,
+  sql,
+} from 'kysely';
+import { jsonArrayFrom, jsonBuildObject } from 'kysely/helpers/postgres';
 import { queryBuilder } from '../../database/compiledQuery';
+import type { DB } from '../../database/tables';
 import { selectIsPro, selectReminderTime } from '../../users/tier';
 import { selectCurrentFilm } from '../currentFilm';
 import type { PairQuery } from './pairs';
@@ -28,6 +34,26 @@ const COHORT_COLUMNS = [
 
 /** The user has read the reminder, or a push of it may have arrived. */
 const IS_TOLD = sql<boolean>`(is_read or status in ('sent', 'failed'))`;
+
+const reminder = expressionBuilder<DB, 'reminders'>();
+
+// These filter in the aggregate: as a where clause, due_at draws the planner to the index of every unsent alert.
+const UNSENT_ALERTS = reminder.fn
+  .jsonAgg(
+    jsonBuildObject({
+      kind: reminder.ref('kind'),
+      event_key: reminder.ref('event_key'),
+      details: reminder.ref('details'),
+      fire_at: reminder.ref('fire_at'),
+      expires_at: reminder.ref('expires_at'),
+      is_told: IS_TOLD,
+    }),
+  )
+  .filterWhere('due_at', 'is not', null);
+const UNSENT_DIGEST = sql`sha256(
+  string_agg(record_send((event_key, fire_at, expires_at, jsonb_hash_extended(details, 0), ${IS_TOLD})), '')
+  filter (where due_at is not null)
+)`;
 
 function selectReminders(
   userId: Expression<string>,
@@ -81,14 +107,7 @@ function selectPlanInputs(pairs: PairQuery) {
           .whereRef('user_id', '=', 'pair.user_id')
           .whereRef('film_id', '=', 'pair.film_id')
           .as('known'),
-        reminders
-          .where('due_at', 'is not', null)
-          .select(
-            sql`sha256(string_agg(record_send((event_key, fire_at, expires_at, details, ${IS_TOLD})), ''))`.as(
-              'digest',
-            ),
-          )
-          .as('unsent_digest'),
+        reminders.select(UNSENT_DIGEST.as('digest')).as('unsent_digest'),
       ];
     });
 }
@@ -129,20 +148,12 @@ export function selectCohorts(pairs: PairQuery) {
             .whereRef('country', '=', 'cohort.country'),
         ).as('streaming_history'),
         // A cohort's users have identical unsent alerts, so only those of its first user are read.
-        jsonArrayFrom(
-          selectReminders(
-            sql`(cohort.user_ids ->> 0)::uuid`,
-            ref('cohort.film_id'),
-          )
-            .where('due_at', 'is not', null)
-            .select([
-              'event_key',
-              'details',
-              'fire_at',
-              'expires_at',
-              IS_TOLD.as('is_told'),
-            ]),
-        ).as('unsent'),
+        selectReminders(
+          sql`(cohort.user_ids ->> 0)::uuid`,
+          ref('cohort.film_id'),
+        )
+          .select(UNSENT_ALERTS.as('alerts'))
+          .as('unsent'),
       ];
     });
 }

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { isReleaseAhead } from '@forereel/core';
+import { isReleaseAhead, type ReminderKind } from '@forereel/core';
 import differenceWith from 'lodash/differenceWith.js';
 import partition from 'lodash/partition.js';
 import { toLocalDay } from '../../time/zones';
@@ -15,13 +15,14 @@ import { getFactsToStore, getShownFacts } from './storedFacts';
 import type { ChangeSource, PlanContext, PlannedAlert } from './types';
 
 interface StoredAlert extends PlannedAlert {
+  kind: ReminderKind;
   event_key: string;
   /** A told alert stays in the inbox when its push is cancelled. */
   is_told: boolean;
 }
 
 function isSameAlert(a: StoredAlert, b: StoredAlert) {
-  return a.details.kind === b.details.kind && a.event_key === b.event_key;
+  return a.kind === b.kind && a.event_key === b.event_key;
 }
 
 function isEnabled(details: AlertDetails, recipient: Recipient) {
@@ -37,7 +38,7 @@ function toStoredAlert(
     country: cohort.country,
     version,
   });
-  return { event_key, is_told: false, ...alert };
+  return { kind: details.kind, event_key, is_told: false, ...alert };
 }
 
 /** A due alert is never rewritten: once it is false or disabled, it is cancelled. */
@@ -87,7 +88,7 @@ export function planCohort(cohort: Cohort, source: ChangeSource, now: Date) {
     today,
   };
   const recipient = getRecipient(context);
-  const unsent = cohort.unsent.map(alert => ({
+  const unsent = (cohort.unsent ?? []).map(alert => ({
     ...alert,
     fire_at: new Date(alert.fire_at),
     expires_at: new Date(alert.expires_at),
