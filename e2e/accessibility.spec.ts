@@ -7,7 +7,7 @@ import { test } from './support/fixtures';
 
 // Each screen's path, a text that shows it has loaded, and the control that opens it.
 const SCREENS = [
-  ['/', 'Next up'],
+  ['/', 'This week'],
   ['/', 'Sort by', 'Sort'],
   ['/search', 'Studios to follow'],
   ['/calendar', 'February 2027'],
@@ -15,8 +15,10 @@ const SCREENS = [
   ['/library', 'free follows', 'Following'],
   ['/alerts', 'Get tickets'],
   ['/film/paper-tides', 'Stream'],
+  ['/film/salt-meridian', 'Directed by'],
+  ['/film/salt-meridian/crew', 'Composer'],
   ['/person/ines-marlowe', 'Upcoming'],
-  ['/person/ines-marlowe', 'Every role', 'Choose roles'],
+  ['/person/ines-marlowe', 'Every role', 'Options for Inés Marlowe'],
   ['/studio/marrow-lane', 'Upcoming'],
   ['/settings', 'Region'],
   ['/settings', 'Sign out?', 'Sign out'],

@@ -23,6 +23,7 @@ export function ActionBar({
         label={isFollowing ? 'Following' : followLabel}
         icon={isFollowing ? 'checkmark' : 'add'}
         variant={isFollowing ? 'secondary' : 'primary'}
+        isCompact
         onPress={toggleFollow}
         style={styles.follow}
       />

@@ -18,6 +18,8 @@ interface Props {
   icon?: IconName;
   isLoading?: boolean;
   isDisabled?: boolean;
+  /** Narrows the margins of the label. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -28,6 +30,7 @@ export function Button({
   icon,
   isLoading,
   isDisabled,
+  isCompact,
   style,
 }: Props) {
   const { background, color } = VARIANTS[variant];
@@ -39,7 +42,7 @@ export function Button({
   return (
     <PaperButton
       mode={variant === 'text' ? 'text' : 'contained'}
-      compact
+      compact={isCompact}
       buttonColor={background}
       textColor={palette[color]}
       icon={leading ? () => leading : undefined}

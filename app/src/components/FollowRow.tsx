@@ -1,5 +1,4 @@
 import type { Follow } from '@forereel/core';
-import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import tw from 'twrnc';
 import { radius, space } from '@/constants/theme';
@@ -41,13 +40,12 @@ export function FollowPill({ target, isQuiet }: FollowPillProps) {
   );
 }
 
-/** A person, studio or film that opens on a tap, beside any `children` and its follow toggle. */
+/** A person, studio or film that opens on a tap, beside its follow toggle. */
 export function FollowRow({
   target,
   caption,
   isQuiet,
-  children,
-}: FollowPillProps & { caption: string; children?: ReactNode }) {
+}: FollowPillProps & { caption: string }) {
   const openTarget = useOpenTarget();
   return (
     <View style={styles.row}>
@@ -72,7 +70,6 @@ export function FollowRow({
           )}
         </View>
       </Touchable>
-      {children}
       <FollowPill target={target} isQuiet={isQuiet} />
     </View>
   );

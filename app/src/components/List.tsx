@@ -26,12 +26,13 @@ export interface ListProps extends Pick<ScrollViewProps, 'onScroll'> {
   ref?: Ref<ListRef>;
   /** Each element is one row. Arrays are flattened; fragments are not. */
   children: ReactNode;
-  onEndReached?(): void;
   /** Loads further pages on scrolling. A page that fails waits for Retry. */
   pagination?: Pagination;
   /** Rows of this component stay at the top while their section scrolls. */
   stickyComponent?: ElementType;
 }
+
+const DRAW_DISTANCE = 250;
 
 const itemTypes = new Map<unknown, number>();
 
@@ -56,7 +57,6 @@ function loadNextPage({ query }: Pagination) {
 /** A page's virtualized content, with pull to refresh and room for the bottom bar. */
 export function List({
   children,
-  onEndReached,
   pagination,
   stickyComponent,
   ...props
@@ -86,8 +86,9 @@ export function List({
         )
       }
       ListFooterComponent={pagination && <NextPageFooter {...pagination} />}
-      onEndReached={pagination ? () => loadNextPage(pagination) : onEndReached}
+      onEndReached={pagination && (() => loadNextPage(pagination))}
       onEndReachedThreshold={1}
+      drawDistance={DRAW_DISTANCE}
       // Sorting or filtering must not scroll after the row that was on top.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

@@ -25,11 +25,12 @@ const MAX_COUNTDOWN_DAYS = 99;
 export function formatForeignRelease(
   release: ListedRelease,
   locale: DateLocale,
+  dateOptions = { weekday: false },
 ) {
   const country = formatForeignCountry(release, locale.country);
   if (!country) return null;
   const label = isCinemaRelease(release) ? country : `${country} digital`;
-  return `${label}: ${formatDate(release.date, locale, { weekday: false })}`;
+  return `${label}: ${formatDate(release.date, locale, dateOptions)}`;
 }
 
 export function formatReleaseLine(

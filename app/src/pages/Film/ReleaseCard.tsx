@@ -22,7 +22,8 @@ function NoLocalDateRow({ film }: { film: FilmDetail }) {
     ? 'To be announced'
     : 'No date';
   const foreignRelease =
-    film.release && formatForeignRelease(film.release, locale);
+    film.release &&
+    formatForeignRelease(film.release, locale, { weekday: true });
   return (
     <DetailRow
       {...EVENT_STYLES.theatrical}
