@@ -85,7 +85,7 @@ function leaseReminders(
     .selectFrom('reminders')
     .select(sql`ctid`.as('ctid'))
     .where(eb => eb('user_id', '=', eb.fn.any(eb.val(userIds))))
-    .where(eb => sql<boolean>`${isClaimable(eb, options)} is true`)
+    .where(eb => isClaimable(eb, options))
     .forUpdate()
     .skipLocked();
   return db
