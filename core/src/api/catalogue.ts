@@ -18,7 +18,7 @@ export const releaseTypeSchema = z.enum([
   'tv',
 ]);
 export const offerKindSchema = z.enum(['stream', 'free', 'rent', 'buy']);
-export const filmStatusSchema = z.enum(['cancelled']);
+const filmStatusSchema = z.enum(['cancelled']);
 const minorCreditKindSchema = z.enum([
   'archive_footage',
   'archive_sound',

@@ -5,7 +5,7 @@ import { compareDates, compareText, isOverYearsAfter } from './dates';
 import { isCinemaRelease } from './release';
 import { type SaleRow, type ScheduledSale, scheduleSales } from './ticketSales';
 
-export interface ReleaseRow {
+interface ReleaseRow {
   country: string;
   type: ReleaseType;
   date: string;
@@ -90,15 +90,13 @@ function findEarliestCinemaDate(dates: ClassifiedDates) {
 
 /** Sorts `rows`, and makes one of those that share a type and date. */
 function mergeLocalDates(rows: LocalDate[]) {
-  const merged: LocalDate[] = [];
+  const merged = new Map<string, LocalDate>();
   for (const { type, date, label } of rows.sort(compareDates)) {
-    const twin = merged.find(row => row.type === type && row.date === date);
-    if (!twin) merged.push({ type, date, label });
-    else if (label && !twin.label?.includes(label)) {
-      twin.label = twin.label ? `${twin.label}, ${label}` : label;
-    }
+    const key = `${type} ${date}`;
+    const labels = new Set([merged.get(key)?.label, label].filter(Boolean));
+    merged.set(key, { type, date, label: [...labels].join(', ') || null });
   }
-  return merged;
+  return [...merged.values()];
 }
 
 /** Decides what a film's rows mean in `country`. A cancelled film has no dates or sales. */
@@ -128,6 +126,7 @@ export function resolveSchedule(
     ...dates.filter(row => row.country === country),
   ]);
   const reReleases = localDates.filter(row => row.type === 'rerelease');
+  // A limited release and the wide one after it are one run. Without either, the listed date stands in.
   const lastOpening = [...(release ? [release] : []), ...localDates]
     .filter(({ type }) => type !== 'rerelease' && isCinemaRelease({ type }))
     .at(-1);

@@ -1,6 +1,6 @@
 import type { Expression } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
-import { joinActiveTargets, TARGET_NAME } from './queries';
+import { IS_HIDDEN, joinActiveTargets, TARGET_NAME } from './queries';
 
 /** A row for each film that the user's follows link, hidden or not, with an event from `firstDay` on. */
 export function selectLinkedFilms(
@@ -9,8 +9,8 @@ export function selectLinkedFilms(
 ) {
   return joinActiveTargets(firstDay)
     .where('follow.user_id', '=', userId)
-    .groupBy('target.film_id')
-    .select(({ eb, fn, ref, selectFrom }) => [
+    .groupBy(['follow.user_id', 'target.film_id'])
+    .select(({ fn, ref, selectFrom }) => [
       'target.film_id',
       fn
         .jsonAgg(
@@ -24,14 +24,7 @@ export function selectLinkedFilms(
           }),
         )
         .as('links'),
-      eb(
-        'target.film_id',
-        'in',
-        selectFrom('film_states as state')
-          .select('state.film_id')
-          .where('state.user_id', '=', userId)
-          .where('state.hidden', '=', true),
-      ).as('is_hidden'),
+      IS_HIDDEN.as('is_hidden'),
       selectFrom('last_import').select('imported_at').as('imported_at'),
     ]);
 }

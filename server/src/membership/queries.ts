@@ -17,7 +17,7 @@ const FOLLOW_LINKS_FILM = eb.and([
   ]),
 ]);
 
-const IS_HIDDEN = eb.exists(
+export const IS_HIDDEN = eb.exists(
   eb
     .selectFrom('film_states as state')
     .whereRef('state.user_id', '=', 'follow.user_id')
