@@ -114,6 +114,52 @@ describe('offline', () => {
   });
 });
 
+test('an unsave offline stops the digital reminder of a film that no follow links', async () => {
+  await server.importRows({
+    release_dates: [
+      { film_id: 'kite', country: 'GB', type: 'digital', date: getDay(80) },
+    ],
+  });
+  await user.buyPro();
+  await user.send('PUT', '/film-state/kite', { saved: true });
+  await goOffline();
+  const listFilmIds = () =>
+    phone.select(selectReminders).map(reminder => reminder.film_id);
+  expect(listFilmIds()).toContain('kite');
+  await phone.run(toggleFilmFlag(await getSummary('kite'), 'saved'));
+  expect(listFilmIds()).not.toContain('kite');
+});
+
+describe('a stored page', () => {
+  async function openStoredPage(id: string, runChange = async () => {}) {
+    await phone.openFilm(id);
+    await runChange();
+    await goOffline();
+    await phone.restart();
+    return phone.openFilm(id);
+  }
+
+  test.each(['ferry', 'tide'])('of %s opens offline', async id => {
+    expect(await openStoredPage(id)).toMatchObject({ id });
+  });
+
+  test('is withheld when the Calendar has other reminder times', async () => {
+    const changeZone = () =>
+      user.send('PUT', '/settings', { timezone: 'Asia/Tokyo' });
+    expect(await openStoredPage('ferry', changeZone)).toBeUndefined();
+  });
+
+  test('is withheld when the Calendar has a re-release that it lacks', async () => {
+    const addReRelease = () =>
+      server.importRows({
+        re_releases: [
+          { film_id: 'tide', country: 'GB', start_date: getDay(200) },
+        ],
+      });
+    expect(await openStoredPage('tide', addReRelease)).toBeUndefined();
+  });
+});
+
 describe('after a merge', () => {
   beforeEach(async () => {
     await phone.openFilm('ferry');

@@ -22,7 +22,7 @@ export function UnfollowDialog({ follow }: { follow: Follow }) {
     <ConfirmDialog
       icon="person-remove-outline"
       title={`Unfollow ${follow.name}?`}
-      message={`You are over the free limit of ${FREE_LIMITS.follows} follows, ${FREE_LIMITS.studios} of them studios, so you cannot follow ${follow.name} again until you are under it.`}
+      message={`A free account has ${FREE_LIMITS.follows} follows, ${FREE_LIMITS.studios} of them studios. You are over that limit, so this cannot be undone.`}
       confirmLabel="Unfollow"
       cancelLabel="Keep following"
       onConfirm={confirmUnfollow}

@@ -7,20 +7,24 @@ import { prefetchFilmPages } from '@/store/prefetch';
 import {
   selectCountry,
   selectLibrary,
-  selectNextFilms,
+  selectUpcomingFeedItems,
 } from '@/store/selectors';
 import { selectIsOffline } from '@/store/slices/device';
 import { useStoreDispatch, useStoreSelector } from './useStore';
 
 // Leaves the first seconds after a launch or a tap to the visible screen.
 const PREFETCH_DELAY_MS = 1500;
+const MAX_UPCOMING_FILMS = 10;
 // An imported watchlist can have thousands.
 const MAX_SAVED_FILMS = 100;
 
 /** A summary keeps its identity until it changes, and then its page must be checked again. */
 const selectPrefetchFilms = createSelector(
-  [selectNextFilms, selectLibrary],
-  (nextFilms, { saved }) => [...nextFilms, ...saved.slice(0, MAX_SAVED_FILMS)],
+  [selectUpcomingFeedItems, selectLibrary],
+  (upcoming, { saved }) => [
+    ...upcoming.slice(0, MAX_UPCOMING_FILMS),
+    ...saved.slice(0, MAX_SAVED_FILMS),
+  ],
 );
 
 /** Caches every tab's data and the likeliest film pages, whether or not they were opened. */

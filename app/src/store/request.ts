@@ -18,8 +18,6 @@ import { deviceChanged } from './slices/device';
 import { sessionExpired, type SessionState } from './slices/session';
 import type { Fetched, Storage } from './storage';
 
-export type { RequestError };
-
 const REQUEST_TIMEOUT_MS = 15_000;
 
 /** The selectors depend on the API, so the base query is handed the two that it needs. */

@@ -76,7 +76,9 @@ export function completeBlockedFollows(): Thunk<void> {
   return (dispatch, getState) => {
     if (!selectIsPro(getState())) return;
     for (const { follow } of selectBlockedFollows(getState())) {
-      dispatch(submitWrite({ type: 'follow', follow }));
+      // Another phone may have made the follow since, with options of its own.
+      const existing = selectFollowsByKey(getState()).get(getTargetKey(follow));
+      dispatch(submitWrite({ type: 'follow', follow: existing ?? follow }));
     }
   };
 }

@@ -20,8 +20,6 @@ import {
 import { listCurrentLinks } from './membership';
 import { REUSE_EQUAL_RESULT } from './memoization';
 
-const NEXT_FILM_COUNT = 10;
-
 export const selectFeedQuery = api.endpoints.getFeed.select();
 const selectServerFeed = (state: RootState) => selectFeedQuery(state).data;
 
@@ -84,9 +82,4 @@ export const selectUpcomingFeedItems = createSelector(
       items.filter(item => isUpcoming(item, today)),
       'theatrical',
     ),
-);
-
-export const selectNextFilms = createSelector(
-  [selectUpcomingFeedItems],
-  items => items.slice(0, NEXT_FILM_COUNT),
 );

@@ -4,4 +4,5 @@ export * from './feed';
 export * from './freshness';
 export * from './inbox';
 export * from './library';
+export * from './outdatedPages';
 export * from './reminders';

@@ -1,4 +1,4 @@
-import type { FilmDetail } from '@forereel/core';
+import type { CalendarEntry, FilmDetail, ReminderKind } from '@forereel/core';
 import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '..';
 import { api } from '../api';
@@ -8,36 +8,54 @@ import { selectFeedQuery, selectServerFeedItems } from './feed';
 import {
   selectFlaggedFilmIds,
   selectFollowsByKey,
-  selectHasLibrary,
+  selectServerLibrary,
 } from './library';
 import { hasAlertingLink } from './membership';
 import { REUSE_EQUAL_RESULT } from './memoization';
 
 const selectRemindersQuery = api.endpoints.getReminders.select();
 
-/** Films that cached responses may still have reminders for, although they are hidden or no follow alerts. */
-export const selectExcludedFilmIds = createSelector(
+/** A saved film that neither the feed nor the calendar has is not linked. */
+const selectLinksByFilmId = createSelector(
   [
+    (state: RootState) => selectServerLibrary(state)?.saved,
     selectServerFeedItems,
     selectServerEntries,
-    selectHasLibrary,
-    selectFollowsByKey,
-    selectFlaggedFilmIds,
   ],
-  (items, entries, hasLibrary, followsByKey, { hidden }) => {
-    const films = [
-      ...items,
-      ...entries.map(({ film_id, links }) => ({ id: film_id, links })),
-    ];
-    const silentIds = films
-      .filter(
-        ({ id, links }) =>
-          hasLibrary && !hasAlertingLink(id, links, followsByKey),
-      )
-      .map(film => film.id);
-    return new Set([...hidden, ...silentIds]);
-  },
+  (saved, items, entries) =>
+    new Map<string, CalendarEntry['links']>(
+      saved && [
+        ...saved.map(({ id }): [string, []] => [id, []]),
+        ...items.map(({ id, links }) => [id, links] as const),
+        ...entries.map(({ film_id, links }) => [film_id, links] as const),
+      ],
+    ),
 );
+
+/** Tells whether a reminder in a cached response survives the writes that the server has yet to see. */
+const selectReminderPredicate = createSelector(
+  [selectLinksByFilmId, selectFollowsByKey, selectFlaggedFilmIds],
+  (linksByFilmId, followsByKey, { saved, hidden }) =>
+    (filmId: string, kind: ReminderKind) => {
+      if (hidden.has(filmId)) return false;
+      if (kind === 'digital' && saved.has(filmId)) return true;
+      const links = linksByFilmId.get(filmId);
+      return !links || hasAlertingLink(filmId, links, followsByKey);
+    },
+);
+
+export function selectFilmReminders(
+  state: RootState,
+  { id, reminders }: FilmDetail,
+) {
+  return reminders.filter(({ kind }) =>
+    selectReminderPredicate(state)(id, kind),
+  );
+}
+
+export const selectExcludedFilmIds = (state: RootState) => ({
+  has: (filmId: string) => !selectReminderPredicate(state)(filmId, 'digital'),
+});
 
 /** The server's reminders that agree with the phone's screens. Undefined until they are loaded. */
 export const selectReminders = createSelector(
@@ -45,19 +63,17 @@ export const selectReminders = createSelector(
     (state: RootState) => selectRemindersQuery(state).data,
     (state: RootState) => selectFeedQuery(state).data?.fetched_at ?? 0,
     selectServerFeedItems,
-    selectExcludedFilmIds,
-    selectFlaggedFilmIds,
+    selectReminderPredicate,
   ],
-  (reminders, feedTime, feedItems, excludedIds, { saved, hidden }) =>
+  (reminders, feedTime, feedItems, isActive) =>
     reminders?.items.filter(({ film_id, kind, release_date }) => {
-      if (kind === 'digital' && saved.has(film_id)) return !hidden.has(film_id);
       // The connection can drop after the feed has arrived and before the reminders have.
       const hasMoved =
         release_date &&
         feedTime > reminders.fetched_at &&
         release_date !==
           feedItems.find(item => item.id === film_id)?.theatrical_date;
-      return !hasMoved && !excludedIds.has(film_id);
+      return !hasMoved && isActive(film_id, kind);
     }),
   REUSE_EQUAL_RESULT,
 );
