@@ -1,6 +1,11 @@
 import { hash } from 'node:crypto';
 import type { SyncStatus } from '@forereel/core';
 import { sql } from 'kysely';
+import {
+  compileQuery,
+  type Placeholders,
+  queryBuilder,
+} from '../database/compiledQuery';
 import type { Database } from '../database/connection';
 import type { Viewer } from '../http/types';
 
@@ -18,7 +23,25 @@ const USER_TABLES = [
 ] as const;
 
 // xmin is the transaction that wrote a row, so no writer has to maintain a counter.
-const ROWS_VERSION = sql<string | null>`sum(xmin::text::bigint)`;
+const ROWS_VERSION = sql<string | null>`sum(xmin::text::bigint)`.as('version');
+
+const loadVersions = compileQuery(
+  ({ userId, now }: Placeholders<{ userId: string; now: Date }>) =>
+    queryBuilder.selectNoFrom(({ selectFrom }) => [
+      selectFrom('last_import').select(ROWS_VERSION).as('last_import'),
+      selectFrom('reminders')
+        .select(({ fn }) => fn.countAll().as('count'))
+        .where('user_id', '=', userId)
+        .where('fire_at', '<=', now)
+        .as('due_count'),
+      ...USER_TABLES.map(table =>
+        selectFrom(table)
+          .select(ROWS_VERSION)
+          .where('user_id', '=', userId)
+          .as(table),
+      ),
+    ]),
+);
 
 function hashValues(...values: unknown[]) {
   return hash('sha1', JSON.stringify(values), 'base64url');
@@ -28,24 +51,8 @@ export async function getSyncStatus(
   db: Database,
   { userId, country, isPro, now }: Viewer,
 ): Promise<SyncStatus> {
-  const { last_import, ...userRows } = await db
-    .selectNoFrom(({ selectFrom }) => [
-      selectFrom('last_import')
-        .select(ROWS_VERSION.as('version'))
-        .as('last_import'),
-      selectFrom('reminders')
-        .select(({ fn }) => fn.countAll().as('count'))
-        .where('user_id', '=', userId)
-        .where('fire_at', '<=', now)
-        .as('due_count'),
-      ...USER_TABLES.map(table =>
-        selectFrom(table)
-          .select(ROWS_VERSION.as('version'))
-          .where('user_id', '=', userId)
-          .as(table),
-      ),
-    ])
-    .executeTakeFirstOrThrow();
+  const [versions] = await loadVersions(db, { userId, now });
+  const { last_import, ...userRows } = versions ?? {};
   const timeStep = Math.floor(now.getTime() / TIME_STEP_MS);
   return {
     server_time: now.toISOString(),
