@@ -97,6 +97,12 @@ const SILENCE_MERGED_LINKS = sql`
   where not (known_facts.facts -> 'is_linked')::boolean
 `;
 
+/** Omitted facts are completed at once, so that they cannot hide later news. */
+const QUEUE_MERGED_FILMS = sql`
+  insert into film_changes (film_id, version)
+  select distinct film_id, (select nextval('catalogue_versions')) from merged_links
+`;
+
 /** Carries alerts and known facts to the new ids. Requires `stageMergedLinks`, and follows still on the old ids. */
 export async function carryAlertsAcrossMerges(transaction: Database) {
   for (const statement of [
@@ -104,6 +110,7 @@ export async function carryAlertsAcrossMerges(transaction: Database) {
     MOVE_REMINDERS,
     MOVE_KNOWN_FACTS,
     SILENCE_MERGED_LINKS,
+    QUEUE_MERGED_FILMS,
   ]) {
     await statement.execute(transaction);
   }

@@ -2,9 +2,13 @@ import { STREAMING_OFFER_KINDS } from '@forereel/core';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 import { acquireLock } from '../database/locks';
+import { getFirstAlertDay } from './planning/pairs';
 
 /** Queues those of the temporary table changed_films that can have news for someone. */
-export async function queueFilmChanges(transaction: Database) {
+export async function queueFilmChanges(
+  transaction: Database,
+  now = new Date(),
+) {
   await sql`
     with next as (select nextval('catalogue_versions')::int as version),
     offers as (
@@ -30,11 +34,10 @@ export async function queueFilmChanges(transaction: Database) {
     select film_id, version from next, (
       select film_id from added
       union
-      select film_id from changed_films where film_id in (select film_id from active_film_targets)
+      select film_id from changed_films join active_film_targets using (film_id)
+      where target_type = 'film' and last_event_day >= ${getFirstAlertDay(now)}
       union
-      select film_id from changed_films where film_id in (select film_id from known_facts)
-      union
-      select film_id from changed_films where film_id in (select film_id from film_states where saved)
+      select film_id from changed_films where not exists (select from films where id = film_id)
     ) affected
   `.execute(transaction);
 }
@@ -43,8 +46,11 @@ export async function queueFilmChanges(transaction: Database) {
  * Queues changed_films in a transaction that will commit. Only brief steps may
  * follow it, because it blocks users' writes until the commit.
  */
-export async function recordFilmChanges(transaction: Database) {
-  await queueFilmChanges(transaction);
+export async function recordFilmChanges(
+  transaction: Database,
+  now = new Date(),
+) {
+  await queueFilmChanges(transaction, now);
   // Every user write now either commits before this transaction or reads its result.
   await acquireLock(transaction, 'catalogueCommit');
 }
@@ -58,6 +64,6 @@ export async function requeueTicketSales(db: Database, now: Date) {
       select distinct film_id from ticket_sales
       where on_sale_at - ${sql.lit(now.toISOString())}::timestamptz between '-1 day' and '1 day'
     `.execute(transaction);
-    await recordFilmChanges(transaction);
+    await recordFilmChanges(transaction, now);
   });
 }

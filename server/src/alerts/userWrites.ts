@@ -1,4 +1,4 @@
-import { addDays, CINEMA_RUN_DAYS, type TargetKey } from '@forereel/core';
+import type { TargetKey } from '@forereel/core';
 import {
   compileQuery,
   type Placeholders,
@@ -7,10 +7,10 @@ import {
 import type { Database } from '../database/connection';
 import { createUnauthorizedError } from '../http/errors';
 import { selectMemberships } from '../membership/queries';
-import { toLocalDay } from '../time/zones';
 import { applyPlans } from './planning/applyPlans';
 import { selectCohorts } from './planning/cohorts';
 import {
+  getFirstAlertDay,
   selectPairsOfTarget,
   selectPairsOfUser,
   type UserScope,
@@ -90,9 +90,7 @@ function loadAffectedCohorts(
   transaction: Database,
   { userId, now, target }: UserWriteScope,
 ) {
-  // The extra day covers the time zones behind UTC.
-  const firstDay = addDays(toLocalDay(now, 'UTC'), -CINEMA_RUN_DAYS - 1);
-  const scope = { userId, now, firstDay };
+  const scope = { userId, now, firstDay: getFirstAlertDay(now) };
   return target
     ? loadCohortsOfTarget(transaction, { ...target, ...scope })
     : loadCohortsOfUser(transaction, scope);

@@ -1,4 +1,4 @@
-import type { TargetKey } from '@forereel/core';
+import { addDays, CINEMA_RUN_DAYS, type TargetKey } from '@forereel/core';
 import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
 import { type Placeholders, queryBuilder } from '../../database/compiledQuery';
 import type { DB } from '../../database/tables';
@@ -7,6 +7,7 @@ import {
   selectActiveMemberships,
   selectMemberships,
 } from '../../membership/queries';
+import { toLocalDay } from '../../time/zones';
 
 type Subquery<Row> = Pick<SelectQueryBuilder<DB, never, Row>, 'as'>;
 
@@ -23,7 +24,6 @@ export type PairQuery = Subquery<Pair>;
 export interface UserScope {
   userId: string;
   now: Date;
-  /** A film with no event from this day on has no alert ahead. */
   firstDay: string;
 }
 
@@ -36,6 +36,11 @@ const UNLINKED = [
   sql.lit<boolean>(false).as('is_linked'),
   sql.lit<boolean>(false).as('is_direct'),
 ] as const;
+
+/** A film with no event from this day on has nothing ahead and no current sale, in any time zone. */
+export function getFirstAlertDay(now: Date) {
+  return addDays(toLocalDay(now, 'UTC'), -CINEMA_RUN_DAYS - 1);
+}
 
 function selectLinkedPairs(
   memberships: Subquery<Omit<Pair, 'is_linked'> & { is_alerting: boolean }>,
