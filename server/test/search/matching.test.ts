@@ -34,6 +34,16 @@ const PERSON_CASES: Case[] = [
   ['two typos in a long word', 'gilermo', 'Guillermo del Toro'],
   ['two wrong consonants', 'alnodobar', 'Pedro Almodóvar'],
   ['a typo in an unfinished word', 'almadov', 'Pedro Almodóvar'],
+  ['a misplaced space', 'tild aswinton', 'Tilda Swinton'],
+  ['joined given names', 'shahrukh', 'Shah Rukh Khan'],
+  ['a given name spelt by ear', 'stephen spielberg', 'Steven Spielberg'],
+  ['three letters spelt by ear', 'merrill', 'Meryl Streep'],
+  ['a surname spelt by ear', 'gerwick', 'Greta Gerwig'],
+  ['a whole name spelt by ear', 'timothy shalamay', 'Timothée Chalamet'],
+  ['swapped letters while typing', 'speil', 'Steven Spielberg'],
+  ['a wrong letter while typing', 'scorc', 'Martin Scorsese'],
+  ['an extra profession', 'gerwig director', 'Greta Gerwig'],
+  ['an extra word that nothing has', 'tilda xqzvk', 'Tilda Swinton'],
   ['Cyrillic in another case', 'тарков', 'Андрей Тарковский'],
   ['Cyrillic with a typo', 'торковский', 'Андрей Тарковский'],
   ['Greek without accents', 'ΛΑΝΘΙΜΟΣ', 'Γιώργος Λάνθιμος'],
@@ -44,6 +54,7 @@ const STUDIO_CASES: Case[] = [
   ['an acronym', 'mgm', 'Metro-Goldwyn-Mayer'],
   ['an expanded abbreviation', 'shaw brothers', 'Shaw Bros.'],
   ['an extra generic word', 'laika studios', 'Laika'],
+  ['two extra generic words', 'pixar animation studios', 'Pixar'],
 ];
 
 const FILM_CASES: Case[] = [
@@ -62,6 +73,9 @@ const FILM_CASES: Case[] = [
   ['part of a Japanese title', '神隠し', '千と千尋の神隠し'],
   ['a typo in a rare character', '𠀀𠀁𠀂𠀄', '𠀀𠀁𠀂𠀃𠀅'],
   ['half-width katakana', 'ﾄﾄﾛ', 'となりのトトロ'],
+  ['extra words on both sides', 'new avengers movie', 'Avengers: Doomsday'],
+  ['a typo and a missing hyphen', 'spyderman', 'Spider-Man'],
+  ['one letter and a space', 'x ', 'X'],
   ['a percent sign', '100%', '100% Wolf'],
   ['quotes', '"angry men"', '12 Angry Men'],
   ['a title of symbols', '$$', '$$'],
@@ -75,11 +89,22 @@ function getExpectedNames(cases: Case[]) {
 const server = await createTestServer();
 afterAll(() => server.close());
 await server.importRows({
-  people: createNamedRows(getExpectedNames(PERSON_CASES)),
-  studios: createNamedRows(getExpectedNames(STUDIO_CASES)),
+  people: [
+    ...createNamedRows(getExpectedNames(PERSON_CASES)),
+    { id: 'han', name: 'Han Seo-rin', aliases: '한서린|Celine Han' },
+  ],
+  studios: [
+    ...createNamedRows(getExpectedNames(STUDIO_CASES)),
+    { id: 'toho', name: 'Toho', aliases: '東宝' },
+  ],
   films: [
     ...getExpectedNames(FILM_CASES).map(title => ({ id: title, title })),
-    { id: 'hunt', title: 'The Hunt', original_title: 'Jagten' },
+    {
+      id: 'hunt',
+      title: 'The Hunt',
+      original_title: 'Jagten',
+      aliases: 'La Chasse',
+    },
   ],
 });
 const user = await server.createUser();
@@ -101,6 +126,19 @@ test('finds a film by its original title', async () => {
 });
 
 test.each([
+  ['celine', 'han'],
+  ['한서린', 'han'],
+  ['東宝', 'toho'],
+  ['la chasse', 'hunt'],
+])('finds the alias %j', async (query, expectedId) => {
+  expect((await runSearch(user, query)).top?.target_id).toBe(expectedId);
+});
+
+test('lists an entry once when several of its names match', async () => {
+  expect(getIds((await runSearch(user, 'han')).people)).toEqual(['han']);
+});
+
+test.each([
   'xqzvk',
   'hqnt',
   'new xqzvk movie',
@@ -113,12 +151,15 @@ test.each([
   '\u200b\u200b',
 ])('finds nothing for %j', async query => {
   expect(await runSearch(user, query)).toMatchObject({
+    top: null,
     people: [],
     studios: [],
     films: [],
   });
 });
 
-test('rejects a query of one character', async () => {
-  expect((await user.request('GET', '/search?q=a')).statusCode).toBe(400);
+test.each(['a', '++'])('rejects q=%s as too short', async query => {
+  expect((await user.request('GET', `/search?q=${query}`)).statusCode).toBe(
+    400,
+  );
 });

@@ -113,3 +113,38 @@ test('suggests popular people when no film is upcoming', async () => {
     'Lead',
   ]);
 });
+
+test('puts popular people with films ahead before collaborators with none', async () => {
+  const user = await createUserWithCatalogue();
+  await server.importRows({
+    people: createNamedRows(['Old partner']),
+    credits: createCredits({ past: ['Old partner'] }),
+  });
+  await user.follow('person', 'Retired');
+
+  expect(getIds((await user.get('/suggestions')).people)).toEqual([
+    'Star',
+    'Lead',
+    'Co-star',
+    'Newcomer',
+    'Old partner',
+  ]);
+});
+
+test('does not take archive footage for a film ahead', async () => {
+  const user = await createUserWithCatalogue();
+  await server.importRows({
+    credits: [
+      {
+        film_id: 'large',
+        person_id: 'Retired',
+        role: 'actor',
+        character: 'Self (archive footage)',
+      },
+    ],
+  });
+
+  expect(getIds((await user.get('/suggestions')).people)).not.toContain(
+    'Retired',
+  );
+});

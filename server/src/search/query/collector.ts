@@ -1,14 +1,14 @@
-import { getKeyWordCount, getPrior, getTypeIndex } from '../indexing/postings';
+import { getKeyWordCount, getTypeIndex } from '../indexing/postings';
 import { isReplaced, type Segment } from '../indexing/segment';
-import { compareName, getGapCost, getMinGuessCost } from './compare';
+import { compareName, getGapCost, getMinDropCost } from './compare';
 import type { WordRange } from './corrections';
-import { Ranking, TIERS } from './ranking';
+import { getScore, getTier, Ranking, TIERS } from './ranking';
 import { listReadings } from './readings';
 import { DROPPED_FILLER_COST, type Term } from './terms';
 
 /** A guess is dropped when its score is this far behind the best match's. */
 export const SCORE_MARGIN = 8;
-const GUESS_WEIGHT = 1.5;
+const TIER_COUNT = Object.keys(TIERS).length;
 
 interface Limits {
   /** The number of matches to keep, for each of ENTRY_TYPES. */
@@ -18,14 +18,11 @@ interface Limits {
   maxGuessScore?: number;
 }
 
-function getTier(guessCost: number, gapCost: number) {
-  if (guessCost > 0) return TIERS.guess;
-  return gapCost > 0 ? TIERS.asTyped : TIERS.wholeName;
-}
-
 class Collector {
-  readonly rankings: Ranking[];
-  maxGuessScore: number;
+  private readonly rankings: Ranking[];
+  private maxGuessScore: number;
+  /** The highest score that can still rank, by type and tier. */
+  private readonly maxScores: Float64Array;
 
   constructor(
     private readonly segments: Segment[],
@@ -33,6 +30,17 @@ class Collector {
   ) {
     this.rankings = limits.counts.map(count => new Ranking(count));
     this.maxGuessScore = limits.maxGuessScore ?? Infinity;
+    this.maxScores = new Float64Array(limits.counts.length * TIER_COUNT);
+    this.updateMaxScores();
+  }
+
+  listMatches() {
+    return this.rankings.map(({ matches }) =>
+      matches.filter(
+        ({ tier, score }) =>
+          tier !== TIERS.guess || score <= this.maxGuessScore,
+      ),
+    );
   }
 
   /** Scans the rarest term first: a name that only a later term has must pay for dropping the earlier ones. */
@@ -54,14 +62,7 @@ class Collector {
     }
   }
 
-  private canRank(ranking: Ranking, tier: number, score: number) {
-    return (
-      (tier !== TIERS.guess || score <= this.maxGuessScore) &&
-      ranking.hasRoomFor(tier, score)
-    );
-  }
-
-  /** Compares only the names that could rank at the lowest costs that they can have. */
+  /** Compares only the names that could rank at the lowest costs that their postings allow. */
   private scanRange(
     segment: Segment,
     terms: Term[],
@@ -69,53 +70,78 @@ class Collector {
     minDropCost: number,
   ) {
     const { offsets, names, headers, initialMasks } = segment.postings;
+    const { editCost } = range;
+    const inexactCount = Number(range.isPrefix);
     const maxMatchCount = terms.length - Math.sign(minDropCost);
     const end = offsets[range.end] ?? 0;
     for (let index = offsets[range.start] ?? 0; index < end; index++) {
-      const minGuessCost =
-        range.editCost +
-        Math.max(minDropCost, getMinGuessCost(initialMasks[index] ?? 0, terms));
-      if (minGuessCost > this.limits.maxGuessCost) continue;
-
       const header = headers[index] ?? 0;
-      const ranking = this.rankings[getTypeIndex(header)];
-      const prior = getPrior(header);
-      const wordCount = getKeyWordCount(header);
-      const minGapCost = getGapCost(
-        Number(range.isPrefix),
-        Math.max(0, wordCount - maxMatchCount),
+      const unmatchedCount = Math.max(
+        0,
+        getKeyWordCount(header) - maxMatchCount,
       );
-      const minScore = GUESS_WEIGHT * minGuessCost + minGapCost - prior;
-      if (
-        !ranking ||
-        !this.canRank(ranking, getTier(minGuessCost, minGapCost), minScore)
-      ) {
-        continue;
-      }
+      const minGapCost = getGapCost(inexactCount, unmatchedCount);
+      if (!this.canRank(header, editCost + minDropCost, minGapCost)) continue;
 
-      const name = names[index] ?? 0;
-      const { guessCost, gapCost } = compareName(
-        segment,
-        name,
-        wordCount,
-        terms,
-      );
-      if (guessCost > this.limits.maxGuessCost) continue;
-      const tier = getTier(guessCost, gapCost);
-      const score = GUESS_WEIGHT * guessCost + gapCost - prior;
-      if (
-        !this.canRank(ranking, tier, score) ||
-        isReplaced(this.segments, segment, name)
-      ) {
-        continue;
+      const dropCost = getMinDropCost(initialMasks[index] ?? 0, terms);
+      if (this.canRank(header, editCost + dropCost, minGapCost)) {
+        this.addName(segment, names[index] ?? 0, header, terms);
       }
-
-      const entryNumber = segment.entryNumbers[name] ?? 0;
-      ranking.addMatch({ segment, name, entryNumber, tier, score });
-      this.maxGuessScore =
-        this.limits.maxGuessScore ??
-        Math.min(this.maxGuessScore, score + SCORE_MARGIN);
     }
+  }
+
+  private canRank(header: number, guessCost: number, gapCost: number) {
+    const index =
+      getTypeIndex(header) * TIER_COUNT + getTier(guessCost, gapCost);
+    return (
+      guessCost <= this.limits.maxGuessCost &&
+      getScore(header, guessCost, gapCost) <= (this.maxScores[index] ?? 0)
+    );
+  }
+
+  private addName(
+    segment: Segment,
+    name: number,
+    header: number,
+    terms: Term[],
+  ) {
+    const { guessCost, gapCost, inexactCount } = compareName(
+      segment,
+      name,
+      getKeyWordCount(header),
+      terms,
+    );
+    if (
+      !this.canRank(header, guessCost, gapCost) ||
+      isReplaced(this.segments, segment, name)
+    ) {
+      return;
+    }
+
+    const score = getScore(header, guessCost, gapCost);
+    this.rankings[getTypeIndex(header)]?.addMatch({
+      segment,
+      name,
+      entryNumber: segment.entryNumbers[name] ?? 0,
+      tier: getTier(guessCost, gapCost),
+      score,
+      inexactCount,
+    });
+    this.maxGuessScore =
+      this.limits.maxGuessScore ??
+      Math.min(this.maxGuessScore, score + SCORE_MARGIN);
+    this.updateMaxScores();
+  }
+
+  private updateMaxScores() {
+    this.rankings.forEach((ranking, typeIndex) => {
+      for (let tier = 0; tier < TIER_COUNT; tier++) {
+        this.maxScores[typeIndex * TIER_COUNT + tier] = Math.min(
+          ranking.getMaxScore(tier),
+          tier === TIERS.guess ? this.maxGuessScore : Infinity,
+        );
+      }
+    });
   }
 }
 
@@ -131,10 +157,5 @@ export function collectMatches(
       collector.scanReading(segment, terms);
     }
   }
-  return collector.rankings.map(({ matches }) =>
-    matches.filter(
-      match =>
-        match.tier !== TIERS.guess || match.score <= collector.maxGuessScore,
-    ),
-  );
+  return collector.listMatches();
 }

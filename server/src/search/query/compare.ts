@@ -17,7 +17,7 @@ export function getGapCost(inexactCount: number, unmatchedCount: number) {
 }
 
 /** Returns the cost of the `terms` that no name with `initialMask` can match. */
-export function getMinGuessCost(initialMask: number, terms: Term[]) {
+export function getMinDropCost(initialMask: number, terms: Term[]) {
   let cost = 0;
   for (const term of terms) {
     if (!(term.initialMask & initialMask)) cost += term.dropCost;
@@ -91,5 +91,9 @@ export function compareName(
 
   const hasArticle = keyWordCount < wordCount;
   if (hasArticle && !(usedPositions & 1)) unmatchedCount--;
-  return { guessCost, gapCost: getGapCost(inexactCount, unmatchedCount) };
+  return {
+    guessCost,
+    inexactCount,
+    gapCost: getGapCost(inexactCount, unmatchedCount),
+  };
 }

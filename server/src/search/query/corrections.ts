@@ -9,6 +9,8 @@ export interface WordRange extends NodeRange {
   isPrefix: boolean;
 }
 
+const MIN_PREFIX_LENGTH = 3;
+
 const matrix = new EditDistanceMatrix();
 
 /** Nearly every short prefix is within two typos, so the first letters get a smaller allowance. */
@@ -79,7 +81,13 @@ export function findSimilarWords(
         addRange(node, node + 1, prefixCost, true);
       } else if (cost <= maxCost) addRange(node, node + 1, cost, false);
       if (end > node + 1) {
-        visitChildren(node, letter, depth + 1, Math.min(prefixCost, cost));
+        const canBePrefix = depth + 1 >= MIN_PREFIX_LENGTH;
+        visitChildren(
+          node,
+          letter,
+          depth + 1,
+          canBePrefix ? Math.min(prefixCost, cost) : prefixCost,
+        );
       }
     }
   }

@@ -23,6 +23,15 @@ function getMatchId({ segment, name }: Match) {
   return getTargetId(segment, name);
 }
 
+/** A whole name gives way only to a far more popular name that has the same words. */
+function findTopMatch(matches: Match[]) {
+  const hasWholeName = matches.some(match => match.tier === TIERS.wholeName);
+  const candidates = matches.filter(
+    match => !hasWholeName || match.inexactCount === 0,
+  );
+  return sortBy(candidates, isGuess, 'score')[0];
+}
+
 /** Returns the ids of the requested page of each group, and how the groups rank against each other. */
 export function findPages(
   segments: Segment[],
@@ -43,11 +52,7 @@ export function findPages(
     return { type, name, ...toPage(rows, offset, pageSize) };
   });
 
-  const [top] = sortBy(
-    pages.flatMap(page => page.items),
-    isGuess,
-    'score',
-  );
+  const top = findTopMatch(pages.flatMap(page => page.items));
   const topPage = pages.find(
     page => offset === 0 && top && page.items.includes(top),
   );

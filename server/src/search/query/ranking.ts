@@ -1,4 +1,7 @@
+import { getPrior } from '../indexing/postings';
 import type { Segment } from '../indexing/segment';
+
+const GUESS_WEIGHT = 1.5;
 
 export const TIERS = { wholeName: 0, asTyped: 1, guess: 2 };
 
@@ -9,6 +12,16 @@ export interface Match {
   tier: number;
   /** The costs less the logarithm of popularity, so lower is better. */
   score: number;
+  inexactCount: number;
+}
+
+export function getTier(guessCost: number, gapCost: number) {
+  if (guessCost > 0) return TIERS.guess;
+  return gapCost > 0 ? TIERS.asTyped : TIERS.wholeName;
+}
+
+export function getScore(header: number, guessCost: number, gapCost: number) {
+  return GUESS_WEIGHT * guessCost + gapCost - getPrior(header);
 }
 
 function compareMatches(a: Match, b: Match) {
@@ -18,15 +31,14 @@ function compareMatches(a: Match, b: Match) {
 /** The best entries of one type, each by its best name. */
 export class Ranking {
   readonly matches: Match[] = [];
-  private worst?: Match;
 
   constructor(private readonly maxCount: number) {}
 
-  hasRoomFor(tier: number, score: number) {
-    const { worst } = this;
-    return (
-      !worst || (tier === worst.tier ? score <= worst.score : tier < worst.tier)
-    );
+  /** Returns the highest score with which a match of `tier` is kept. */
+  getMaxScore(tier: number) {
+    const last = this.matches[this.maxCount - 1];
+    if (!last || tier < last.tier) return Infinity;
+    return tier === last.tier ? last.score : -Infinity;
   }
 
   addMatch(match: Match) {
@@ -39,6 +51,5 @@ export class Ranking {
     );
     matches.splice(index + 1, 0, match);
     matches.splice(maxCount);
-    this.worst = matches[maxCount - 1];
   }
 }

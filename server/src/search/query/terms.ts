@@ -9,8 +9,8 @@ import { findSimilarWords, type WordRange } from './corrections';
 const DROPPED_WORD_COST = 9;
 export const DROPPED_FILLER_COST = 2;
 export const MAX_GUESS_COST = 2 * DROPPED_WORD_COST + TYPO_COST;
-/** A word of this many names is probably spelt right. */
-const COMMON_WORD_COUNT = 10;
+/** A word that so few names have may be a misspelling that happens to exist. */
+const MAX_RARE_WORD_COUNT = 2;
 const MIN_CORRECTABLE_QUERY_LENGTH = 4;
 const CORRECTABLE_WORD = /^\D{3,}$/;
 const YEAR = /^(18|19|20)\d\d$/;
@@ -60,24 +60,26 @@ export function findCompletions(
   ];
 }
 
-function getMaxEditCost(
-  { trie, postings }: Segment,
-  word: string,
-  queryLength: number,
-) {
-  if (
-    !CORRECTABLE_WORD.test(word) ||
-    FILLER_WORDS.has(word) ||
-    queryLength < MIN_CORRECTABLE_QUERY_LENGTH
-  ) {
-    return 0;
-  }
-  const isCommon =
-    countPostings(postings, findNode(trie, word)) >= COMMON_WORD_COUNT;
-  return Math.min(
-    queryLength - 1,
-    isCommon ? TYPO_COST : clamp(word.length, TYPO_COST, 2 * TYPO_COST),
-  );
+/** The rarest words are the likeliest to be wrong, and an unknown one accounts for the query's typo. */
+function listMaxEditCosts({ trie, postings }: Segment, words: string[]) {
+  const queryLength = words.join('').length;
+  const isCorrectable = (word: string) =>
+    queryLength >= MIN_CORRECTABLE_QUERY_LENGTH &&
+    CORRECTABLE_WORD.test(word) &&
+    !FILLER_WORDS.has(word);
+  const countNames = (word: string) =>
+    countPostings(postings, findNode(trie, word));
+  const lowestCount = Math.min(...words.filter(isCorrectable).map(countNames));
+  return words.map(word => {
+    if (!isCorrectable(word)) return 0;
+    if (countNames(word) > Math.max(lowestCount, MAX_RARE_WORD_COUNT)) {
+      return lowestCount === 0 ? TYPO_COST - 1 : TYPO_COST;
+    }
+    return Math.min(
+      queryLength - 1,
+      clamp(word.length, TYPO_COST, 2 * TYPO_COST),
+    );
+  });
 }
 
 /** Returns a term for each of `words`, with the corrections that cost up to `maxGuessCost`. */
@@ -86,17 +88,12 @@ export function createTypedTerms(
   words: string[],
   maxGuessCost: number,
 ) {
-  const queryLength = words.join('').length;
+  const maxEditCosts = maxGuessCost > 0 ? listMaxEditCosts(segment, words) : [];
   return words.map((word, index) => {
-    const maxCost = Math.min(
-      maxGuessCost,
-      getMaxEditCost(segment, word, queryLength),
-    );
+    const maxCost = Math.min(maxGuessCost, maxEditCosts[index] ?? 0);
     // Only the last word can be both misspelt and unfinished.
     const maxPrefixCost =
-      index === words.length - 1
-        ? Math.min(maxCost, TYPO_COST, word.length)
-        : 0;
+      index === words.length - 1 ? Math.min(maxCost, TYPO_COST) : 0;
     const ranges =
       maxCost > 0
         ? findSimilarWords(segment.trie, word, maxCost, maxPrefixCost)

@@ -2,10 +2,11 @@
 export const TYPO_COST = 4;
 export const SWAP_COST = 3;
 const SOUND_ALIKE_COST = 2;
-const DOUBLED_LETTER_COST = 1;
+const UNHEARD_LETTER_COST = 1;
 
 const SOUND_GROUPS = 'aeiouy ckqg cszx kx fpvb vw uw dt mn gj jy jh'.split(' ');
-const SILENT_LETTERS = 'aeiouyhw';
+const DIGRAPHS = ['ch', 'ck', 'gh', 'ph', 'th'];
+const WEAK_LETTERS = 'aeiouyhw';
 const ASCII_SIZE = 128;
 
 function soundsAlike(a: string, b: string) {
@@ -60,8 +61,10 @@ export const REPLACEMENTS = new CostTable((letter, other) =>
 
 /** For a letter that only one of two words has, given the letter before it. */
 export const OMISSIONS = new CostTable((letter, previous) => {
-  if (letter === previous) return DOUBLED_LETTER_COST;
-  return SILENT_LETTERS.includes(letter) || soundsAlike(letter, previous)
+  if (letter === previous || DIGRAPHS.includes(previous + letter)) {
+    return UNHEARD_LETTER_COST;
+  }
+  return WEAK_LETTERS.includes(letter) || soundsAlike(letter, previous)
     ? SOUND_ALIKE_COST
     : TYPO_COST;
 });
