@@ -15,7 +15,10 @@ function toMatch(films: FilmIdentity[], isCertain = films.length === 1): Match {
   if (films.length === 0) return { status: 'unmatched', film_ids: [] };
   return {
     status: isCertain ? 'matched' : 'ambiguous',
-    film_ids: films.map(film => film.id).sort().slice(0, MAX_CANDIDATES),
+    film_ids: films
+      .map(film => film.id)
+      .sort()
+      .slice(0, MAX_CANDIDATES),
   };
 }
 
