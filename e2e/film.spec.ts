@@ -185,4 +185,10 @@ test.describe('a film with 200 crew', () => {
     await expect(app.getText('Crew (200)')).toBeVisible();
     await scrollUntilVisible(app.getButton('Hand 198 Grip'), 5000);
   });
+
+  test('is searched by job', async ({ app, page }) => {
+    await app.signIn('/film/Epic/crew');
+    await page.getByRole('searchbox').fill('compos');
+    await expect(app.getButton(/^Hand \d+/)).toHaveText([/Hand 100/]);
+  });
 });

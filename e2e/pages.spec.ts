@@ -42,6 +42,14 @@ test('a month heading stays in view while its entries scroll', async ({
   await expect(app.getText('January 2027').last()).toBeInViewport();
 });
 
+test('the calendar sheet states its limits', async ({ app, page }) => {
+  await app.signIn('/settings');
+  await app.pressButton(/^Add to your calendar/);
+  await expect(page.getByRole('dialog')).toContainText(
+    /only on a computer.*to refresh.*without an exact day are left out/,
+  );
+});
+
 test('the calendar address works until it is turned off', async ({
   app,
   request,

@@ -53,7 +53,7 @@ test.each([
 });
 
 test.each([
-  ['The Long Thaw', 'TT'],
+  ['The Long Thaw', 'LT'],
   ['"Gulls" (Again)', 'GA'],
   ['Salt & ...', 'S'],
   ['겨울', '겨'],

@@ -114,10 +114,6 @@ export function Sheet({ title, onDismiss, children }: Props) {
   );
 }
 
-export function useCloseSheet() {
-  return closeSheet;
-}
-
 const styles = StyleSheet.create({
   background: {
     pointerEvents: 'none',

@@ -23,19 +23,21 @@ export function groupCreditsByPerson(credits: readonly Credit[]) {
   return [...people.values()];
 }
 
-/** Returns a List row with the person's characters, or else their jobs. */
-export function renderCreditRow({
-  person_id,
-  name,
-  photo_url,
-  credits,
-}: CreditedPerson) {
-  const characters = credits.flatMap(credit => credit.characters);
+/** Names the person's characters, or else their jobs. */
+export function formatCreditCaption({ credits }: CreditedPerson) {
+  return (
+    credits.flatMap(credit => credit.characters).join(' / ') ||
+    formatJobs(credits)
+  );
+}
+
+export function renderCreditRow(person: CreditedPerson) {
+  const { person_id, name, photo_url } = person;
   return (
     <FollowRow
       key={person_id}
       target={createFollow('person', person_id, name, photo_url)}
-      caption={characters.join(' / ') || formatJobs(credits)}
+      caption={formatCreditCaption(person)}
       isQuiet
     />
   );

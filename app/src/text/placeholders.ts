@@ -1,5 +1,6 @@
 import sumBy from 'lodash/sumBy';
 
+const LEADING_ARTICLE = /^The /;
 const LEADING_PUNCTUATION = /^[!-/:-@[-`{-~¡«¿–-…]+/;
 // Scripts from the CJK radicals onwards may wrap between any two characters.
 const WORD_PATTERN = /[^\s\u2e80-\ud7ff]+|\S/g;
@@ -10,6 +11,7 @@ export const MAX_TITLE_LINES = 5;
 export function formatInitials(name: string) {
   // Spreading splits by code point, which keeps a character outside the BMP whole.
   const letters = name
+    .replace(LEADING_ARTICLE, '')
     .split(/\s+/)
     .flatMap(word => [...word.replace(LEADING_PUNCTUATION, '')].slice(0, 1));
   return (letters.length > 1 ? [letters[0], letters.at(-1)] : letters)

@@ -71,7 +71,7 @@ export const EntryRow = memo(function EntryRow({
           url={entry.poster_thumbnail_url}
           style={styles.poster}
         />
-        <View style={tw`flex-1 gap-0.5`}>
+        <View style={tw`flex-1 gap-0.5 pl-3`}>
           <Text variant="label" numberOfLines={2}>
             {entry.title}
           </Text>
@@ -117,7 +117,6 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
     padding: space.sm,
     borderRadius: radius.card,
     backgroundColor: palette.card,

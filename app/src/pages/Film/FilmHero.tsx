@@ -1,20 +1,38 @@
 import { type FilmDetail, formatCount, joinLabels } from '@forereel/core';
-import { StyleSheet, View } from 'react-native';
+import clamp from 'lodash/clamp';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import tw from 'twrnc';
 import { Icon } from '@/components/Icon';
 import { Poster } from '@/components/Poster';
 import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
-import { layout, palette, radius, space } from '@/constants/theme';
+import { layout, palette, radius, space, typography } from '@/constants/theme';
 import { useDateLocale } from '@/hooks/useStore';
 import { formatCountdownTag, formatRuntime } from '@/text/films';
+import { fitTitleFontSize } from '@/text/placeholders';
 import { Directors } from './Directors';
 
 const POSTER_WIDTH = '37%';
-const LONG_TITLE_LENGTH = 32;
+// The share of the page that the margins and the poster leave.
+const TITLE_WIDTH_RATIO = 0.52;
+const MIN_TITLE_FONT_SIZE = 16;
+
+/** Shrinks a long title, or one with a long word, to fit beside the poster. */
+function useTitleFontSize(title: string) {
+  const pageWidth = Math.min(
+    useWindowDimensions().width,
+    layout.maxContentWidth,
+  );
+  return clamp(
+    fitTitleFontSize(title, pageWidth * TITLE_WIDTH_RATIO) ?? 0,
+    MIN_TITLE_FONT_SIZE,
+    typography.pageTitle.fontSize,
+  );
+}
 
 export function FilmHero({ film }: { film: FilmDetail }) {
   const { today } = useDateLocale();
+  const titleFontSize = useTitleFontSize(film.title);
   const facts = joinLabels(
     film.year,
     film.runtime_min && formatRuntime(film.runtime_min),
@@ -31,10 +49,9 @@ export function FilmHero({ film }: { film: FilmDetail }) {
       <View style={tw`flex-1 gap-1`}>
         <Text
           role="heading"
-          variant={
-            film.title.length > LONG_TITLE_LENGTH ? 'section' : 'pageTitle'
-          }
+          variant="pageTitle"
           maxFontSizeMultiplier={1.4}
+          style={{ fontSize: titleFontSize, lineHeight: titleFontSize * 1.2 }}
         >
           {film.title}
         </Text>

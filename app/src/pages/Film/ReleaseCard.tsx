@@ -27,8 +27,11 @@ function NoLocalDateRow({ film }: { film: FilmDetail }) {
   return (
     <DetailRow
       {...EVENT_STYLES.theatrical}
-      label={formatCinemaLabel(film.country)}
-      note={foreignRelease && 'No local date announced'}
+      label={
+        foreignRelease
+          ? 'No local date announced'
+          : formatCinemaLabel(film.country)
+      }
       value={foreignRelease ?? undatedValue}
     />
   );

@@ -2,7 +2,6 @@ import {
   type DateLocale,
   type Filmography,
   type FilmographyItem,
-  joinLabels,
 } from '@forereel/core';
 import uniqBy from 'lodash/uniqBy';
 import { Card } from '@/components/Card';
@@ -20,7 +19,7 @@ export function renderFilmography(pages: Filmography[], locale: DateLocale) {
     'id',
   );
   const formatCaption = (film: FilmographyItem) =>
-    joinLabels(formatShortRelease(film, locale), formatJobs(film.credits));
+    `${formatShortRelease(film, locale)}\n${formatJobs(film.credits)}`.trim();
   return [
     <SectionTitle key="upcoming" title="Upcoming" />,
     upcomingFilms.length === 0 && (
