@@ -8,11 +8,8 @@ import type { FilmFlag } from '@/hooks/useFilmFlag';
 import { useDateLocale, useStoreSelector } from '@/hooks/useStore';
 import { selectLibrary, selectSettings } from '@/store/selectors';
 import { formatDigitalRelease, formatShortRelease } from '@/text/films';
-import {
-  filterByName,
-  type ListOptions,
-  sortLibraryFilms,
-} from './listOptions';
+import { filterByName } from '@/text/filtering';
+import { type ListOptions, sortLibraryFilms } from './listOptions';
 import { NoMatches } from './NoMatches';
 import { SavedToolbar } from './SavedToolbar';
 

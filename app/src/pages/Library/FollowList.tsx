@@ -11,10 +11,10 @@ import {
   selectUpcomingFeedItems,
 } from '@/store/selectors';
 import { getTargetKey } from '@/store/writes';
+import { filterByName } from '@/text/filtering';
 import { FollowCard } from './FollowCard';
 import { FreeLimitMeter } from './FreeLimitMeter';
 import {
-  filterByName,
   type LibrarySort,
   type ListOptions,
   sortLibraryFilms,
