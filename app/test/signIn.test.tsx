@@ -3,7 +3,7 @@ import {
   AppleAuthenticationButton,
   signInAsync,
 } from 'expo-apple-authentication';
-import { AccessibilityInfo, Button, Linking, Platform } from 'react-native';
+import { AccessibilityInfo, Button, Platform } from 'react-native';
 import { appleSignIn } from '../device/appleSignIn';
 import {
   createErrorResponse,
@@ -17,6 +17,15 @@ import {
   pressButton,
 } from './support/phone';
 import { SESSION } from './support/responses';
+import {
+  EMAIL,
+  enterCode,
+  FEED_TEXT,
+  launchWelcome,
+  openUrl,
+  requestMail,
+  SIGN_IN_URL,
+} from './support/signIn';
 
 jest.mock('expo-apple-authentication');
 jest.mock('expo-crypto', () => ({
@@ -25,41 +34,7 @@ jest.mock('expo-crypto', () => ({
   digestStringAsync: jest.fn(),
 }));
 
-const EMAIL = 'ana@example.com';
-const FEED_TEXT = 'Coming Soon';
-const FILM_TEXT = 'The last crossing.';
-const SIGN_IN_URL = 'https://api.forereel.example/auth/link?token=link-token';
-
 beforeEach(() => jest.clearAllMocks());
-
-async function launchWelcome(overrides = {}) {
-  const phone = await createPhone(overrides);
-  phone.server.handlers['POST /auth/verify'] = () => SESSION;
-  phone.launchApp();
-  await screen.findByLabelText('Email address');
-  return phone;
-}
-
-async function requestMail() {
-  fireEvent.changeText(await screen.findByLabelText('Email address'), EMAIL);
-  await pressButton('Email me a sign-in link');
-}
-
-async function enterCode() {
-  fireEvent.changeText(
-    await screen.findByLabelText('Six-digit code'),
-    '123456',
-  );
-}
-
-function openUrl(url: string) {
-  return act(async () => {
-    for (const [, listener] of jest.mocked(Linking.addEventListener).mock
-      .calls) {
-      listener({ url });
-    }
-  });
-}
 
 /** Returns a handler that fails with `failure` once, and then signs in. */
 function failOnce(failure) {
@@ -193,41 +168,6 @@ test('a refused address is shown, and announced to VoiceOver', async () => {
   expect(calls.map(([message]) => message)).toEqual(
     Platform.OS === 'ios' ? ['Check it.'] : [],
   );
-});
-
-describe('a film link', () => {
-  test.each(['forereel://film/film', 'https://example.com/api/open/film/film'])(
-    '%s opens after a restart and a sign-in',
-    async url => {
-      const { restartApp } = await launchWelcome();
-      await openUrl(url);
-      await requestMail();
-      await restartApp();
-      await enterCode();
-      await expectText(FILM_TEXT);
-    },
-  );
-
-  test('is not displaced by the sign-in link', async () => {
-    await launchWelcome();
-    await openUrl('forereel://film/film');
-    await openUrl(SIGN_IN_URL);
-    await expectText(FILM_TEXT);
-  });
-
-  test('with a malformed id leads to the Feed', async () => {
-    await launchWelcome();
-    await openUrl('forereel://film/%E0');
-    await openUrl(SIGN_IN_URL);
-    await expectText(FEED_TEXT);
-  });
-
-  test('over https opens at once when signed in', async () => {
-    await (await createPhone()).launchSignedIn();
-    await expectText(FEED_TEXT);
-    await openUrl('https://api.forereel.example/open/film/film');
-    await expectText(FILM_TEXT);
-  });
 });
 
 describe('Country setup', () => {

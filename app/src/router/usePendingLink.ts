@@ -2,6 +2,7 @@ import { findFocusedRoute, useLinkTo } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { Linking } from 'react-native';
 import { useStoreDispatch, useStoreSelector } from '@/hooks/useStore';
+import { selectIsSessionExpired } from '@/store/slices/session';
 import { signInChanged } from '@/store/slices/signIn';
 import { linking } from './linking';
 
@@ -22,14 +23,19 @@ export function usePendingLink(canOpenPages: boolean) {
   const dispatch = useStoreDispatch();
   const openPath = useLinkTo();
   const pendingPath = useStoreSelector(state => state.signIn.pendingPath);
+  const isSessionExpired = useStoreSelector(selectIsSessionExpired);
 
   const holdLink = useEffectEvent((url: string | null) => {
     const path = url && !canOpenPages && findPagePath(url);
     if (path) dispatch(signInChanged({ pendingPath: path }));
   });
 
+  // A launch learns that its session has expired only after it has opened the link.
   useEffect(() => {
     Linking.getInitialURL().then(url => holdLink(url));
+  }, [isSessionExpired]);
+
+  useEffect(() => {
     const subscription = Linking.addEventListener('url', ({ url }) =>
       holdLink(url),
     );

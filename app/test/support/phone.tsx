@@ -48,11 +48,13 @@ export async function createPhone(overrides = {}) {
       await store.dispatch(syncWithServer());
       await jest.advanceTimersByTimeAsync(100);
       launchApp();
+      await advanceTime(0);
     },
     async restartApp() {
       await advanceTime(100);
       screen.unmount();
       launchApp();
+      await advanceTime(0);
     },
   };
 }

@@ -11,7 +11,7 @@ export interface ViewerRow {
 }
 
 /** The ViewerRow columns of the `settings` row. */
-export function selectViewerColumns(_now?: Date) {
+export function selectViewerColumns() {
   return sql`settings.user_id, settings.country, settings.timezone, ${selectIsPro()} as is_pro`;
 }
 
