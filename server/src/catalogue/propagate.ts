@@ -44,7 +44,7 @@ export async function propagateChanges(run: ImportRun) {
     await carryAlertsAcrossMerges(transaction);
     await moveUserRows(transaction);
   }
-  await recordFilmChanges(transaction);
+  await recordFilmChanges(transaction, run.now);
   return { searchDurationMs };
 }
 
@@ -59,6 +59,6 @@ export async function previewImpact(run: ImportRun): Promise<UserImpact> {
   await transaction.deleteFrom('film_changes').execute();
   await carryAlertsAcrossMerges(transaction);
   await moveUserRows(transaction);
-  await queueFilmChanges(transaction);
+  await queueFilmChanges(transaction, now);
   return { ...userRowCounts, ...(await countQueuedAlerts(transaction, now)) };
 }
