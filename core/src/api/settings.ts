@@ -53,9 +53,7 @@ export const settingsUpdateSchema = settingsSchema
   .partial();
 
 export const servicesSchema = z.object({
-  items: z.array(
-    z.object({ name: z.string(), logo_url: z.string().nullable() }),
-  ),
+  items: z.array(z.object({ name: z.string() })),
 });
 
 export type StreamingServices = z.infer<typeof servicesSchema>;

@@ -64,7 +64,9 @@ export function registerAlertRoutes(api: Api, context: ServerContext) {
         response: { 200: servicesSchema },
       },
     },
-    ({ viewer }) => listStreamingServices(context, viewer.country),
+    async ({ viewer }) => ({
+      items: await listStreamingServices(context.db, viewer.country),
+    }),
   );
 
   api.put(

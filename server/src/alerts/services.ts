@@ -1,33 +1,15 @@
-import { STREAMING_OFFER_KINDS, type StreamingServices } from '@forereel/core';
-import type { ServerContext } from '../context';
-import { getMediaUrl } from '../media/urls';
+import { STREAMING_OFFER_KINDS } from '@forereel/core';
+import type { Database } from '../database/connection';
 
 /** Lists the services that stream films in `country`, the largest first. */
-export async function listStreamingServices(
-  { db, config }: ServerContext,
-  country: string,
-): Promise<StreamingServices> {
-  const services = db
+export function listStreamingServices(db: Database, country: string) {
+  return db
     .selectFrom('watch_offers')
-    .select(({ fn }) => [
-      'service_name as name',
-      fn.max('logo_url').as('logo_path'),
-      fn.countAll().as('offer_count'),
-    ])
+    .select('service_name as name')
     .where('country', '=', country)
     .where('kind', 'in', STREAMING_OFFER_KINDS)
-    .groupBy('service_name');
-  const rows = await db
-    .selectFrom(services.as('service'))
-    .leftJoin('media_files as logo', 'logo.path', 'service.logo_path')
-    .select(['service.name', 'logo.file_name'])
-    .orderBy('offer_count', 'desc')
+    .groupBy('service_name')
+    .orderBy(({ fn }) => fn.countAll(), 'desc')
     .orderBy('name')
     .execute();
-  return {
-    items: rows.map(({ name, file_name }) => ({
-      name,
-      logo_url: getMediaUrl(config, 'thumbnail', file_name),
-    })),
-  };
 }

@@ -157,6 +157,34 @@ describe('countdown reminders', () => {
   });
 });
 
+describe('GET /reminders?current=true', () => {
+  let user: TestUser;
+  const listCurrent = async () =>
+    (await user.get('/reminders?current=true')).items;
+
+  beforeEach(async () => {
+    await importDate(server, getDay(2));
+    user = await createFollower(server);
+    server.setTime(`${getDay(1)}T10:00:00Z`);
+    await server.runJobs();
+  });
+
+  test('lists a due reminder with the future ones', async () => {
+    expect(await listCurrent()).toMatchObject([
+      { kind: 'd1', release_date: getDay(2) },
+      { kind: 'd0' },
+    ]);
+  });
+
+  test('omits a reminder that a correction has replaced', async () => {
+    await importDate(server, '2027-06');
+    await server.runJobs();
+    expect(await listCurrent()).toMatchObject([
+      { kind: 'date_changed', release_date: null },
+    ]);
+  });
+});
+
 describe('Pro', () => {
   let user: TestUser;
 

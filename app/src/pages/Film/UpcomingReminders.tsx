@@ -1,4 +1,5 @@
 import type { FilmDetail, ReminderKind } from '@forereel/core';
+import { shallowEqual } from 'react-redux';
 import tw from 'twrnc';
 import { Card } from '@/components/Card';
 import { DetailRow } from '@/components/DetailRow';
@@ -7,7 +8,7 @@ import { SectionTitle } from '@/components/SectionTitle';
 import { ALERT_STYLES, COUNTDOWN_LABELS } from '@/constants/alerts';
 import { useEnableNotifications } from '@/hooks/useEnableNotifications';
 import { useDateLocale, useStoreSelector } from '@/hooks/useStore';
-import { selectExcludedFilmIds } from '@/store/selectors';
+import { selectFilmReminders } from '@/store/selectors';
 import { formatLocalTime } from '@/text/films';
 
 const REMINDER_LABELS: Record<ReminderKind, string> = {
@@ -27,10 +28,11 @@ export function UpcomingReminders({ film }: { film: FilmDetail }) {
   const isDenied = useStoreSelector(
     state => state.device.permission === 'denied',
   );
-  const isExcluded = useStoreSelector(state =>
-    selectExcludedFilmIds(state).has(film.id),
+  const reminders = useStoreSelector(
+    state => selectFilmReminders(state, film),
+    shallowEqual,
   );
-  if (isExcluded || film.reminders.length === 0) return null;
+  if (reminders.length === 0) return null;
 
   return (
     <>
@@ -48,7 +50,7 @@ export function UpcomingReminders({ film }: { film: FilmDetail }) {
           </>
         )}
         {!isDenied &&
-          film.reminders.map(reminder => (
+          reminders.map(reminder => (
             <DetailRow
               key={`${reminder.kind} ${reminder.at}`}
               {...ALERT_STYLES[reminder.kind]}

@@ -5,7 +5,6 @@ import { useState } from 'react';
 import tw from 'twrnc';
 import { EmptyState } from '@/components/EmptyState';
 import { OptionRow } from '@/components/OptionRow';
-import { QueryFallback } from '@/components/QueryFallback';
 import { Sheet } from '@/components/Sheet';
 import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
@@ -23,16 +22,22 @@ function ServiceOptions({
   // Earlier picks stay on top, including those that the country does not have.
   const [initialServices] = useState(services);
 
+  if (query.error && !query.isFetching) {
+    return (
+      <EmptyState
+        isError
+        icon="alert-circle-outline"
+        title="The services did not load"
+        message={query.error.message}
+        action={{ label: 'Retry', onPress: query.refetch }}
+      />
+    );
+  }
   if (!query.data) {
     return (
-      <QueryFallback
-        query={query}
-        skeleton={
-          <Skeleton count={5}>
-            <SkeletonBlock height={layout.touchTarget} />
-          </Skeleton>
-        }
-      />
+      <Skeleton count={5}>
+        <SkeletonBlock height={layout.touchTarget} />
+      </Skeleton>
     );
   }
   const names = union(
