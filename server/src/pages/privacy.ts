@@ -24,7 +24,7 @@ function renderPolicy({ PUBLIC_URL, OPERATOR_NAME, OPERATOR_CONTACT }: Config) {
     <p>Records whose time is up are erased once a day. Your IP address is held in memory to limit requests, and Forereel writes neither it nor your email address to its logs.</p>
 
     <h2>On your phone</h2>
-    <p>The app keeps your account details, lists, recent searches and the pages you opened, so that it works offline. Signing out removes them, and keeps only a change or purchase that has not reached us yet.</p>
+    <p>The app keeps your account details, lists, recent searches and the pages you opened, so that it works offline. Signing out removes them, and keeps only a change or purchase that has not reached us yet. Pictures, and a file that you export, stay in the app’s cache until your phone clears it.</p>
     <p>We do not store what you search for, or a list file that you import.</p>
 
     <h2>Who else handles it</h2>

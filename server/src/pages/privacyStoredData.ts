@@ -41,7 +41,7 @@ export const STORED_DATA: StoredData[] = [
   {
     title: 'Your alerts',
     description:
-      'The alerts planned for you and sent to you, when you read them, and the dates that you were last shown.',
+      'The alerts planned for you and sent to you, whether you read them, and the dates that you were last shown.',
     retention: `An alert is kept for ${formatDays(ALERT_RETENTION_MS)} after it was due, or ${formatDays(CANCELLED_REMINDER_RETENTION_MS)} if it was cancelled. A film’s dates are kept until its alerts are gone and it has had no date for a year.`,
     tables: ['reminders', 'known_facts'],
   },
@@ -62,7 +62,7 @@ export const STORED_DATA: StoredData[] = [
   {
     title: 'Sign in with Apple',
     description:
-      'If you use it, Apple’s id for you and a token with which we can end the connection.',
+      'If you use it, Apple’s id for you, when you last signed in with it, and a token with which we can end the connection.',
     retention: `Kept until you delete your account and Apple has ended the connection, at most ${formatDays(APPLE_REVOCATION_RETENTION_MS)} later.`,
     tables: ['apple_requests'],
   },
