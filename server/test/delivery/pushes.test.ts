@@ -8,6 +8,7 @@ import {
   createSaleRow,
   deliverAlerts,
   importDate,
+  listPendingKinds,
 } from '../support/films';
 import { setUpServer } from '../support/fixtures';
 import { getDay, START_TIME, type TestUser } from '../support/server';
@@ -132,6 +133,18 @@ describe('an expired reminder', () => {
   test('gives way to a later one that is still true', async () => {
     expect(await listInboxKindsAt(`${getDay(5)}T10:00:00Z`)).toEqual(['d0']);
     expect(server.pushes).toHaveLength(1);
+  });
+
+  test('of a coming sale gives way to the sale', async () => {
+    await user.follow('film', 'film');
+    await server.importRows({
+      ticket_sales: [createSaleRow(`${getDay(1)}T10:00:00Z`)],
+    });
+    await server.runJobs();
+    expect(await listPendingKinds(user)).toContain('tickets_soon');
+    expect(await listInboxKindsAt(`${getDay(1)}T11:00:00Z`)).toEqual([
+      'tickets',
+    ]);
   });
 
   test('stays in the inbox when only its push failed', async () => {

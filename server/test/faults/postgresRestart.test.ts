@@ -93,6 +93,7 @@ describe('a PostgreSQL restart', async () => {
 
   test('does not end the scheduled jobs', async () => {
     await startProcess();
+    await db.deleteFrom('devices').execute();
     await db
       .updateTable('sessions')
       .set({ expires_at: new Date(0) })
