@@ -1,7 +1,11 @@
-import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createErrorResponse } from './support/mockServer';
-import { createPhone, expectText } from './support/phone';
+import {
+  advanceTime,
+  createPhone,
+  expectText,
+  pressButton,
+} from './support/phone';
 import { SESSION } from './support/responses';
 import {
   enterCode,
@@ -14,19 +18,33 @@ import {
 
 const FILM_TEXT = 'The last crossing.';
 
-beforeEach(() => jest.clearAllMocks());
+let consoleError;
+beforeEach(() => {
+  jest.clearAllMocks();
+  // In development, React Navigation logs a link to a page that is not mounted.
+  consoleError = jest.spyOn(console, 'error').mockImplementation();
+});
+afterEach(() => {
+  consoleError.mockRestore();
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
+});
+
+async function launchWithExpiredSession(initialUrl: string | null = null) {
+  const { server, launchSignedIn, restartApp } = await createPhone();
+  await launchSignedIn();
+  server.handlers['*'] = ({ request }) => {
+    if (request.url.endsWith('/auth/email')) return {};
+    if (!request.url.endsWith('/auth/verify')) {
+      return createErrorResponse('unauthorized');
+    }
+    delete server.handlers['*'];
+    return SESSION;
+  };
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(initialUrl);
+  await restartApp();
+}
 
 describe('a film link', () => {
-  let consoleError;
-  beforeEach(() => {
-    // In development, React Navigation logs a link to a page that is not mounted.
-    consoleError = jest.spyOn(console, 'error').mockImplementation();
-  });
-  afterEach(() => {
-    consoleError.mockRestore();
-    jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
-  });
-
   test.each(['forereel://film/film', 'https://example.com/api/open/film/film'])(
     '%s opens after a restart and a sign-in',
     async url => {
@@ -47,16 +65,7 @@ describe('a film link', () => {
   });
 
   test('that launches the app with an expired session opens after sign-in', async () => {
-    const { server, launchSignedIn, restartApp } = await createPhone();
-    await launchSignedIn();
-    server.handlers['*'] = () => createErrorResponse('unauthorized');
-    jest
-      .mocked(Linking.getInitialURL)
-      .mockResolvedValue('forereel://film/film');
-    await restartApp();
-    await screen.findByLabelText('Email address');
-    delete server.handlers['*'];
-    server.handlers['POST /auth/verify'] = () => SESSION;
+    await launchWithExpiredSession('forereel://film/film');
     await requestMail();
     await enterCode();
     await expectText(FILM_TEXT);
@@ -74,5 +83,27 @@ describe('a film link', () => {
     await expectText(FEED_TEXT);
     await openUrl('https://api.forereel.example/open/film/film');
     await expectText(FILM_TEXT);
+  });
+});
+
+describe('with an expired session, a sign-in link', () => {
+  async function expectSignedIn() {
+    await pressButton('Settings');
+    await expectText('Delete account');
+  }
+
+  test('works while browsing saved data', async () => {
+    await launchWithExpiredSession();
+    await pressButton('Browse saved data');
+    await expectText(FEED_TEXT);
+    await openUrl(SIGN_IN_URL);
+    await advanceTime(1000);
+    await expectSignedIn();
+  });
+
+  test('works when it launches the app', async () => {
+    await launchWithExpiredSession(SIGN_IN_URL);
+    await advanceTime(1000);
+    await expectSignedIn();
   });
 });

@@ -3,7 +3,7 @@ import {
   AppleAuthenticationButton,
   signInAsync,
 } from 'expo-apple-authentication';
-import { AccessibilityInfo, Button, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Button, Platform } from 'react-native';
 import { appleSignIn } from '../device/appleSignIn';
 import {
   createErrorResponse,
@@ -187,6 +187,19 @@ describe('Country setup', () => {
     await pressButton('Back to sign-in');
     expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
   });
+
+  if (Platform.OS === 'android') {
+    test("returns to sign-in on Android's Back", async () => {
+      const addListener = jest.spyOn(BackHandler, 'addEventListener');
+      await launchCountrySetup('GB');
+      await expectText('Where do you watch films?');
+      // Android calls the latest listener first, until one handles the press.
+      await act(async () =>
+        addListener.mock.calls.findLast(([, listener]) => listener()),
+      );
+      expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
+    });
+  }
 
   test('asks an es-419 phone to choose', async () => {
     // react-native-localize reports region 419 as UN.

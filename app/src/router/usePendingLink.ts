@@ -1,8 +1,12 @@
 import { findFocusedRoute, useLinkTo } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { Linking } from 'react-native';
 import { useStoreDispatch, useStoreSelector } from '@/hooks/useStore';
-import { selectIsSessionExpired } from '@/store/slices/session';
+import { selectSyncStatus } from '@/store/selectors';
+import {
+  cacheBrowsingChanged,
+  selectIsSessionExpired,
+} from '@/store/slices/session';
 import { signInChanged } from '@/store/slices/signIn';
 import { linking } from './linking';
 
@@ -10,24 +14,36 @@ const URL_ORIGIN = /^(forereel:\/|https?:\/\/[^/]+)/;
 /** The pages that signing in leads through anyway. */
 const SIGN_IN_ROUTES = ['Welcome', 'CountrySetup', 'Feed'];
 
-/** Returns the path of `url` if it names a page beyond sign-in. */
-function findPagePath(url: string) {
+function parseLink(url: string) {
   const path = url.replace(URL_ORIGIN, '');
   const state = linking.getStateFromPath?.(path, linking.config);
   const route = state && findFocusedRoute(state);
-  return route && !SIGN_IN_ROUTES.includes(route.name) ? path : null;
+  return route && { path, routeName: route.name };
 }
 
-/** Holds a link that arrives before sign-in, and opens it once `canOpenPages`. */
+/** Holds a link whose page is not mounted, and opens it once it is. */
 export function usePendingLink(canOpenPages: boolean) {
   const dispatch = useStoreDispatch();
   const openPath = useLinkTo();
   const pendingPath = useStoreSelector(state => state.signIn.pendingPath);
   const isSessionExpired = useStoreSelector(selectIsSessionExpired);
+  const isSessionConfirmed =
+    useStoreSelector(state => selectSyncStatus(state) !== undefined) &&
+    !isSessionExpired;
+  // Kept out of the persisted state, because it contains a token.
+  const signInPathRef = useRef<string>(null);
 
   const holdLink = useEffectEvent((url: string | null) => {
-    const path = url && !canOpenPages && findPagePath(url);
-    if (path) dispatch(signInChanged({ pendingPath: path }));
+    const link = url && parseLink(url);
+    if (!link) return;
+    if (!canOpenPages && !SIGN_IN_ROUTES.includes(link.routeName)) {
+      dispatch(signInChanged({ pendingPath: link.path }));
+    }
+    // The user is browsing saved data, or has a session that is about to prove expired.
+    if (canOpenPages && !isSessionConfirmed && link.routeName === 'Welcome') {
+      signInPathRef.current = link.path;
+      dispatch(cacheBrowsingChanged(false));
+    }
   });
 
   // A launch learns that its session has expired only after it has opened the link.
@@ -43,8 +59,13 @@ export function usePendingLink(canOpenPages: boolean) {
   }, []);
 
   useEffect(() => {
-    if (!canOpenPages || !pendingPath) return;
-    dispatch(signInChanged({ pendingPath: null }));
-    openPath(pendingPath);
-  }, [canOpenPages, pendingPath, dispatch, openPath]);
+    if (canOpenPages && pendingPath) {
+      dispatch(signInChanged({ pendingPath: null }));
+      openPath(pendingPath);
+    }
+    if (!canOpenPages && isSessionExpired && signInPathRef.current) {
+      openPath(signInPathRef.current);
+      signInPathRef.current = null;
+    }
+  }, [canOpenPages, isSessionExpired, pendingPath, dispatch, openPath]);
 }

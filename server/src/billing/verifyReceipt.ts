@@ -1,13 +1,14 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/errors';
 
 // Shorter than the app's 15-second request timeout.
 const VERIFIER_TIMEOUT_MS = 10_000;
 
-async function rejectAfterTimeout(): Promise<never> {
-  await sleep(VERIFIER_TIMEOUT_MS, undefined, { ref: false });
-  throw new Error(`verify() did not settle within ${VERIFIER_TIMEOUT_MS} ms`);
+function rejectAfterTimeout() {
+  const message = `verify() did not settle within ${VERIFIER_TIMEOUT_MS} ms`;
+  return new Promise<never>((_resolve, reject) => {
+    setTimeout(() => reject(new Error(message)), VERIFIER_TIMEOUT_MS).unref();
+  });
 }
 
 /** Resolves to null when the store rejects `receipt`, and rejects when the store cannot be asked. */
