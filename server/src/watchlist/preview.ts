@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import groupBy from 'lodash/groupBy.js';
 import union from 'lodash/union.js';
+import { queryBuilder } from '../database/compiledQuery';
 import type { Database } from '../database/connection';
 import { findFilmIdsByTitle } from '../search/titles';
 import { readEntries, type WatchlistEntry } from './entries';
@@ -12,7 +13,7 @@ import { matchEntry } from './matching';
 const REPLACEMENT_CHARACTER = '\ufffd';
 
 function matchAny(values: (string | null)[]) {
-  return sql<string>`any(${values.filter(Boolean)}::text[])`;
+  return queryBuilder.fn.any(sql.val(values.filter(value => value !== null)));
 }
 
 function selectFilms(db: Database) {

@@ -14,10 +14,11 @@ interface Props {
   onChange(filmId: string | undefined): void;
 }
 
-function formatCandidate(film: WatchlistCandidate) {
+function formatCandidate(film: WatchlistCandidate, rowName: string) {
   return joinLabels(
+    !rowName.startsWith(film.title) && film.title,
     film.year ?? 'No year yet',
-    film.directors.join(', ') || film.title,
+    film.directors.join(', '),
     film.runtime_min &&
       formatRuntime(film.runtime_min).replaceAll(' ', NO_BREAK_SPACE),
   );
@@ -34,7 +35,7 @@ export function FilmChoice({ name, candidates, filmId, onChange }: Props) {
         <OptionRow
           key={film.id}
           role="radio"
-          label={formatCandidate(film)}
+          label={formatCandidate(film, name)}
           isChecked={film.id === filmId}
           onPress={() => onChange(film.id)}
         />

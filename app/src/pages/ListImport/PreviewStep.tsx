@@ -65,7 +65,11 @@ export function PreviewStep({ preview, onSave, onRestart }: Props) {
   async function saveFilms() {
     const { data, error } = await saveWatchlist({ film_ids: filmIds });
     if (data) onSave(data);
-    else dispatch(noticeShown({ message: `${error.message}` }));
+    else {
+      dispatch(
+        noticeShown({ message: `Could not save the films. ${error.message}` }),
+      );
+    }
   }
 
   return (
@@ -103,22 +107,14 @@ export function PreviewStep({ preview, onSave, onRestart }: Props) {
         {renderRowNames('Found', matched)}
       </List>
       <BottomBar>
-        {matched.length + ambiguous.length === 0 ? (
-          <Button
-            label="Choose another file"
-            onPress={onRestart}
-            style={tw`flex-1`}
-          />
-        ) : (
-          <Button
-            label={`Save ${formatCount(filmIds.length, 'film')}`}
-            icon="bookmark"
-            isLoading={isLoading}
-            isDisabled={filmIds.length === 0}
-            onPress={saveFilms}
-            style={tw`flex-1`}
-          />
-        )}
+        <Button label="Other file" variant="secondary" onPress={onRestart} />
+        <Button
+          label={`Save ${formatCount(filmIds.length, 'film')}`}
+          isLoading={isLoading}
+          isDisabled={filmIds.length === 0}
+          onPress={saveFilms}
+          style={tw`flex-1`}
+        />
       </BottomBar>
     </>
   );
