@@ -23,6 +23,7 @@ const SCREENS = [
   ['/settings', 'Region'],
   ['/settings', 'Sign out?', 'Sign out'],
   ['/settings', 'Create private address', 'Add to your calendar'],
+  ['/settings', 'Lanternbox', 'My services'],
   ['/pro', 'Yearly'],
 ];
 

@@ -26,6 +26,23 @@ test('a film with missing data omits the trailer and the followed people', async
   await expect(app.getText('People you follow')).toBeHidden();
 });
 
+test('a poster that does not load falls back to its thumbnail', async ({
+  app,
+  page,
+  user,
+}) => {
+  const film = await user.get('/films/nine-keys');
+  await page.route(
+    url => url.href === film.poster_url,
+    route => route.abort(),
+  );
+  await app.signIn('/film/nine-keys');
+  // The backdrop is the other one.
+  await expect(
+    page.locator(`img[src="${film.poster_thumbnail_url}"]`),
+  ).toHaveCount(2);
+});
+
 test('an unknown film says so', async ({ app }) => {
   await app.signIn('/film/missing');
   await expect(app.getText('We could not find that film.')).toBeVisible();

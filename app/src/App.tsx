@@ -1,7 +1,4 @@
-import {
-  NavigationContainer,
-  useNavigationContainerRef,
-} from '@react-navigation/native';
+import { NavigationContainer } from '@react-navigation/native';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
@@ -22,24 +19,20 @@ import { StoreProvider } from './StoreProvider';
 SplashScreen.preventAutoHideAsync();
 
 export function App({ services }: { services: Services }) {
-  const navigationRef = useNavigationContainerRef();
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.root}>
       <StatusBar style="light" />
       <ServicesContext value={services}>
         <StoreProvider>
-          <PaperProvider theme={paperTheme}>
-            <View style={contentColumnStyle}>
-              <NavigationContainer
-                ref={navigationRef}
-                theme={navigationTheme}
-                linking={linking}
-              >
+          {/* Outside PaperProvider, so that sheets and dialogs in its portal can navigate. */}
+          <NavigationContainer theme={navigationTheme} linking={linking}>
+            <PaperProvider theme={paperTheme}>
+              <View style={contentColumnStyle}>
                 <RootNavigator />
-              </NavigationContainer>
-              <NoticeSnackbar navigationRef={navigationRef} />
-            </View>
-          </PaperProvider>
+                <NoticeSnackbar />
+              </View>
+            </PaperProvider>
+          </NavigationContainer>
         </StoreProvider>
       </ServicesContext>
     </SafeAreaProvider>

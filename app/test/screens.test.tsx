@@ -123,3 +123,21 @@ test('a database that does not open shows an error instead of a blank screen', a
   render(<App services={services} />);
   expect(await screen.findByText('Forereel could not start')).toBeOnTheScreen();
 });
+
+test('a sheet that throws shows the error page instead of a blank screen', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const phone = await createPhone({
+    crashReporter: { recordError: jest.fn() },
+    TrailerPlayer() {
+      throw new Error('WebView is unavailable');
+    },
+  });
+  phone.server.handlers['GET /films/film'] = ({ defaultBody }) => ({
+    ...defaultBody,
+    trailer_url: 'https://api.forereel.example/trailer.mp4',
+  });
+  await phone.launchSignedIn();
+  await pressButton(/Because you follow Dana/);
+  await pressButton(/Trailer/);
+  expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
+});

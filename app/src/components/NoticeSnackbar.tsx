@@ -1,4 +1,4 @@
-import type { NavigationContainerRef } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import { Snackbar } from 'react-native-paper';
@@ -21,38 +21,33 @@ const TOP_SNACKBAR_PAGES: (keyof StackParams)[] = [
   'Paywall',
 ];
 
-type NavigationRef = NavigationContainerRef<ReactNavigation.RootParamList>;
-
 /** Returns a position under the header, or else above the keyboard or the bottom bar. */
-function usePosition(navigationRef: NavigationRef): ViewStyle {
+function usePosition(keyboardHeight: number): ViewStyle {
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardHeight();
+  const navigation = useNavigation();
   const pageName = useSyncExternalStore(
-    onChange => navigationRef.addListener('state', onChange),
-    () => navigationRef.isReady() && navigationRef.getCurrentRoute()?.name,
+    onChange => navigation.addListener('state', onChange),
+    () => navigation.getState()?.routes.at(-1)?.name,
   );
   return TOP_SNACKBAR_PAGES.some(name => name === pageName)
     ? { top: insets.top + layout.headerHeight, bottom: 'auto' }
     : { bottom: Math.max(keyboardHeight, layout.actionBarHeight - space.xs) };
 }
 
-export function NoticeSnackbar({
-  navigationRef,
+function Notice({
+  message,
+  keyboardHeight,
 }: {
-  navigationRef: NavigationRef;
+  message: string;
+  keyboardHeight: number;
 }) {
   const dispatch = useStoreDispatch();
-  const notice = useStoreSelector(state => state.overlays.notice);
-  const position = usePosition(navigationRef);
+  const position = usePosition(keyboardHeight);
   const action = useNoticeAction();
-  useAnnouncement(notice?.message);
-  if (!notice) return null;
+  useAnnouncement(message);
 
-  const { id, message } = notice;
   return (
     <Snackbar
-      // A new key restarts the timer for each notice.
-      key={id}
       visible
       duration={DURATION_MS}
       onDismiss={() => dispatch(noticeDismissed())}
@@ -68,6 +63,21 @@ export function NoticeSnackbar({
     >
       <Text color="secondary">{message}</Text>
     </Snackbar>
+  );
+}
+
+export function NoticeSnackbar() {
+  const notice = useStoreSelector(state => state.overlays.notice);
+  const keyboardHeight = useKeyboardHeight();
+  // A new key restarts the timer and the announcement, even for the same message.
+  return (
+    notice && (
+      <Notice
+        key={notice.id}
+        message={notice.message}
+        keyboardHeight={keyboardHeight}
+      />
+    )
   );
 }
 

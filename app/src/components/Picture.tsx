@@ -6,6 +6,8 @@ import { fallbackGradients, palette } from '@/constants/theme';
 
 interface Props {
   url: string | null;
+  /** A smaller copy, which may be cached when `url` cannot be loaded. */
+  thumbnailUrl?: string | null;
   /** Selects the gradient behind `fallback`. */
   name: string;
   fallback: ReactNode;
@@ -24,17 +26,27 @@ export function getFallbackGradient(name: string) {
 }
 
 /** Shows `fallback` on a gradient when the picture is missing or fails to load. */
-export function Picture({ url, name, fallback, style, children }: Props) {
-  // A URL rather than a flag, because lists recycle this component for other pictures.
-  const [failedUrl, setFailedUrl] = useState<string | null>(null);
+export function Picture({
+  url,
+  thumbnailUrl,
+  name,
+  fallback,
+  style,
+  children,
+}: Props) {
+  // URLs rather than a flag, because lists recycle this component for other pictures.
+  const [failedUrls, setFailedUrls] = useState<string[]>([]);
+  const source = [url, thumbnailUrl].find(
+    candidate => candidate && !failedUrls.includes(candidate),
+  );
   return (
     <View style={[styles.frame, style]}>
-      {url && url !== failedUrl ? (
+      {source ? (
         <Image
-          source={url}
-          recyclingKey={url}
+          source={source}
+          recyclingKey={source}
           aria-hidden
-          onError={() => setFailedUrl(url)}
+          onError={() => setFailedUrls([...failedUrls.slice(-1), source])}
           style={StyleSheet.absoluteFill}
         />
       ) : (

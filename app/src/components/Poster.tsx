@@ -8,15 +8,24 @@ import { Text } from './Text';
 interface Props {
   title: string;
   url: string | null;
+  thumbnailUrl?: string | null;
   tag?: string | null;
   rating?: number | null;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Poster({ title, url, tag, rating = null, style }: Props) {
+export function Poster({
+  title,
+  url,
+  thumbnailUrl,
+  tag,
+  rating = null,
+  style,
+}: Props) {
   return (
     <Picture
       url={url}
+      thumbnailUrl={thumbnailUrl}
       name={title}
       style={[styles.poster, style]}
       fallback={<PosterTitle title={title} />}

@@ -44,6 +44,7 @@ function PosterCard<Film extends FilmSummary>({
         <Poster
           title={film.title}
           url={film.poster_url}
+          thumbnailUrl={film.poster_thumbnail_url}
           tag={tag}
           rating={film.rating_avg}
           style={styles.poster}

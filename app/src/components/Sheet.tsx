@@ -5,6 +5,7 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect } from 'react';
+import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
 import {
   BackHandler,
   Keyboard,
@@ -55,6 +56,8 @@ function SheetHandle() {
  */
 export function Sheet({ title, onDismiss, children }: Props) {
   const insets = useSafeAreaInsets();
+  // The portal lies outside the page's error boundary, so errors are passed on to it.
+  const { showBoundary } = useErrorBoundary();
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -105,7 +108,9 @@ export function Sheet({ title, onDismiss, children }: Props) {
                   onPress={closeSheet}
                 />
               </View>
-              {children}
+              <ErrorBoundary fallback={null} onError={showBoundary}>
+                {children}
+              </ErrorBoundary>
             </View>
           </BottomSheetScrollView>
         </BottomSheet>

@@ -18,7 +18,7 @@ export function FilmBackdrop({ film }: { film: FilmSummary }) {
         style={StyleSheet.absoluteFill}
       />
       <LinearGradient
-        colors={[applyOpacity(palette.ground, 0.65), palette.ground]}
+        colors={[applyOpacity(palette.ground, 0.74), palette.ground]}
         style={StyleSheet.absoluteFill}
       />
     </View>

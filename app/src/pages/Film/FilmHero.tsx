@@ -43,6 +43,7 @@ export function FilmHero({ film }: { film: FilmDetail }) {
       <Poster
         title={film.title}
         url={film.poster_url}
+        thumbnailUrl={film.poster_thumbnail_url}
         tag={formatCountdownTag(film, today)}
         style={styles.poster}
       />
