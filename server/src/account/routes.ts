@@ -54,6 +54,7 @@ export function registerAccountRoutes(api: Api, context: ServerContext) {
         response: { 200: settingsSchema },
       },
     },
-    ({ viewer, body }) => updateSettings(context.db, viewer, body),
+    ({ viewer, sessionHash, body }) =>
+      updateSettings(context.db, viewer, body, sessionHash),
   );
 }

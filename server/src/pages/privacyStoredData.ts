@@ -48,7 +48,7 @@ export const STORED_DATA: StoredData[] = [
   {
     title: 'Your phones',
     description:
-      'A sign-in record for each phone and, if you allow notifications, its push token and whether it runs iOS or Android.',
+      'A sign-in record for each phone, when it last changed your settings and, if you allow notifications, its push token and whether it runs iOS or Android.',
     retention: `Kept until you sign out, or for ${formatDays(SESSION_LIFETIME_MS)} after you last use the app. While a phone still takes notifications, its record stays.`,
     tables: ['sessions', 'devices'],
   },
