@@ -36,7 +36,7 @@ export async function findFilmIdsByTitle(db: Database, titles: string[]) {
   const findIds = (words: string[]) =>
     segments.flatMap(segment =>
       [...findEqualFilmNames(segment, words)]
-        .filter(name => !isReplaced(segments, segment, name))
+        .filter(name => !isReplaced(segment, name))
         .map(name => getTargetId(segment, name)),
     );
   return titles.map(title => uniq(listSpellings(title).flatMap(findIds)));

@@ -78,7 +78,7 @@ test('merges a large import into the base segment, and finds it before and after
   expect(await findPeople('holt')).toEqual(['Ben Holt', 'Ann Holt']);
   const index = getSearchIndex(server.context.db);
   await expect
-    .poll(() => index.current.segments[0].loadedEntryNumbers.length, {
+    .poll(() => index.segments[0].loadedEntryNumbers.length, {
       timeout: 20_000,
     })
     .toBe(names.length + 2);

@@ -55,9 +55,13 @@ test('a later segment replaces and removes entries as a rebuild does', () =>
       fc.array(entry),
       word,
       async (rows, changes, query) => {
+        const changed = await indexEntries(changes);
         const segments = [
-          await indexEntries(rows),
-          await indexEntries(changes),
+          {
+            ...(await indexEntries(rows)),
+            replacedEntryNumbers: changed.loadedEntryNumbers,
+          },
+          changed,
         ];
         const rebuilt = await indexEntries([
           ...changes,

@@ -148,3 +148,14 @@ test('does not take archive footage for a film ahead', async () => {
     'Retired',
   );
 });
+
+test('does not suggest the technical crew of a follow', async () => {
+  const user = await createUserWithCatalogue();
+  await server.importRows({
+    people: createNamedRows(['Grip']),
+    credits: [{ film_id: 'past', person_id: 'Grip', role: 'other' }],
+  });
+  await user.follow('person', 'Retired');
+
+  expect(getIds((await user.get('/suggestions')).people)).not.toContain('Grip');
+});

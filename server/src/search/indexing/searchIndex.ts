@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { compileQuery, queryBuilder } from '../../database/compiledQuery';
+import { queryBuilder } from '../../database/compiledQuery';
 import type { Database } from '../../database/connection';
 import { buildSegment, type EntryRow, type Segment } from './segment';
 
@@ -10,7 +10,7 @@ export const MAX_CHANGED_ENTRIES = 5000;
 
 interface Revision {
   revision: number;
-  token: string;
+  token: string | null;
 }
 
 export const LATEST_REVISION = queryBuilder
@@ -18,54 +18,30 @@ export const LATEST_REVISION = queryBuilder
   .orderBy('revision', 'desc')
   .limit(sql.lit(1));
 
-const loadLatestRevision = compileQuery(() => LATEST_REVISION.selectAll());
-
 /** An entry that a later import changes meanwhile is left out, and comes with that import's revision. */
-async function* readEntries(
-  db: Database,
-  firstRevision: number,
-  lastRevision: number,
-) {
-  let cursor: { revision: number; entry_number: number } | undefined = {
-    revision: firstRevision,
-    entry_number: 0,
-  };
-  while (cursor) {
-    const rows: (EntryRow & { revision: number })[] = await db
-      .selectFrom('search_entries')
-      .select([
-        'revision',
-        'entry_number',
-        'target_type',
-        'target_id',
-        'year',
-        'popularity',
-      ])
-      // pg parses JSON several times faster than an array.
-      .select(({ fn, ref }) => fn.toJson(ref('names')).as('names'))
-      .where(
-        sql<boolean>`(revision, entry_number) > (${cursor.revision}, ${cursor.entry_number})`,
-      )
-      .orderBy('revision')
-      .orderBy('entry_number')
-      .limit(sql.lit(BATCH_SIZE))
-      .execute();
-    const batch = rows.filter(row => row.revision <= lastRevision);
+async function* readEntries(db: Database, after: number, through: number) {
+  let cursor = { revision: after + 1, entry_number: 0 };
+  for (;;) {
+    const { rows } = await sql<EntryRow & { revision: number }>`
+      select revision, entry_number, target_type, target_id, year, popularity, to_json(names) as names
+      from search_entries where (revision, entry_number) > (${cursor.revision}, ${cursor.entry_number})
+      order by revision, entry_number limit ${sql.lit(BATCH_SIZE)}
+    `.execute(db);
+    const batch = rows.filter(row => row.revision <= through);
     yield batch;
-    cursor = batch[BATCH_SIZE - 1];
+    const lastRow = batch[BATCH_SIZE - 1];
+    if (!lastRow) return;
+    cursor = lastRow;
   }
 }
 
 /** A server's index of search_entries: a segment of all entries, and one of those changed since. */
 class SearchIndex {
-  /** An entry of a later segment replaces the same entry of an earlier one. */
-  current: { token: string | null; segments: Segment[] } = {
-    token: null,
-    segments: [],
-  };
+  token: string | null = null;
+  segments: Segment[] = [];
   private base?: Revision & { segment: Segment };
   private pendingLoad?: Promise<void>;
-  private pendingMerge?: Promise<void>;
+  private isMerging = false;
 
   constructor(private readonly db: Database) {}
 
@@ -76,59 +52,52 @@ class SearchIndex {
     await (this.pendingLoad ??= this.loadChanges().finally(() => {
       this.pendingLoad = undefined;
     }));
-    return this.current.segments;
+    return this.segments;
   }
 
-  private async loadChanges() {
-    for (;;) {
-      const [latest] = await loadLatestRevision(this.db, {});
-      if (!latest) {
-        this.current = { token: null, segments: [] };
-        return;
-      }
-      const { token, revision } = latest;
-      const { base, current } = this;
-      if (token === current.token && base?.segment === current.segments[0]) {
-        return;
-      }
+  private async loadChanges(): Promise<void> {
+    const { db, base } = this;
+    const { rows } = await db.executeQuery(LATEST_REVISION.selectAll());
+    const latest: Revision = rows[0] ?? { revision: 0, token: null };
+    if (latest.token === this.token) return;
 
-      if (base && (await this.hasRevision(base))) {
-        const changes = await buildSegment(
-          readEntries(this.db, base.revision + 1, revision),
-        );
-        this.current = { token, segments: [base.segment, changes] };
-        if (changes.loadedEntryNumbers.length > MAX_CHANGED_ENTRIES) {
-          this.startMerge(latest);
-        }
-      } else {
-        this.current = { token, segments: [await this.loadBase(latest)] };
+    if (base && (await this.hasRevision(base))) {
+      const entries = readEntries(db, base.revision, latest.revision);
+      const changes = await buildSegment(entries);
+      const replacedEntryNumbers = changes.loadedEntryNumbers;
+      this.segments = [{ ...base.segment, replacedEntryNumbers }, changes];
+      if (replacedEntryNumbers.length > MAX_CHANGED_ENTRIES) {
+        void this.mergeSegments(latest);
       }
+    } else {
+      this.segments = [await this.loadBase(latest)];
     }
+    this.token = latest.token;
+    return this.loadChanges();
   }
 
   private hasRevision({ revision, token }: Revision) {
     return this.db
       .selectFrom('search_revisions')
       .select('revision')
-      .where(({ and }) => and({ revision, token }))
+      .where('revision', '=', revision)
+      .where('token', '=', token)
       .executeTakeFirst();
   }
 
   private async loadBase(latest: Revision) {
-    const segment = await buildSegment(
-      readEntries(this.db, 0, latest.revision),
-    );
-    this.base = { ...latest, segment };
-    return segment;
+    const entries = readEntries(this.db, 0, latest.revision);
+    this.base = { ...latest, segment: await buildSegment(entries) };
+    return this.base.segment;
   }
 
-  /** Searches use the current segments meanwhile. After a failure, the next import starts it again. */
-  private startMerge(latest: Revision) {
-    this.pendingMerge ??= Promise.allSettled([
-      this.loadBase(latest).then(() => this.getLatestSegments()),
-    ]).then(() => {
-      this.pendingMerge = undefined;
-    });
+  /** Searches use both segments meanwhile. After a failure, the next import starts it again. */
+  private async mergeSegments(latest: Revision) {
+    if (this.isMerging) return;
+    this.isMerging = true;
+    const segment = await this.loadBase(latest).catch(() => undefined);
+    if (segment && this.token === latest.token) this.segments = [segment];
+    this.isMerging = false;
   }
 }
 

@@ -97,6 +97,8 @@ export async function buildSegment(
     idOffsets: idOffsets.toArray(),
     /** Sorted, and with removed entries, which have no names. */
     loadedEntryNumbers: loadedEntryNumbers.toArray().sort(),
+    /** The entries of which another segment has a newer version. */
+    replacedEntryNumbers: new Uint32Array(),
     ...names,
   };
 }
@@ -105,17 +107,7 @@ export function getTargetId({ ids, idOffsets }: Segment, name: number) {
   return ids.toString('utf8', idOffsets[name], idOffsets[name + 1]);
 }
 
-/** True when a later one of `segments` has a newer version of the entry of `name`. */
-export function isReplaced(
-  segments: Segment[],
-  segment: Segment,
-  name: number,
-) {
-  return segments
-    .slice(segments.indexOf(segment) + 1)
-    .some(
-      later =>
-        sortedIndexOf(later.loadedEntryNumbers, segment.entryNumbers[name]) >=
-        0,
-    );
+export function isReplaced(segment: Segment, name: number) {
+  const entryNumber = segment.entryNumbers[name];
+  return sortedIndexOf(segment.replacedEntryNumbers, entryNumber) >= 0;
 }

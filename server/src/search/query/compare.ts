@@ -1,3 +1,4 @@
+import { getKeyWordCount } from '../indexing/postings';
 import type { Segment } from '../indexing/segment';
 import type { WordRange } from './corrections';
 import type { Term } from './terms';
@@ -51,7 +52,7 @@ function isCloser(a: WordRange, b: WordRange) {
 export function compareName(
   segment: Segment,
   name: number,
-  keyWordCount: number,
+  header: number,
   terms: Term[],
 ) {
   const { words, wordOffsets } = segment;
@@ -89,11 +90,8 @@ export function compareName(
     unmatchedCount--;
   }
 
-  const hasArticle = keyWordCount < wordCount;
+  const hasArticle = getKeyWordCount(header) < wordCount;
   if (hasArticle && !(usedPositions & 1)) unmatchedCount--;
-  return {
-    guessCost,
-    inexactCount,
-    gapCost: getGapCost(inexactCount, unmatchedCount),
-  };
+  const gapCost = getGapCost(inexactCount, unmatchedCount);
+  return { guessCost, gapCost, inexactCount };
 }

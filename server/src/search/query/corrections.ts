@@ -13,11 +13,6 @@ const MIN_PREFIX_LENGTH = 3;
 
 const matrix = new EditDistanceMatrix();
 
-/** Nearly every short prefix is within two typos, so the first letters get a smaller allowance. */
-function getAllowedCost(depth: number, maxCost: number) {
-  return Math.min(maxCost, Math.max(TYPO_COST, depth + 1));
-}
-
 /**
  * Returns, in node order, the words within `maxCost` of `word`, and those that have a prefix within
  * `maxPrefixCost` of it.
@@ -57,11 +52,9 @@ export function findSimilarWords(
     prefixCost: number,
   ) {
     const hasPrefix = prefixCost <= maxPrefixCost;
-    const mask = matrix.getNextLetterMask(
-      depth,
-      parentLetter,
-      getAllowedCost(depth, maxCost),
-    );
+    // Nearly every short prefix is within two typos, so the first letters get a smaller allowance.
+    const allowedCost = Math.min(maxCost, Math.max(TYPO_COST, depth + 1));
+    const mask = matrix.getNextLetterMask(depth, parentLetter, allowedCost);
     const edgeEnd = edgeOffsets[parent + 1] ?? 0;
     let end = parent + 1;
     for (let edge = edgeOffsets[parent] ?? 0; edge < edgeEnd; edge++) {
@@ -79,16 +72,12 @@ export function findSimilarWords(
       const cost = matrix.fillRow(depth + 1, letter, parentLetter);
       if (hasPrefix && prefixCost < cost) {
         addRange(node, node + 1, prefixCost, true);
-      } else if (cost <= maxCost) addRange(node, node + 1, cost, false);
-      if (end > node + 1) {
-        const canBePrefix = depth + 1 >= MIN_PREFIX_LENGTH;
-        visitChildren(
-          node,
-          letter,
-          depth + 1,
-          canBePrefix ? Math.min(prefixCost, cost) : prefixCost,
-        );
+      } else if (cost <= maxCost && depth > 0) {
+        addRange(node, node + 1, cost, false);
       }
+      if (end === node + 1) continue;
+      const isCloser = cost < prefixCost && depth + 1 >= MIN_PREFIX_LENGTH;
+      visitChildren(node, letter, depth + 1, isCloser ? cost : prefixCost);
     }
   }
 

@@ -1,39 +1,91 @@
-import type { Segment } from '../indexing/segment';
+import { getKeyWordCount, getTypeIndex } from '../indexing/postings';
+import { getTargetId, isReplaced, type Segment } from '../indexing/segment';
 import { TYPO_COST } from '../text/editCosts';
 import { splitWords } from '../text/words';
-import { collectMatches, SCORE_MARGIN } from './collector';
-import { MAX_GUESS_COST } from './terms';
+import { compareName, getGapCost, getMinDropCost } from './compare';
+import type { WordRange } from './corrections';
+import { getScore, getTier, Ranking } from './ranking';
+import { listReadings } from './readings';
+import { DROP_COSTS, MAX_GUESS_COST, type Term } from './terms';
 
 /** With this many matches as typed, there are no guesses. */
 export const ENOUGH_MATCHES = 4;
 
-/**
- * Returns the best matches of `query` for each of ENTRY_TYPES, up to its item of `counts`. When a
- * name matches as typed, a guess may cost only one typo.
- */
+function scanReading(segment: Segment, terms: Term[], ranking: Ranking) {
+  // Besides the dropped terms, an article and a year need no key word.
+  const minWordCount =
+    terms.length - ranking.maxGuessCost / DROP_COSTS.filler - 2;
+
+  function rankName(name: number, header: number) {
+    const { guessCost, gapCost, inexactCount } = compareName(
+      segment,
+      name,
+      header,
+      terms,
+    );
+    if (!ranking.canRank(header, guessCost, gapCost)) return;
+    if (isReplaced(segment, name)) return;
+    ranking.addMatch(getTypeIndex(header), {
+      id: getTargetId(segment, name),
+      entryNumber: segment.entryNumbers[name] ?? 0,
+      tier: getTier(guessCost, gapCost),
+      score: getScore(header, guessCost, gapCost),
+      inexactCount,
+    });
+  }
+
+  /** Reads only the names that could rank at the lowest costs that their postings allow. */
+  function scanRange(range: WordRange, minDropCost: number) {
+    const { offsets, names, headers, initialMasks } = segment.postings;
+    const { editCost, isPrefix } = range;
+    const maxMatchCount = terms.length - Math.sign(minDropCost);
+    const end = offsets[range.end] ?? 0;
+    for (let index = offsets[range.start] ?? 0; index < end; index++) {
+      const header = headers[index] ?? 0;
+      const wordCount = getKeyWordCount(header);
+      if (wordCount < minWordCount) continue;
+      const surplus = Math.max(0, wordCount - maxMatchCount);
+      const gapCost = getGapCost(Number(isPrefix), surplus);
+      if (!ranking.canRank(header, editCost + minDropCost, gapCost)) continue;
+      const dropCost = getMinDropCost(initialMasks[index] ?? 0, terms);
+      if (!ranking.canRank(header, editCost + dropCost, gapCost)) continue;
+      rankName(names[index] ?? 0, header);
+    }
+  }
+
+  // The rarest term comes first: a name that only a later term has must pay for dropping the earlier ones.
+  const sortedTerms = terms.toSorted((a, b) => a.postingCount - b.postingCount);
+  const keyTerms = sortedTerms.filter(
+    term => term.dropCost > DROP_COSTS.filler && !term.year,
+  );
+  let dropCost = 0;
+  for (const term of keyTerms.length > 0 ? keyTerms : sortedTerms.slice(0, 1)) {
+    for (const range of term.ranges) {
+      if (dropCost + range.editCost > ranking.maxGuessCost) continue;
+      scanRange(range, dropCost);
+    }
+    dropCost += term.dropCost;
+  }
+}
+
+/** Returns the best matches for each of ENTRY_TYPES. Beside a match as typed, a guess may cost only one typo. */
 export function findMatches(
   segments: Segment[],
   query: string,
   counts: number[],
 ) {
   const words = splitWords(query);
-  const asTyped = collectMatches(segments, words, { counts, maxGuessCost: 0 });
-  if (asTyped.flat().length >= ENOUGH_MATCHES) {
-    return asTyped;
+  function fillRanking(ranking: Ranking) {
+    for (const segment of segments) {
+      const readings = listReadings(segment, words, ranking.maxGuessCost);
+      for (const terms of readings) scanReading(segment, terms, ranking);
+    }
+    return ranking.listGroups();
   }
 
-  const bestScore = Math.min(
-    ...asTyped.map(([first]) => first?.score ?? Infinity),
-  );
-  return collectMatches(
-    segments,
-    words,
-    bestScore < Infinity
-      ? {
-          counts,
-          maxGuessCost: TYPO_COST,
-          maxGuessScore: bestScore + SCORE_MARGIN,
-        }
-      : { counts, maxGuessCost: MAX_GUESS_COST },
-  );
+  const asTyped = fillRanking(new Ranking(counts, 0));
+  if (asTyped.flat().length >= ENOUGH_MATCHES) return asTyped;
+  const scores = asTyped.flatMap(([first]) => first?.score ?? []);
+  const maxGuessCost = scores.length > 0 ? TYPO_COST : MAX_GUESS_COST;
+  return fillRanking(new Ranking(counts, maxGuessCost, Math.min(...scores)));
 }

@@ -1,81 +1,58 @@
 import type { SearchGroup, SearchQuery } from '@forereel/core';
-import keyBy from 'lodash/keyBy.js';
 import mapValues from 'lodash/mapValues.js';
 import sortBy from 'lodash/sortBy.js';
 import { toPage } from '../../http/pagination';
-import { ENTRY_TYPES, getTargetId, type Segment } from '../indexing/segment';
+import { ENTRY_TYPES, type Segment } from '../indexing/segment';
 import { ENOUGH_MATCHES, findMatches } from './findMatches';
 import { type Match, TIERS } from './ranking';
 
+/** In the order of ENTRY_TYPES. */
 const GROUPS = {
-  person: { name: 'people', previewSize: 5 },
-  studio: { name: 'studios', previewSize: 3 },
-  film: { name: 'films', previewSize: 6 },
+  people: { type: 'person', previewSize: 5 },
+  studios: { type: 'studio', previewSize: 3 },
+  films: { type: 'film', previewSize: 6 },
 } as const;
 const PAGE_SIZE = 20;
 const MAX_RESULTS = 1000;
 
-function isGuess(match: Match) {
-  return match.tier === TIERS.guess;
-}
-
-function getMatchId({ segment, name }: Match) {
-  return getTargetId(segment, name);
-}
-
-/** A whole name gives way only to a far more popular name that has the same words. */
-function findTopMatch(matches: Match[]) {
-  const hasWholeName = matches.some(match => match.tier === TIERS.wholeName);
-  const candidates = matches.filter(
-    match => !hasWholeName || match.inexactCount === 0,
-  );
-  return sortBy(candidates, isGuess, 'score')[0];
-}
+const isGuess = (match: Match) => match.tier === TIERS.guess;
 
 /** Returns the ids of the requested page of each group, and how the groups rank against each other. */
-export function findPages(
-  segments: Segment[],
-  { q, group, offset }: SearchQuery,
-) {
-  const requests = ENTRY_TYPES.map(type => {
-    const { name, previewSize } = GROUPS[type];
-    const pageSize = group ? PAGE_SIZE : previewSize;
-    return { type, name, pageSize, isRequested: (group ?? name) === name };
-  });
+export function findPages(segments: Segment[], query: SearchQuery) {
+  const { q, group, offset } = query;
+  const requests = mapValues(GROUPS, ({ type, previewSize }, name) => ({
+    type,
+    size: group ? PAGE_SIZE : previewSize,
+    isOmitted: (group ?? name) !== name,
+  }));
   // The best matches of each group decide which guesses are kept, so every page needs them.
-  const counts = requests.map(({ pageSize, isRequested }) =>
-    isRequested ? Math.min(offset + pageSize + 1, MAX_RESULTS) : ENOUGH_MATCHES,
+  const counts = Object.values(requests).map(({ size, isOmitted }) =>
+    isOmitted ? ENOUGH_MATCHES : Math.min(offset + size + 1, MAX_RESULTS),
   );
-  const matches = findMatches(segments, q, counts);
-  const pages = requests.map(({ type, name, pageSize, isRequested }, index) => {
-    const rows = (isRequested && matches[index]?.slice(offset)) || [];
-    return { type, name, ...toPage(rows, offset, pageSize) };
+  const groups = findMatches(segments, q, counts);
+  const pages = mapValues(requests, ({ type, size, isOmitted }) => {
+    const matches = isOmitted ? [] : (groups[ENTRY_TYPES.indexOf(type)] ?? []);
+    const rows = matches.slice(offset).map(match => ({ type, ...match }));
+    return toPage(rows, offset, size);
   });
 
-  const top = findTopMatch(pages.flatMap(page => page.items));
-  const topPage = pages.find(
-    page => offset === 0 && top && page.items.includes(top),
+  // A whole name gives way only to a far more popular name that has the same words.
+  const matches = Object.values(pages).flatMap(page => page.items);
+  const hasWholeName = matches.some(match => match.tier === TIERS.wholeName);
+  const top = sortBy(matches, isGuess, 'score').find(
+    match => offset === 0 && !(hasWholeName && match.inexactCount > 0),
   );
-  const sortedPages = sortBy(
-    pages.map(({ name, items }) => ({
-      name,
-      items: items.filter(match => match !== top),
-    })),
-    ({ items }) => items.every(isGuess),
-    ({ items }) => items.some(isGuess),
-    ({ items }) => Math.min(...items.map(match => match.score)),
-  );
-  const pagesByName = keyBy(pages, 'name') as Record<
-    SearchGroup,
-    (typeof pages)[number]
-  >;
+  const listOthers = (name: SearchGroup) =>
+    pages[name].items.filter(match => match !== top);
   return {
-    ids: mapValues(pagesByName, page => page.items.map(getMatchId)),
-    top:
-      top && topPage
-        ? { target_type: topPage.type, target_id: getMatchId(top) }
-        : null,
-    group_order: sortedPages.map(page => page.name),
-    next_offsets: mapValues(pagesByName, page => page.next_offset),
+    ids: mapValues(pages, page => page.items.map(match => match.id)),
+    top: top ? { target_type: top.type, target_id: top.id } : null,
+    group_order: sortBy(
+      Object.keys(GROUPS) as SearchGroup[],
+      name => listOthers(name).every(isGuess),
+      name => listOthers(name).some(isGuess),
+      name => Math.min(...listOthers(name).map(match => match.score)),
+    ),
+    next_offsets: mapValues(pages, page => page.next_offset),
   };
 }

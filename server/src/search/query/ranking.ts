@@ -1,13 +1,14 @@
-import { getPrior } from '../indexing/postings';
-import type { Segment } from '../indexing/segment';
+import { getPrior, getTypeIndex } from '../indexing/postings';
 
 const GUESS_WEIGHT = 1.5;
+/** A guess is dropped when its score is this far behind the best match's. */
+const SCORE_MARGIN = 8;
 
-export const TIERS = { wholeName: 0, asTyped: 1, guess: 2 };
+/** A rank is a tier plus a score, and tiers are further apart than any two scores. */
+export const TIERS = { wholeName: 0, asTyped: 1000, guess: 2000 };
 
 export interface Match {
-  segment: Segment;
-  name: number;
+  id: string;
   entryNumber: number;
   tier: number;
   /** The costs less the logarithm of popularity, so lower is better. */
@@ -24,32 +25,56 @@ export function getScore(header: number, guessCost: number, gapCost: number) {
   return GUESS_WEIGHT * guessCost + gapCost - getPrior(header);
 }
 
-function compareMatches(a: Match, b: Match) {
-  return a.tier - b.tier || a.score - b.score || a.entryNumber - b.entryNumber;
+function getRank(match: Match | undefined) {
+  return match ? match.tier + match.score : Infinity;
 }
 
-/** The best entries of one type, each by its best name. */
+function isBefore(a: Match, b: Match) {
+  return (getRank(a) - getRank(b) || a.entryNumber - b.entryNumber) < 0;
+}
+
+/** The best entries of each of ENTRY_TYPES, up to its item of `counts`. */
 export class Ranking {
-  readonly matches: Match[] = [];
+  private readonly groups: Match[][] = [[], [], []];
+  private readonly lastRanks = [Infinity, Infinity, Infinity];
+  private maxRank: number;
 
-  constructor(private readonly maxCount: number) {}
-
-  /** Returns the highest score with which a match of `tier` is kept. */
-  getMaxScore(tier: number) {
-    const last = this.matches[this.maxCount - 1];
-    if (!last || tier < last.tier) return Infinity;
-    return tier === last.tier ? last.score : -Infinity;
+  constructor(
+    private readonly counts: number[],
+    readonly maxGuessCost: number,
+    private readonly bestTypedScore = Infinity,
+  ) {
+    this.maxRank = TIERS.guess + bestTypedScore + SCORE_MARGIN;
   }
 
-  addMatch(match: Match) {
-    const { matches, maxCount } = this;
-    const twin = matches.find(other => other.entryNumber === match.entryNumber);
-    if (twin && compareMatches(twin, match) <= 0) return;
-    if (twin) matches.splice(matches.indexOf(twin), 1);
-    const index = matches.findLastIndex(
-      other => compareMatches(other, match) < 0,
+  canRank(header: number, guessCost: number, gapCost: number) {
+    const rank =
+      getTier(guessCost, gapCost) + getScore(header, guessCost, gapCost);
+    const lastRank = this.lastRanks[getTypeIndex(header)] ?? 0;
+    return (
+      rank <= lastRank && rank <= this.maxRank && guessCost <= this.maxGuessCost
     );
-    matches.splice(index + 1, 0, match);
-    matches.splice(maxCount);
+  }
+
+  addMatch(typeIndex: number, match: Match) {
+    const matches = this.groups[typeIndex] ?? [];
+    const twin = matches.find(other => other.entryNumber === match.entryNumber);
+    if (twin && !isBefore(match, twin)) return;
+    if (twin) matches.splice(matches.indexOf(twin), 1);
+
+    const count = this.counts[typeIndex] ?? 0;
+    const index = matches.findLastIndex(other => isBefore(other, match)) + 1;
+    matches.splice(index, 0, match);
+    matches.splice(count);
+    this.lastRanks[typeIndex] = getRank(matches[count - 1]);
+    if (match.tier === TIERS.guess && this.bestTypedScore === Infinity) {
+      this.maxRank = Math.min(this.maxRank, getRank(match) + SCORE_MARGIN);
+    }
+  }
+
+  listGroups() {
+    return this.groups.map(matches =>
+      matches.filter(match => getRank(match) <= this.maxRank),
+    );
   }
 }

@@ -1,4 +1,3 @@
-import { countPostings } from '../indexing/postings';
 import type { Segment } from '../indexing/segment';
 import { findPath } from '../indexing/trie';
 import { SWAP_COST, TYPO_COST } from '../text/editCosts';
@@ -10,47 +9,13 @@ import {
   type Term,
 } from './terms';
 
+/** A longer query can afford to drop the word. */
+const MAX_REREAD_WORD_COUNT = 8;
 const MAX_SPLIT_COUNT = 3;
 const LETTERS_PER_SPLIT = 5;
 const MIN_MISTYPED_SPACE_LENGTH = 7;
 
-/** Returns the ways to read `text` as adjacent words, such as "shah" and "rukh" for "shahrukh". */
-function listSplits(
-  segment: Segment,
-  text: string,
-  maxSplitCount: number,
-  isAttached = false,
-): Term[][] {
-  if (maxSplitCount < 1) return [];
-  const splits: Term[][] = [];
-  findPath(segment.trie, text.slice(0, -1)).forEach(({ start }, index) => {
-    if (countPostings(segment.postings, start) === 0) return;
-    const head = createWordTerm(segment, text.slice(0, index + 1), isAttached);
-    const rest = text.slice(index + 1);
-    splits.push([head, createTailTerm(segment, rest, 0)]);
-    if (text.length >= MIN_MISTYPED_SPACE_LENGTH) {
-      splits.push([head, createTailTerm(segment, rest.slice(1), TYPO_COST)]);
-    }
-    for (const terms of listSplits(segment, rest, maxSplitCount - 1, true)) {
-      splits.push([head, ...terms]);
-    }
-  });
-  return splits;
-}
-
-function createWordTerm(segment: Segment, word: string, isAttached = false) {
-  return createTerm(segment, findCompletions(segment, word).slice(0, 1), {
-    isAttached,
-  });
-}
-
-function createTailTerm(segment: Segment, text: string, editCost: number) {
-  return createTerm(segment, findCompletions(segment, text, editCost), {
-    isAttached: true,
-  });
-}
-
-/** Returns the terms of `words` as typed, with one space added, removed or moved, and with one synonym. */
+/** Returns the terms of `words` as typed, with one word split, a space removed or moved, and with one synonym. */
 export function listReadings(
   segment: Segment,
   words: string[],
@@ -58,34 +23,51 @@ export function listReadings(
 ) {
   const typedTerms = createTypedTerms(segment, words, maxGuessCost);
   const readings = [typedTerms];
+  if (words.length > MAX_REREAD_WORD_COUNT) return readings;
+
+  function toWordTerm(word: string, isAttached = false) {
+    const ranges = findCompletions(segment, word).slice(0, 1);
+    return createTerm(segment, ranges, { isAttached });
+  }
+
+  function toTailTerm(text: string, editCost = 0) {
+    const ranges = findCompletions(segment, text, editCost);
+    return createTerm(segment, ranges, { isAttached: true });
+  }
 
   words.forEach((word, index) => {
     function addReading(replacedCount: number, ...terms: Term[]) {
-      if (terms.every(term => term.postingCount > 0)) {
-        readings.push(typedTerms.toSpliced(index, replacedCount, ...terms));
+      if (terms.some(term => term.postingCount === 0)) return;
+      readings.push(typedTerms.toSpliced(index, replacedCount, ...terms));
+    }
+
+    /** Reads `text` as adjacent words, such as "shah" and "rukh" for "shahrukh". */
+    function addSplits(heads: Term[], text: string) {
+      if (heads.length >= MAX_SPLIT_COUNT) return;
+      if (heads.length >= word.length / LETTERS_PER_SPLIT) return;
+      for (const end of findPath(segment.trie, text.slice(0, -1)).keys()) {
+        const head = toWordTerm(text.slice(0, end + 1), heads.length > 0);
+        if (head.postingCount === 0) continue;
+        const rest = text.slice(end + 1);
+        addReading(1, ...heads, head, toTailTerm(rest));
+        if (heads.length === 0 && word.length >= MIN_MISTYPED_SPACE_LENGTH) {
+          addReading(1, head, toTailTerm(rest.slice(1), TYPO_COST));
+        }
+        addSplits([...heads, head], rest);
       }
     }
 
-    const maxSplitCount = Math.min(
-      MAX_SPLIT_COUNT,
-      Math.ceil(word.length / LETTERS_PER_SPLIT),
-    );
-    for (const terms of listSplits(segment, word, maxSplitCount)) {
-      addReading(1, ...terms);
-    }
+    addSplits([], word);
     for (const synonym of listSynonyms(word, index === 0)) {
-      addReading(1, createWordTerm(segment, synonym));
+      addReading(1, toWordTerm(synonym));
     }
     if (index === words.length - 1) return;
 
     const pair = word + words[index + 1];
     addReading(2, createTerm(segment, findCompletions(segment, pair)));
     for (const length of [word.length - 1, word.length + 1]) {
-      addReading(
-        2,
-        createWordTerm(segment, pair.slice(0, length)),
-        createTailTerm(segment, pair.slice(length), SWAP_COST),
-      );
+      const tail = toTailTerm(pair.slice(length), SWAP_COST);
+      addReading(2, toWordTerm(pair.slice(0, length)), tail);
     }
   });
   return readings;

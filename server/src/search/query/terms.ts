@@ -6,9 +6,8 @@ import { toLetterBit, TYPO_COST } from '../text/editCosts';
 import { FILLER_WORDS } from '../text/vocabulary';
 import { findSimilarWords, type WordRange } from './corrections';
 
-const DROPPED_WORD_COST = 9;
-export const DROPPED_FILLER_COST = 2;
-export const MAX_GUESS_COST = 2 * DROPPED_WORD_COST + TYPO_COST;
+export const DROP_COSTS = { word: 9, filler: 2 };
+export const MAX_GUESS_COST = 2 * DROP_COSTS.word + TYPO_COST;
 /** A word that so few names have may be a misspelling that happens to exist. */
 const MAX_RARE_WORD_COUNT = 2;
 const MIN_CORRECTABLE_QUERY_LENGTH = 4;
@@ -60,7 +59,7 @@ export function findCompletions(
   ];
 }
 
-/** The rarest words are the likeliest to be wrong, and an unknown one accounts for the query's typo. */
+/** The rarest words are the likeliest to be wrong. Another has a typo only in a pair of known words. */
 function listMaxEditCosts({ trie, postings }: Segment, words: string[]) {
   const queryLength = words.join('').length;
   const isCorrectable = (word: string) =>
@@ -73,12 +72,10 @@ function listMaxEditCosts({ trie, postings }: Segment, words: string[]) {
   return words.map(word => {
     if (!isCorrectable(word)) return 0;
     if (countNames(word) > Math.max(lowestCount, MAX_RARE_WORD_COUNT)) {
-      return lowestCount === 0 ? TYPO_COST - 1 : TYPO_COST;
+      return lowestCount > 0 && words.length === 2 ? TYPO_COST : TYPO_COST - 1;
     }
-    return Math.min(
-      queryLength - 1,
-      clamp(word.length, TYPO_COST, 2 * TYPO_COST),
-    );
+    const maxCost = clamp(word.length, TYPO_COST, 2 * TYPO_COST);
+    return Math.min(maxCost, queryLength - 1);
   });
 }
 
@@ -92,16 +89,16 @@ export function createTypedTerms(
   return words.map((word, index) => {
     const maxCost = Math.min(maxGuessCost, maxEditCosts[index] ?? 0);
     // Only the last word can be both misspelt and unfinished.
-    const maxPrefixCost =
-      index === words.length - 1 ? Math.min(maxCost, TYPO_COST) : 0;
+    const isLast = index === words.length - 1;
+    const maxPrefixCost = isLast
+      ? Math.min(maxCost, TYPO_COST, word.length)
+      : 0;
     const ranges =
       maxCost > 0
         ? findSimilarWords(segment.trie, word, maxCost, maxPrefixCost)
         : findCompletions(segment, word);
     return createTerm(segment, ranges, {
-      dropCost: FILLER_WORDS.has(word)
-        ? DROPPED_FILLER_COST
-        : DROPPED_WORD_COST,
+      dropCost: DROP_COSTS[FILLER_WORDS.has(word) ? 'filler' : 'word'],
       year: YEAR.test(word) ? Number(word) : 0,
     });
   });

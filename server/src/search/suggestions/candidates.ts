@@ -1,24 +1,19 @@
-import { type Expression, type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 import type { ProfileType } from '../../profiles/summaries';
 
 // These bound the work for a user with many follows, or one who follows a large studio.
-const MAX_FOLLOWS = 20;
-const MAX_FILMS_PER_FOLLOW = 10;
+const MAX_FOLLOWS = sql.lit(20);
+const MAX_FILMS_PER_FOLLOW = sql.lit(10);
 
-/** A higher score is a better suggestion. */
-export type Candidates = RawBuilder<{
-  target_id: string;
-  works_with: string | null;
-  score: number;
-}>;
-
-/** Counts the credits of each target on the latest films of the user's latest follows. */
-function selectSharedFilmCounts(type: ProfileType, userId: Expression<string>) {
-  const filmLimit = sql.lit(MAX_FILMS_PER_FOLLOW);
-  return sql`(
+/** Scores the cast, makers and studios of the latest films of the user's latest follows. */
+export function selectCollaborators(type: ProfileType, userId: string) {
+  return sql`
     select
-      target.target_id, count(*) as film_count,
-      mode() within group (order by followed.name collate "C") as works_with
+      target.target_id, mode() within group (order by followed.name collate "C") as works_with,
+      count(*) * (
+        select sqrt(popularity) from search_entries
+        where target_type = ${sql.lit(type)} and target_id = target.target_id
+      ) as score
     from (
       select target_type, target_id, case target_type
         when 'person' then (select name from people where id = target_id)
@@ -26,41 +21,29 @@ function selectSharedFilmCounts(type: ProfileType, userId: Expression<string>) {
       end as name
       from follows
       where user_id = ${userId} and target_type <> 'film'
-      order by created_at desc, target_id limit ${sql.lit(MAX_FOLLOWS)}
+      order by created_at desc, target_id limit ${MAX_FOLLOWS}
     ) followed
     cross join lateral (
       (select film_id from credits join films film on film.id = film_id
        where followed.target_type = 'person' and person_id = followed.target_id and minor_kind is null
-       group by film_id, film.year order by film.year desc, film_id limit ${filmLimit})
+       group by film_id, film.year order by film.year desc, film_id limit ${MAX_FILMS_PER_FOLLOW})
       union all
       (select film_id from film_studios
        where followed.target_type = 'studio' and studio_id = followed.target_id
-       order by sort_date desc nulls last, film_id limit ${filmLimit})
+       order by sort_date desc nulls last, film_id limit ${MAX_FILMS_PER_FOLLOW})
     ) latest
     cross join lateral (
       select distinct target_id from film_targets
-      where film_id = latest.film_id and target_type = ${sql.lit(type)} and minor_kind is null
+      where film_id = latest.film_id and target_type = ${sql.lit(type)}
+        and minor_kind is null and role is distinct from 'other'
     ) target
     group by target.target_id
-  )`;
+  `;
 }
 
-export function selectCollaborators(
-  type: ProfileType,
-  userId: Expression<string>,
-): Candidates {
-  return sql`(
-    select target_id, works_with, film_count * (
-      select sqrt(popularity) from search_entries
-      where target_type = ${sql.lit(type)} and target_id = shared.target_id
-    ) as score
-    from ${selectSharedFilmCounts(type, userId)} shared
-  )`;
-}
-
-export function selectPopular(type: ProfileType): Candidates {
-  return sql`(
+export function selectPopular(type: ProfileType) {
+  return sql`
     select target_id, null::text as works_with, popularity as score
-    from search_entries where target_type = ${sql.lit(type)}
-  )`;
+    from search_entries where target_type = ${sql.lit(type)} and names <> '{}'
+  `;
 }

@@ -8,17 +8,7 @@ import {
   toStudioSummary,
 } from '../../profiles/summaries';
 import { listFilmsOpeningSoon } from './openingSoon';
-import { createSuggester } from './profiles';
-
-const PERSON_COUNT = 8;
-const STUDIO_COUNT = 4;
-
-const suggestPeople = createSuggester('person', PERSON_COUNT, (id, today) =>
-  selectPersonSummaries(today).where('people.id', '=', id),
-);
-const suggestStudios = createSuggester('studio', STUDIO_COUNT, (id, today) =>
-  selectStudioSummaries(today).where('studios.id', '=', id),
-);
+import { suggestProfiles } from './profiles';
 
 export async function getSuggestions(
   context: ServerContext,
@@ -26,8 +16,8 @@ export async function getSuggestions(
 ): Promise<Suggestions> {
   const { db, config } = context;
   const [people, studios, films] = await Promise.all([
-    suggestPeople(db, viewer),
-    suggestStudios(db, viewer),
+    suggestProfiles(db, viewer, 'person', selectPersonSummaries(viewer.today)),
+    suggestProfiles(db, viewer, 'studio', selectStudioSummaries(viewer.today)),
     listFilmsOpeningSoon(context, viewer),
   ]);
   return {
