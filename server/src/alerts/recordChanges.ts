@@ -5,10 +5,7 @@ import { acquireLock } from '../database/locks';
 import { getFirstAlertDay } from './planning/pairs';
 
 /** Queues those of the temporary table changed_films that can have news for someone. */
-export async function queueFilmChanges(
-  transaction: Database,
-  now = new Date(),
-) {
+export async function queueFilmChanges(transaction: Database, now: Date) {
   await sql`
     with next as (select nextval('catalogue_versions')::int as version),
     offers as (
@@ -46,10 +43,7 @@ export async function queueFilmChanges(
  * Queues changed_films in a transaction that will commit. Only brief steps may
  * follow it, because it blocks users' writes until the commit.
  */
-export async function recordFilmChanges(
-  transaction: Database,
-  now = new Date(),
-) {
+export async function recordFilmChanges(transaction: Database, now: Date) {
   await queueFilmChanges(transaction, now);
   // Every user write now either commits before this transaction or reads its result.
   await acquireLock(transaction, 'catalogueCommit');

@@ -62,6 +62,16 @@ describe('date_changed', () => {
     ]);
   });
 
+  test('is a withdrawal of a foreign date when only a foreign digital date remains', async () => {
+    await followDatedFilm(
+      { ...LOCAL_ROW, country: 'KR' },
+      { ...DIGITAL_ROW, country: 'KR' },
+    );
+    expect(await changeDate('', { country: 'KR' })).toMatchObject([
+      { label: 'Date withdrawn' },
+    ]);
+  });
+
   test('is a withdrawal that names the US date when that remains', async () => {
     await followDatedFilm(
       LOCAL_ROW,

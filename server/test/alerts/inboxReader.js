@@ -146,12 +146,26 @@ export class InboxReader {
     if ((release.type === 'digital') === (subject === 'digital')) {
       return [`${release.date} ${release.country}`];
     }
-    // The page says nothing about a foreign date that the film is not listed by.
-    const shownCountries =
-      subject === 'cinema' ? [this.country, 'US'] : [this.country];
-    return believed.filter(
-      statement => !shownCountries.includes(statement.slice(-2)),
+    // The page says nothing about a foreign date that comes later in the listing order.
+    const order = [
+      `cinema ${this.country}`,
+      'cinema US',
+      `digital ${this.country}`,
+      'digital US',
+      'cinema',
+      'digital',
+    ];
+    const getRank = name => order.findIndex(prefix => name.startsWith(prefix));
+    const listedRank = getRank(
+      `${subject === 'cinema' ? 'digital' : 'cinema'} ${release.country}`,
     );
+    return believed.filter(statement => {
+      const country = statement.slice(-2);
+      return (
+        country !== this.country &&
+        getRank(`${subject} ${country}`) > listedRank
+      );
+    });
   }
 
   expectAgreement(subject, page, today) {

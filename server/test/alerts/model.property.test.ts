@@ -12,7 +12,7 @@ import { setUpServer } from '../support/fixtures';
 import { START_TIME, type TestUser } from '../support/server';
 import { InboxReader } from './inboxReader';
 import { AlertModel } from './model';
-import { CATALOGUE_CHANGES, DATES, STEP, USER_CHANGES } from './modelSteps';
+import { CATALOGUE_CHANGES, ALL_DATES, STEP, USER_CHANGES } from './modelSteps';
 import { stopGateway } from './support';
 
 const NEWS_KINDS = ['announced', 'date_changed', 'rerelease', 'streaming'];
@@ -116,12 +116,20 @@ test(
   async () => {
     const property = fc.asyncProperty(
       fc.array(STEP, { minLength: 12, maxLength: 20 }),
-      async steps => {
+      fc.boolean(),
+      async (steps, isProSaver) => {
         await server.reset();
         await server.importRows(BASE_CATALOGUE);
         user = await createFollower(server, { timezone: 'UTC' });
         model = new AlertModel(Date.parse(START_TIME));
-        reader = new InboxReader(DATES);
+        reader = new InboxReader(ALL_DATES);
+        if (isProSaver) {
+          await USER_CHANGES.buyProAndSetTime(user, model, {
+            hours: 30,
+            time: '09:00',
+          });
+          await USER_CHANGES.setSaved(user, model, { isOn: true });
+        }
         for (const values of steps) await runStep(values);
       },
     );

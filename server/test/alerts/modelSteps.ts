@@ -1,4 +1,6 @@
+import { addDays } from '@forereel/core';
 import fc from 'fast-check';
+import range from 'lodash/range.js';
 import { HOUR_MS, MINUTE_MS } from '../../src/time/durations';
 import { createDateRow, createSaleRow } from '../support/films';
 import { getDay } from '../support/server';
@@ -11,9 +13,10 @@ const TARGET_TYPES = {
   film: 'film',
 };
 
-const DAYS = [-2, 1, 2, 3, 8, 9, 31, 33].map(getDay);
+const DAYS = [-2, 1, 2, 3, 8, 9, 32, 36].map(getDay);
 /** The date in 2001 turns a film's later cinema dates into re-releases. */
-export const DATES = [...DAYS, '2027-02', '2001-06-01'];
+const OTHER_DATES = ['2027-02', '2001-06-01'];
+export const ALL_DATES = [...range(-2, 37).map(getDay), ...OTHER_DATES];
 
 const getRemoveCell = isOn => ({ remove: isOn ? '' : 'yes' });
 
@@ -24,6 +27,11 @@ export const CATALOGUE_CHANGES = {
   }),
   setTwoDates: (_, { country, type, days }) => ({
     release_dates: days.map(day => createDateRow(day, { country, type })),
+  }),
+  setDigitalDateTomorrow: ({ today, settings: { country } }) => ({
+    release_dates: [
+      createDateRow(addDays(today, 1), { country, type: 'digital' }),
+    ],
   }),
   withdrawDates: (_, { country }) => ({
     release_dates: ['theatrical', 'limited'].map(type =>
@@ -162,13 +170,13 @@ export const STEP = fc.record({
     'digital',
     'premiere',
   ),
-  date: fc.constantFrom(...DATES, ''),
+  date: fc.constantFrom(...DAYS, ...OTHER_DATES, ''),
   days: fc.shuffledSubarray(DAYS, { minLength: 2, maxLength: 2 }),
   personId: fc.constantFrom('director', 'actor'),
   targetId: fc.constantFrom(...Object.keys(TARGET_TYPES)),
   chain: fc.constantFrom('Albion', 'Albion', 'Lantern'),
   format: fc.constantFrom('', '', 'IMAX', '70 mm'),
-  saleHours: fc.constantFrom(-1, 1, 5, 13, 40),
+  saleHours: fc.constantFrom(-1, 1, 1, 5, 13, 40),
   service: fc.constantFrom('Lumen', 'Reelhouse'),
   toggle: fc.constantFrom('release', 'tickets', 'rerelease', 'digital'),
   preference: fc.oneof(
@@ -184,5 +192,6 @@ export const STEP = fc.record({
   isOn: fc.constantFrom(true, true, true, false),
   isMinor: fc.constantFrom(false, false, true),
   isGatewayDown: fc.constantFrom(false, false, false, true),
-  hours: fc.constantFrom(1, 5, 13, 22, 30),
+  // 0.9 ends within 15 minutes of a sale that is an hour ahead.
+  hours: fc.constantFrom(0.9, 5, 13, 22, 30),
 });

@@ -1,6 +1,6 @@
 import type { PlanContext } from '../planning/types';
 import type { AlertDetails, Facts } from '../types';
-import { compareDates } from './dates';
+import { compareReleases } from './dates';
 import { compareReReleases } from './reReleases';
 import { compareSales } from './sales';
 import { compareServices } from './streaming';
@@ -20,8 +20,8 @@ const COMPARATORS: {
     context: PlanContext,
   ) => Comparison<Facts[Name]>;
 } = {
-  cinema: (known, context) => compareDates('cinema', known, context),
-  digital: (known, context) => compareDates('digital', known, context),
+  cinema: (known, context) => compareReleases('cinema', known, context),
+  digital: (known, context) => compareReleases('digital', known, context),
   re_releases: compareReReleases,
   sales: compareSales,
   services: compareServices,

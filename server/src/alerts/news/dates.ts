@@ -10,14 +10,19 @@ function isOutranked(
   country: string,
   { film, cohort }: PlanContext,
 ) {
-  const isAlwaysShown =
-    country === cohort.country ||
-    (topic === 'cinema' && country === FALLBACK_COUNTRY);
-  return !isAlwaysShown && film.schedule.release !== null;
+  const listed = film.schedule.release;
+  if (!listed || country === cohort.country) return false;
+  const isListedLocallyOrInUs = [cohort.country, FALLBACK_COUNTRY].includes(
+    listed.country,
+  );
+  const isFromElsewhere = country !== FALLBACK_COUNTRY;
+  return topic === 'cinema'
+    ? isListedLocallyOrInUs && isFromElsewhere
+    : isListedLocallyOrInUs || isFromElsewhere;
 }
 
 /** Compares a cinema date with a cinema date, or a digital one with a digital one. */
-export function compareDates(
+export function compareReleases(
   topic: DateTopic,
   known: KnownDate,
   context: PlanContext,

@@ -45,14 +45,15 @@ function toStoredAlert(
 function listStaleAlerts(
   due: StoredAlert[],
   recipient: Recipient,
-  { film, now }: PlanContext,
+  { film, source, now }: PlanContext,
 ) {
   return due.flatMap(alert => {
     const { isTrue, trigger } = getKindRules(alert.details);
     if (!isEnabled(alert.details, recipient)) return alert;
     if (isTrue(alert.details, film, now)) return [];
     // News in the inbox counts as told, since its correction refers to it.
-    return { ...alert, is_told: alert.is_told || trigger === 'import' };
+    const isCorrectedNews = trigger === 'import' && source === 'catalogue';
+    return { ...alert, is_told: alert.is_told || isCorrectedNews };
   });
 }
 
