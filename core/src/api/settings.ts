@@ -4,6 +4,7 @@ import {
   countrySchema,
   createTextSchema,
   timeOfDaySchema,
+  timestampSchema,
   timezoneSchema,
 } from './primitives';
 
@@ -49,7 +50,13 @@ export const settingsSchema = z.object({
 
 export const settingsUpdateSchema = settingsSchema
   .omit({ user_id: true })
-  .extend({ timezone: timezoneSchema, alerts: alertTogglesSchema.partial() })
+  .extend({
+    timezone: timezoneSchema,
+    alerts: alertTogglesSchema.partial(),
+    updated_at: timestampSchema.describe(
+      'An update is ignored after a later one from the same session',
+    ),
+  })
   .partial();
 
 export const servicesSchema = z.object({

@@ -9,6 +9,7 @@ import type { Database } from '../database/connection';
 import { ApiError } from '../http/errors';
 import type { Viewer } from '../http/types';
 import { selectReminderTime } from '../users/tier';
+import { registerSettingsUpdate } from './updateOrder';
 
 export function getSettings(db: Database, { userId }: Viewer) {
   return db
@@ -45,7 +46,8 @@ function getReminderDays(
 export function updateSettings(
   db: Database,
   viewer: Viewer,
-  update: SettingsUpdate,
+  { updated_at, ...update }: SettingsUpdate,
+  sessionHash: Buffer,
 ) {
   if (
     !viewer.isPro &&
@@ -59,6 +61,13 @@ export function updateSettings(
   }
   return runUserWrite(db, viewer, async transaction => {
     const stored = await getSettings(transaction, viewer);
+    const isLatest = await registerSettingsUpdate(
+      transaction,
+      sessionHash,
+      updated_at,
+      viewer.now,
+    );
+    if (!isLatest) return stored;
     await transaction
       .updateTable('settings')
       .set({
