@@ -122,3 +122,12 @@ test('a snackbar stays above the sign-in form', async ({ app, page }) => {
     page.getByLabel('Email address'),
   );
 });
+
+test('a snackbar is drawn over an open sheet', async ({ app, page }) => {
+  await app.signIn('/settings');
+  await app.pressButton(/^My services/);
+  await page.route('**/settings', route => route.abort());
+  await page.getByRole('checkbox', { name: 'Lanternbox' }).click();
+  // A trial click fails on an element that another one covers.
+  await app.getText('That was not saved.').click({ trial: true });
+});

@@ -1,10 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
-import { StyleSheet, type ViewStyle } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { Portal, Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { StackParams } from '@/constants/routes';
-import { layout, radius, space, typography } from '@/constants/theme';
+import {
+  contentColumnStyle,
+  layout,
+  radius,
+  space,
+  typography,
+} from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { useNoticeAction } from '@/hooks/useNoticeAction';
@@ -69,19 +75,19 @@ function Notice({
 export function NoticeSnackbar() {
   const notice = useStoreSelector(state => state.overlays.notice);
   const keyboardHeight = useKeyboardHeight();
-  // A new key restarts the timer and the announcement, even for the same message.
+  if (!notice) return null;
+  // A new key puts each notice above any open sheet, and restarts its timer and announcement.
   return (
-    notice && (
-      <Notice
-        key={notice.id}
-        message={notice.message}
-        keyboardHeight={keyboardHeight}
-      />
-    )
+    <Portal key={notice.id}>
+      <View style={styles.column}>
+        <Notice message={notice.message} keyboardHeight={keyboardHeight} />
+      </View>
+    </Portal>
   );
 }
 
 const styles = StyleSheet.create({
+  column: { ...contentColumnStyle, pointerEvents: 'box-none' },
   snackbar: { marginHorizontal: space.lg, borderRadius: radius.card },
   action: { minHeight: layout.touchTarget },
   actionLabel: { ...typography.label, fontWeight: '700' },

@@ -1,21 +1,33 @@
 import { DarkTheme, type Theme } from '@react-navigation/native';
-import { MD3DarkTheme, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { palette } from './theme';
 
+// Paper's Babel plugin cannot resolve MD3DarkTheme, which would bundle every component.
 export const paperTheme: MD3Theme = {
-  ...MD3DarkTheme,
+  ...DefaultTheme,
+  dark: true,
   colors: {
-    ...MD3DarkTheme.colors,
+    ...DefaultTheme.colors,
     primary: palette.accent,
     onPrimary: palette.text,
     background: palette.ground,
     surface: palette.ground,
     onSurface: palette.text,
     onSurfaceVariant: palette.secondary,
+    surfaceDisabled: palette.fill,
+    onSurfaceDisabled: palette.muted,
     inverseSurface: palette.raised,
     inverseOnSurface: palette.text,
     inversePrimary: palette.text,
     backdrop: palette.scrim,
+    elevation: {
+      level0: 'transparent',
+      level1: palette.sheet,
+      level2: palette.card,
+      level3: palette.card,
+      level4: palette.raised,
+      level5: palette.raised,
+    },
   },
 };
 
