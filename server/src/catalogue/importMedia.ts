@@ -1,10 +1,10 @@
-import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { sql } from 'kysely';
 import chunk from 'lodash/chunk.js';
+import partition from 'lodash/partition.js';
 import pMap from 'p-map';
-import { decodePicture } from '../media/pictures';
 import { getDominantColor } from '../media/color';
+import { convertPictures } from '../media/pictures';
 import {
   getStoredFileName,
   isStored,
@@ -18,7 +18,13 @@ import { analyzeIfLarge } from './rows/statistics';
 import type { ChangeCounts, ImportRun } from './types';
 
 const FILES_PER_BATCH = 200;
-const CONCURRENT_FILES = Math.min(4, availableParallelism());
+const CONCURRENT_FILES = 4;
+
+interface ChangedFile extends MediaFile {
+  sourcePath: string;
+  /** The name that it is stored as. */
+  fileName: string;
+}
 
 interface MediaRow {
   path: string;
@@ -66,41 +72,47 @@ export async function importMedia(
   directory: string,
   mediaDirectory: string,
 ): Promise<ChangeCounts> {
+  const shouldStore = () => !run.isDryRun && !run.problems.hasErrors;
+
   /** Resolves to undefined when the file is already stored as `previousName`. */
-  async function readChangedFile(file: MediaFile, previousName?: string) {
+  async function identifyChangedFile(
+    file: MediaFile,
+    previousName?: string,
+  ): Promise<ChangedFile | undefined> {
     const sourcePath = path.join(directory, file.name);
     await checkFileSize(sourcePath, file.kind);
     const fileName = await getStoredFileName(sourcePath, file.kind);
-    if (
+    const isUnchanged =
       fileName === previousName &&
-      isStored(mediaDirectory, file.kind, fileName)
-    ) {
-      return undefined;
-    }
-    const picture =
-      file.kind === 'picture' ? await decodePicture(sourcePath) : undefined;
-    return { sourcePath, fileName, picture };
+      isStored(mediaDirectory, file.kind, fileName);
+    return isUnchanged ? undefined : { ...file, sourcePath, fileName };
   }
 
-  async function importFile(
-    file: MediaFile,
-    previousName?: string,
-  ): Promise<MediaRow | undefined> {
-    const source = await readChangedFile(file, previousName).catch(
-      (error: Error) =>
-        run.problems.addError({ file: file.name, cause: error.message }),
+  async function storeFiles(changedFiles: ChangedFile[]): Promise<MediaRow[]> {
+    const [pictures, videos] = partition(
+      changedFiles,
+      file => file.kind === 'picture',
     );
-    if (!source) return undefined;
-    const { sourcePath, fileName, picture } = source;
-    if (!run.isDryRun && !run.problems.hasErrors) {
-      if (picture) await storePicture(mediaDirectory, fileName, picture);
-      else await storeVideo(mediaDirectory, fileName, sourcePath);
+    const colors = new Map<ChangedFile, string | null>();
+    await convertPictures(pictures, async (file, conversion) => {
+      if ('failure' in conversion) {
+        const cause = `the picture cannot be decoded (${conversion.failure})`;
+        run.problems.addError({ file: file.name, cause });
+        return;
+      }
+      colors.set(file, getDominantColor(conversion.sample));
+      if (shouldStore()) {
+        await storePicture(mediaDirectory, file.fileName, conversion);
+      }
+    });
+    for (const { fileName, sourcePath } of videos) {
+      if (shouldStore()) await storeVideo(mediaDirectory, fileName, sourcePath);
     }
-    return {
+    return changedFiles.map(file => ({
       path: file.mediaPath,
-      file_name: fileName,
-      dominant_color: picture ? await getDominantColor(picture) : null,
-    };
+      file_name: file.fileName,
+      dominant_color: colors.get(file) ?? null,
+    }));
   }
 
   const counts = { added: 0, updated: 0, removed: 0, unchanged: files.length };
@@ -111,12 +123,14 @@ export async function importMedia(
     const previousNames = await loadFileNames(run, batch);
     const results = await pMap(
       batch,
-      file => importFile(file, previousNames.get(file.mediaPath)),
-      {
-        concurrency: CONCURRENT_FILES,
-      },
+      file =>
+        identifyChangedFile(file, previousNames.get(file.mediaPath)).catch(
+          (error: Error) =>
+            run.problems.addError({ file: file.name, cause: error.message }),
+        ),
+      { concurrency: CONCURRENT_FILES },
     );
-    const rows = results.filter(row => row !== undefined);
+    const rows = await storeFiles(results.filter(file => file !== undefined));
     await saveRows(run, rows);
     for (const row of rows) {
       counts[previousNames.has(row.path) ? 'updated' : 'added'] += 1;

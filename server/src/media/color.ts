@@ -3,11 +3,9 @@ import groupBy from 'lodash/groupBy.js';
 import maxBy from 'lodash/maxBy.js';
 import meanBy from 'lodash/meanBy.js';
 import sumBy from 'lodash/sumBy.js';
-import type { Sharp } from 'sharp';
 
 type Pixel = [red: number, green: number, blue: number, alpha: number];
 
-const SAMPLE_SIZE = 32;
 const BUCKET_WIDTH = 52;
 const MIN_ALPHA = 128;
 // Lets grey win only in a picture that has almost no colour.
@@ -28,14 +26,8 @@ function getWeight([red, green, blue]: Pixel) {
  * Returns the most frequent colour weighted by chroma, as #rrggbb, or null for a transparent
  * picture. By frequency alone, as in sharp's stats(), most posters are black or white.
  */
-export async function getDominantColor(picture: Sharp) {
-  const bytes = await picture
-    .clone()
-    .resize(SAMPLE_SIZE, SAMPLE_SIZE, { fit: 'fill' })
-    .ensureAlpha()
-    .raw()
-    .toBuffer();
-  const pixels = (chunk(bytes, 4) as Pixel[]).filter(
+export function getDominantColor(rgbaBytes: Buffer) {
+  const pixels = (chunk(rgbaBytes, 4) as Pixel[]).filter(
     ([, , , alpha]) => alpha >= MIN_ALPHA,
   );
   const buckets = Object.values(groupBy(pixels, getBucket));

@@ -1,44 +1,92 @@
-import { readFile } from 'node:fs/promises';
-import sharp, { type Sharp } from 'sharp';
+import { fork } from 'node:child_process';
+import { on } from 'node:events';
+import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 
 export const PICTURE_WIDTHS = { thumbnail: 300, large: 780 };
 
-const MAX_INPUT_PIXELS = 100_000_000;
-const MAX_HEIGHT_TO_WIDTH_RATIO = 2;
+const SCRIPT_PATH = createRequire(import.meta.url).resolve('#convertPictures');
+const CONCURRENT_PICTURES = Math.min(4, availableParallelism());
+/** With the importing process, this keeps an import under 600 MB. */
+const MAX_MEMORY_MB = 320;
 
-// Each picture is read once, so libvips's cache would only hold memory.
-sharp.cache(false);
+export interface ConvertedPicture {
+  /** A WebP file for each of PICTURE_WIDTHS. */
+  variants: Record<keyof typeof PICTURE_WIDTHS, Buffer>;
+  /** The RGBA pixels of a miniature. */
+  sample: Buffer;
+}
 
-function resizeToWidth(picture: Sharp, width: number) {
-  return picture.resize(width, width * MAX_HEIGHT_TO_WIDTH_RATIO, {
-    fit: 'inside',
-    withoutEnlargement: true,
+interface Source {
+  sourcePath: string;
+}
+
+type ConversionHandler<File> = (
+  file: File,
+  conversion: ConvertedPicture | { failure: string },
+) => Promise<void>;
+
+/** The signals by which a picture ends the subprocess. Any other end is not the picture's fault. */
+const FAILURES: Partial<Record<NodeJS.Signals, string>> = {
+  SIGKILL: `it needs more than the limit of ${MAX_MEMORY_MB} MB of memory; save it with fewer pixels`,
+  SIGABRT: 'it crashes the decoder',
+  SIGSEGV: 'it crashes the decoder',
+};
+
+/** Resolves to the failure that ended the subprocess early, if one did. */
+async function runSubprocess<File extends Source>(
+  files: File[],
+  onConversion: ConversionHandler<File>,
+) {
+  const subprocess = fork(SCRIPT_PATH, {
+    execArgv: [],
+    serialization: 'advanced',
+    // With its default, adaptive threshold, glibc keeps freed pictures in every thread's heap.
+    env: { ...process.env, MALLOC_MMAP_THRESHOLD_: '1000000' },
   });
-}
-
-/** Decodes the file once, upright and at the largest size that is served. */
-export async function decodePicture(filePath: string) {
-  // Given a path instead of bytes, an SVG could include the files beside it.
-  const bytes = await readFile(filePath);
   try {
-    const source = sharp(bytes, {
-      autoOrient: true,
-      failOn: 'error',
-      limitInputPixels: MAX_INPUT_PIXELS,
+    subprocess.send({
+      filePaths: files.map(file => file.sourcePath),
+      widths: PICTURE_WIDTHS,
+      concurrency: CONCURRENT_PICTURES,
+      maxMemoryBytes: MAX_MEMORY_MB * 1e6,
     });
-    const { data, info } = await resizeToWidth(source, PICTURE_WIDTHS.large)
-      .raw()
-      .toBuffer({ resolveWithObject: true });
-    const { width, height, channels } = info;
-    return sharp(data, { raw: { width, height, channels } });
-  } catch (error) {
-    const [reason] = (error as Error).message.split('\n');
-    throw new Error(`the picture cannot be decoded (${reason})`);
+    const messages = on(subprocess, 'message', { close: ['close'] });
+    for await (const [{ index, conversion }] of messages) {
+      await onConversion(files[index] as File, conversion);
+    }
+  } finally {
+    subprocess.kill();
   }
+  const { exitCode, signalCode } = subprocess;
+  const failure = signalCode && FAILURES[signalCode];
+  if (exitCode === 0 || failure) return failure;
+  throw new Error(
+    `${SCRIPT_PATH} ended with ${signalCode ?? `exit code ${exitCode}`}`,
+  );
 }
 
-export function encodePicture(picture: Sharp, width: number) {
-  return resizeToWidth(picture.clone(), width)
-    .webp({ quality: 80, effort: 2 })
-    .toBuffer();
+/**
+ * Calls `onConversion` once for each file, in any order. A file's header does not tell what
+ * decoding it costs, so a subprocess with a memory limit does the work.
+ */
+export async function convertPictures<File extends Source>(
+  files: File[],
+  onConversion: ConversionHandler<File>,
+) {
+  const pendingFiles = new Set(files);
+  const settleFile: ConversionHandler<File> = (file, conversion) => {
+    pendingFiles.delete(file);
+    return onConversion(file, conversion);
+  };
+  while (pendingFiles.size > 0) {
+    await runSubprocess([...pendingFiles], settleFile);
+    // If it ended early, each picture that was in progress gets a subprocess to itself.
+    for (const file of [...pendingFiles].slice(0, CONCURRENT_PICTURES)) {
+      const failure = await runSubprocess([file], settleFile);
+      if (failure && pendingFiles.has(file)) {
+        await settleFile(file, { failure });
+      }
+    }
+  }
 }

@@ -3,9 +3,8 @@ import { createReadStream, existsSync } from 'node:fs';
 import { mkdir, open, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
-import type { Sharp } from 'sharp';
 import type { MediaKind } from './kinds';
-import { encodePicture, PICTURE_WIDTHS } from './pictures';
+import { type ConvertedPicture, PICTURE_WIDTHS } from './pictures';
 
 const HASH_LENGTH = 32;
 
@@ -44,12 +43,12 @@ export async function writeFileAtomically(
 export async function storePicture(
   mediaDirectory: string,
   fileName: string,
-  picture: Sharp,
+  { variants }: ConvertedPicture,
 ) {
-  for (const [variant, width] of Object.entries(PICTURE_WIDTHS)) {
+  for (const [variant, bytes] of Object.entries(variants)) {
     await writeFileAtomically(
       path.join(mediaDirectory, variant, fileName),
-      await encodePicture(picture, width),
+      bytes,
     );
   }
 }

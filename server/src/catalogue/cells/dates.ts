@@ -73,9 +73,10 @@ function isInYearRange(date: string) {
 
 /** Returns a day, month or year in ISO 8601 form. */
 export function parsePartialDate(text: string) {
+  // A cell is a slice of its 64 kB chunk, which a cached key would keep alive; a clone is not.
   const candidates = z.regexes.date.test(text)
     ? [text]
-    : candidateCache.memo(text);
+    : candidateCache.memo(structuredClone(text));
   const [date, otherDate] = new Set(candidates.filter(isInYearRange));
   if (!date) {
     throw new CellError(
