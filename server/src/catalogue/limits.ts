@@ -12,6 +12,7 @@ export const MAX_NAME_LENGTH = 500;
 export const MAX_URL_LENGTH = 2000;
 export const MAX_DESCRIPTION_LENGTH = 20_000;
 export const MAX_LIST_ITEMS = 100;
+export const MAX_MERGE_CHAIN_LENGTH = 100;
 export const MIN_YEAR = 1800;
 export const MAX_YEAR = 2200;
 export const MAX_NUMBER = 2_000_000_000;

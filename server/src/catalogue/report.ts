@@ -1,3 +1,4 @@
+import { formatCount } from '@forereel/core';
 import { SECOND_MS } from '../time/durations';
 import { formatProblem, type Problem } from './problems';
 import type { ChangeCounts, TableName } from './types';
@@ -41,20 +42,12 @@ function formatSeconds(durationMs: number) {
   return `${(durationMs / SECOND_MS).toFixed(2)} s`;
 }
 
-function formatQuantity(
-  count: number,
-  singular: string,
-  plural = `${singular}s`,
-) {
-  return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
-}
-
 export function formatImpact({
   followCount,
   saveCount,
   alertCount,
 }: UserImpact) {
-  return `It would affect ${formatQuantity(followCount, 'follow')} and ${formatQuantity(saveCount, 'save')}, and send ${formatQuantity(alertCount, 'alert')}.`;
+  return `It would affect ${formatCount(followCount, 'follow')} and ${formatCount(saveCount, 'save')}, and send ${formatCount(alertCount, 'alert')}.`;
 }
 
 export function formatSweepingChanges(changes: SweepingChange[]) {
@@ -67,8 +60,9 @@ export function formatSweepingChanges(changes: SweepingChange[]) {
 
 function formatOutcome({ changes, sweepingChanges, impact }: ImportReport) {
   if (impact) {
+    const people = impact.userCount === 1 ? 'person' : 'people';
     return [
-      `Dry run: nothing was saved. ${formatQuantity(impact.userCount, 'person', 'people')} would be alerted.`,
+      `Dry run: nothing was saved. ${impact.userCount} ${people} would be alerted.`,
       formatImpact(impact),
       ...(sweepingChanges.length > 0
         ? [`Warning: ${formatSweepingChanges(sweepingChanges)}`]

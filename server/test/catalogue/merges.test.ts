@@ -189,16 +189,13 @@ describe('later rows with the old id', () => {
     expect(await selectDates()).toMatchObject([{ date: '2027-09-03' }]);
   });
 
-  it('can withdraw a date', async () => {
-    await importFiles(createDateFile(''));
-
-    expect(await selectDates()).toEqual([]);
-  });
-
-  it('remove nothing in a directory that states the merge', async () => {
-    await importFiles({ ...MERGE, ...createDateFile('') });
+  it('remove nothing, with a warning', async () => {
+    const { warnings } = await importFiles(createDateFile(''));
 
     expect(await selectDates()).toHaveLength(1);
+    expect(warnings).toMatchObject([
+      { cause: expect.stringContaining('a removal needs the new id') },
+    ]);
   });
 
   it('reach the new ids of both a film and a person', async () => {

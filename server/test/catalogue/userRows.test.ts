@@ -106,6 +106,15 @@ describe('a merge', () => {
     expect(await selectFilmStates()).toMatchObject([{ hidden: false }]);
   });
 
+  it('does not hide a saved film whose duplicate was hidden', async () => {
+    await user.send('PUT', '/film-state/f2', { saved: true });
+    await user.send('PUT', '/film-state/f1', { hidden: true });
+
+    await importFiles(FILM_MERGE);
+
+    expect(await selectFilmStates()).toMatchObject([{ hidden: false }]);
+  });
+
   it('moves the follows of a row that was removed earlier', async () => {
     await user.follow('film', 'f1');
     await importFiles({ 'films.csv': 'id,remove\nf1,yes' });

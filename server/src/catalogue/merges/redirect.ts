@@ -1,10 +1,6 @@
 import { type RawBuilder, sql } from 'kysely';
 import { TARGET_TYPES } from '../rows/changedIds';
-import {
-  getStagingTable,
-  listColumns,
-  selectStagedTargets,
-} from '../rows/fragments';
+import { getStagingTable, listColumns } from '../rows/fragments';
 import { TABLE_SCHEMAS } from '../tables';
 import type { StagedFile, TargetTable } from '../types';
 
@@ -50,21 +46,38 @@ function replaceStudioIds(films: RawBuilder<unknown>) {
     )`;
 }
 
+/** The key columns of `file` that hold ids of other tables. */
+function listReferenceKeys({ table }: StagedFile) {
+  return Object.entries(table.keys).flatMap(([column, { idOf }]) =>
+    idOf && idOf !== table.name ? { column, target: idOf } : [],
+  );
+}
+
+/** Deletes and selects the removals under a merged id, which may only be meant to tidy the duplicate. */
+export function skipMergedRemovals(file: StagedFile) {
+  return listReferenceKeys(file).map(
+    ({ column, target }) => sql`
+      with skipped as (
+        delete from ${getStagingTable(file.table.name)} using merged_ids
+        where remove and target_type = ${TARGET_TYPES[target]} and old_id = ${sql.id(column)}
+        returning line, old_id, new_id
+      )
+      select line, ${column} as column,
+        format('"%s" is merged into "%s", and a removal needs the new id; row skipped', old_id, new_id) as cause
+      from skipped`,
+  );
+}
+
 /** The statements that make the staged rows of `file` refer to new ids in place of merged ones. */
-export function* redirectStagedRows(file: StagedFile, files: StagedFile[]) {
+export function* redirectStagedRows(file: StagedFile) {
   const { name, keys } = file.table;
   const rows = getStagingTable(name);
   if (file.valueColumns.includes('studio_ids')) yield replaceStudioIds(rows);
-  for (const [column, { idOf }] of Object.entries(keys)) {
-    if (!idOf || idOf === name) continue;
-    // Beside the merge itself, a removal tidies the duplicate and is not meant for its replacement.
-    yield sql`
-      delete from ${rows} staged using ${selectStagedTargets(idOf, files)} target
-      where staged.remove and ${sql.id(column)} = target.id and target.merged_into is not null`;
-    yield moveRows(rows, Object.keys(keys), idOf, 'merged_ids');
+  for (const { column, target } of listReferenceKeys(file)) {
+    yield moveRows(rows, Object.keys(keys), target, 'merged_ids');
     yield sql`
       delete from ${rows} using merged_ids
-      where target_type = ${TARGET_TYPES[idOf]} and old_id = ${sql.id(column)}`;
+      where target_type = ${TARGET_TYPES[target]} and old_id = ${sql.id(column)}`;
   }
 }
 

@@ -1,5 +1,6 @@
 // Each query keeps merged_ids in step with a staged file, and selects the problems that it finds.
 import { sql } from 'kysely';
+import { MAX_MERGE_CHAIN_LENGTH } from '../limits';
 import { TARGET_TYPES } from '../rows/changedIds';
 import { getStagingTable } from '../rows/fragments';
 import type { TargetTable } from '../types';
@@ -46,17 +47,18 @@ export function storeMerges(table: TargetTable) {
     ),
     -- Walking back from the end of each chain never enters a cycle.
     flattened as (
-      select * from merges where not exists (select from merges next where next.old_id = merges.new_id)
+      select *, 1 as length from merges where not exists (select from merges next where next.old_id = merges.new_id)
       union all
-      select merges.old_id, flattened.new_id from merges join flattened on merges.new_id = flattened.old_id
+      select merges.old_id, flattened.new_id, length + 1
+      from merges join flattened on merges.new_id = flattened.old_id where length < ${MAX_MERGE_CHAIN_LENGTH}
     ),
     written as (
-      insert into merged_ids select ${targetType}, * from flattened except select * from merged_ids
+      insert into merged_ids select ${targetType}, old_id, new_id from flattened except select * from merged_ids
       on conflict (target_type, old_id) do update set new_id = excluded.new_id
       returning *
     ),
     listed as (insert into new_merges select * from written)
     select line, 'merged_into' as column,
-      format('merging "%s" into "%s" leads to a cycle of merges', old_id, new_id) as cause
+      format('merging "%s" into "%s" leads to a cycle, or a chain of over %s merges', old_id, new_id, ${MAX_MERGE_CHAIN_LENGTH}::int) as cause
     from staged where not exists (select from flattened where old_id = staged.old_id)`;
 }

@@ -33,7 +33,7 @@ const MOVE_TOMBSTONES = sql`
   on conflict (user_id, target_id, target_type) do update
   set created_at = least(own.created_at, excluded.created_at), updated_at = greatest(own.updated_at, excluded.updated_at)`;
 
-// Following a film unhides it, so a user who hid one duplicate and follows the other keeps the film.
+// A user who hid one duplicate and saved or unhid the other keeps the film. Following it unhides it.
 const MOVE_FILM_STATES = sql`
   with moved as (
     delete from film_states using new_merges where target_type = 'film' and film_id = old_id
@@ -41,7 +41,7 @@ const MOVE_FILM_STATES = sql`
   )
   insert into film_states (user_id, film_id, saved, hidden, saved_at, hidden_at, saved_updated_at, hidden_updated_at)
   select
-    user_id, film_id, bool_or(saved), bool_or(hidden) and every(hidden or hidden_updated_at is null),
+    user_id, film_id, bool_or(saved), bool_or(hidden) and every(hidden or (hidden_updated_at is null and not saved)),
     max(saved_at), max(hidden_at), max(saved_updated_at), max(hidden_updated_at)
   from (
     select * from moved

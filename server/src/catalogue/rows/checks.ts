@@ -2,7 +2,7 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { StagedFile, TargetTable } from '../types';
 import { TARGET_TYPES } from './changedIds';
-import { getStagingTable, matchNewKey, selectStagedTargets } from './fragments';
+import { getStagingTable, matchNewKey } from './fragments';
 
 export function selectIncompleteRows({ table }: StagedFile, column: string) {
   return sql`
@@ -30,7 +30,9 @@ function* selectInvalidReferences(
   target: TargetTable,
   files: StagedFile[],
 ) {
-  const stagedTargets = selectStagedTargets(target, files);
+  const stagedTargets = files.some(file => file.table.name === target)
+    ? getStagingTable(target)
+    : sql`(select 0 as line, false as remove, '' as id where false)`;
   yield sql`
     select line, ${column} as column, format('unknown %s id "%s"', ${TARGET_TYPES[target]}::text, id) as cause
     from (${references}) reference

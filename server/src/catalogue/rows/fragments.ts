@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { StagedFile, TableName, TableSchema, TargetTable } from '../types';
+import type { TableName, TableSchema } from '../types';
 
 export function getStagingTableName(table: TableName) {
   return `staged_${table}`;
@@ -7,13 +7,6 @@ export function getStagingTableName(table: TableName) {
 
 export function getStagingTable(table: TableName) {
   return sql.table(getStagingTableName(table));
-}
-
-/** The staged rows of `target`, which are none when `files` lacks its file. */
-export function selectStagedTargets(target: TargetTable, files: StagedFile[]) {
-  return files.some(file => file.table.name === target)
-    ? getStagingTable(target)
-    : sql`(select 0 as line, false as remove, '' as merged_into, '' as id where false)`;
 }
 
 export function listColumns(columns: string[], alias?: string) {

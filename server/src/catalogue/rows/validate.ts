@@ -1,6 +1,6 @@
 import { type RawBuilder, sql } from 'kysely';
 import { MAX_PROBLEMS_PER_FILE } from '../limits';
-import { redirectStagedRows } from '../merges/redirect';
+import { redirectStagedRows, skipMergedRemovals } from '../merges/redirect';
 import { clearMerges, skipMergedRows, storeMerges } from '../merges/resolve';
 import type { Problem } from '../problems';
 import type { ImportRun, StagedFile, TargetTable } from '../types';
@@ -78,7 +78,10 @@ export async function validateRows(run: ImportRun, files: StagedFile[]) {
     }
     const target = file.table.keys.id?.idOf;
     if (target) await resolveIds(run, file, target);
-    for (const statement of redirectStagedRows(file, files)) {
+    for (const query of skipMergedRemovals(file)) {
+      await runCheck(run, file, query, 'warning');
+    }
+    for (const statement of redirectStagedRows(file)) {
       await statement.execute(run.transaction);
     }
     for (const query of listChecks(file, files)) {
