@@ -150,6 +150,29 @@ test('a payment that the app did not live to see is claimed at launch', async ()
   await waitFor(() => expect(account.entitlement).toEqual(PRO));
 });
 
+test('a claim at launch that fails is retried', async () => {
+  const { server, billing, account, launchSignedIn } =
+    await createShoppingPhone();
+  const grantPro = server.handlers['POST /entitlement'];
+  server.handlers['POST /entitlement'] = () =>
+    createErrorResponse('unavailable');
+  billing.getEntitlement.mockResolvedValue(PURCHASE);
+  await launchSignedIn();
+  await advanceTime(2000);
+  server.handlers['POST /entitlement'] = grantPro;
+  await advanceTime(10_000);
+  expect(account.entitlement).toEqual(PRO);
+});
+
+test('a store that never reports its subscriptions does not block a purchase', async () => {
+  const phone = await createShoppingPhone();
+  await openPaywallByLink(phone);
+  phone.billing.getEntitlement.mockReturnValue(new Promise(() => {}));
+  await pressButton('Continue');
+  await advanceTime(6000);
+  expect(phone.account.entitlement).toEqual(PRO);
+});
+
 test('an accepted receipt is not sent at every launch', async () => {
   const { server, billing, launchSignedIn, restartApp } =
     await createShoppingPhone(PRO);

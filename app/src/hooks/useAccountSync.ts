@@ -19,5 +19,6 @@ export function useAccountSync() {
   );
   useRetry(isSignOutPending, completeSignOut);
   useRetry(canClaimPurchase, claimStoredPurchase);
+  // Repeats after a negative answer too, since the account may be deleted later.
   useRetry(useStoreSelector(selectIsSessionExpired), eraseAccountIfDeleted);
 }

@@ -21,7 +21,7 @@ function parseLink(url: string) {
   return route && { path, routeName: route.name };
 }
 
-/** Holds a link whose page is not mounted, and opens it once it is. */
+/** Defers a link whose page is not mounted, and opens it once it is. */
 export function usePendingLink(canOpenPages: boolean) {
   const dispatch = useStoreDispatch();
   const openPath = useLinkTo();
@@ -30,10 +30,11 @@ export function usePendingLink(canOpenPages: boolean) {
   const isSessionConfirmed =
     useStoreSelector(state => selectSyncStatus(state) !== undefined) &&
     !isSessionExpired;
+  const isLaunchOverRef = useRef(false);
   // Kept out of the persisted state, because it contains a token.
   const signInPathRef = useRef<string>(null);
 
-  const holdLink = useEffectEvent((url: string | null) => {
+  const deferLink = useEffectEvent((url: string | null) => {
     const link = url && parseLink(url);
     if (!link) return;
     if (!canOpenPages && !SIGN_IN_ROUTES.includes(link.routeName)) {
@@ -48,12 +49,14 @@ export function usePendingLink(canOpenPages: boolean) {
 
   // A launch learns that its session has expired only after it has opened the link.
   useEffect(() => {
-    Linking.getInitialURL().then(url => holdLink(url));
-  }, [isSessionExpired]);
+    if (isSessionConfirmed) isLaunchOverRef.current = true;
+    if (isLaunchOverRef.current) return;
+    Linking.getInitialURL().then(url => deferLink(url));
+  }, [isSessionExpired, isSessionConfirmed]);
 
   useEffect(() => {
     const subscription = Linking.addEventListener('url', ({ url }) =>
-      holdLink(url),
+      deferLink(url),
     );
     return () => subscription.remove();
   }, []);

@@ -5,6 +5,7 @@ export const accountApi = api.injectEndpoints({
   endpoints: build => ({
     getAbout: build.query<About, void>({
       query: () => ({ url: '/about', isPublic: true }),
+      providesTags: ['Catalogue'],
     }),
     checkAccountStatus: build.mutation<AccountStatus, string>({
       query: user_id => ({

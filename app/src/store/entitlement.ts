@@ -1,7 +1,7 @@
 import type { BillingService, Purchase } from '@/services/types';
 import type { RootState, Thunk } from '.';
 import { api } from './api';
-import { hasErrorCode } from './requestErrors';
+import { hasErrorCode, isTransientError } from './requestErrors';
 import { selectIsPro } from './selectors';
 import { paywallDeclined } from './slices/blockedFollows';
 import { noticeShown } from './slices/overlays';
@@ -13,6 +13,19 @@ const REFUSAL_CODES = [
   'invalid_receipt',
   'receipt_in_use',
 ] as const;
+
+const STORE_TIMEOUT_MS = 5000;
+
+/** Resolves to null also when the store fails or does not answer. */
+function findActivePurchase(billing: BillingService) {
+  return new Promise<Purchase | null>(resolve => {
+    const timer = setTimeout(() => resolve(null), STORE_TIMEOUT_MS);
+    billing
+      .getEntitlement()
+      .then(resolve, () => resolve(null))
+      .finally(() => clearTimeout(timer));
+  });
+}
 
 export function selectUnclaimedReceipt({ purchase, session }: RootState) {
   return purchase.unclaimed?.userId === session.userId
@@ -43,13 +56,18 @@ export function claimStoredPurchase(): Thunk {
 /** Claims a subscription that began outside the Paywall, or whose purchase the app did not live to see. */
 export function syncEntitlement(): Thunk {
   return async (dispatch, getState, { services }) => {
-    const purchase = await services.billing?.getEntitlement().catch(() => null);
+    const purchase =
+      services.billing && (await findActivePurchase(services.billing));
     const state = getState();
     const { unclaimed, claimedReceipt } = state.purchase;
     // An unclaimed receipt is claimed for its buyer, who may not be the current user.
     if (!purchase || purchase.receipt === unclaimed?.receipt) return;
     if (selectIsPro(state) && purchase.receipt === claimedReceipt) return;
-    await dispatch(claimReceipt(purchase.receipt));
+    const { error } = await dispatch(claimReceipt(purchase.receipt));
+    const { userId } = state.session;
+    if (userId && !selectIsPro(state) && isTransientError(error)) {
+      dispatch(unclaimedPurchaseChanged({ userId, receipt: purchase.receipt }));
+    }
   };
 }
 
@@ -85,8 +103,7 @@ export function purchaseProduct(billing: BillingService, productId: string) {
   return requestPurchase(
     // A subscription that the store already holds is claimed, not bought again.
     async () =>
-      (await billing.getEntitlement().catch(() => null)) ??
-      billing.purchase(productId),
+      (await findActivePurchase(billing)) ?? billing.purchase(productId),
     'Purchase cancelled.',
   );
 }

@@ -4,7 +4,7 @@ import type { Database } from '../database/connection';
 import type { CodePurpose } from '../database/tables';
 import { ApiError } from '../http/errors';
 import { addMilliseconds, MINUTE_MS } from '../time/durations';
-import { lockKey } from './lockKey';
+import { acquireKeyLock } from './keyLock';
 import { generateToken, hashToken } from './tokens';
 
 export const CODE_LIFETIME_MS = CODE_LIFETIME_MINUTES * MINUTE_MS;
@@ -34,7 +34,7 @@ export async function createCode(
     '0',
   );
   await db.transaction().execute(async transaction => {
-    await lockKey(transaction, email);
+    await acquireKeyLock(transaction, email);
     const codes = await selectCodes(transaction, purpose, now)
       .where('email', '=', email)
       .execute();

@@ -4,7 +4,7 @@ import type { CodePurpose } from '../database/tables';
 import { ApiError } from '../http/errors';
 import { addMilliseconds, DAY_MS } from '../time/durations';
 import { selectCodes } from './codes';
-import { lockKey } from './lockKey';
+import { acquireKeyLock } from './keyLock';
 import { hashToken } from './tokens';
 
 export const WRONG_CODE_RETENTION_MS = DAY_MS;
@@ -15,7 +15,7 @@ export const REFUSAL_MESSAGES = {
   expiredCode: 'That code has expired or was already used. Ask for a new one.',
   supersededCode: 'That code is from an earlier email. Use the latest one.',
   wrongCode: 'That code is wrong. Check it against the latest email.',
-  tooManyTries:
+  tooManyAttempts:
     'Too many tries with a wrong code today. Use the link in the email instead.',
 };
 
@@ -42,7 +42,7 @@ async function checkLink(
 ): Promise<Outcome> {
   const link = await findLink(transaction, token, purpose, now);
   if (link) {
-    await lockKey(transaction, link.email);
+    await acquireKeyLock(transaction, link.email);
     // A parallel request may have spent the token while this one waited for the lock.
     if (await findLink(transaction, token, purpose, now)) return link;
   }
@@ -55,7 +55,7 @@ async function checkCode(
   purpose: CodePurpose,
   now: Date,
 ): Promise<Outcome> {
-  await lockKey(transaction, email);
+  await acquireKeyLock(transaction, email);
   const codes = await selectCodes(transaction, purpose, now)
     .where('email', '=', email)
     .execute();
@@ -67,8 +67,8 @@ async function checkCode(
     .where('email', '=', email)
     .where('expires_at', '>', now)
     .execute();
-  const remainingTries = MAX_WRONG_CODES - wrongCodes.length;
-  if (remainingTries <= 0) return { refusal: 'tooManyTries' };
+  const remainingAttempts = MAX_WRONG_CODES - wrongCodes.length;
+  if (remainingAttempts <= 0) return { refusal: 'tooManyAttempts' };
 
   const index = codes.findIndex(row =>
     row.code_hash.equals(hashToken(email + code)),
@@ -82,7 +82,7 @@ async function checkCode(
       expires_at: addMilliseconds(now, WRONG_CODE_RETENTION_MS),
     })
     .execute();
-  if (remainingTries === 1) return { refusal: 'tooManyTries' };
+  if (remainingAttempts === 1) return { refusal: 'tooManyAttempts' };
   return { refusal: index > 0 ? 'supersededCode' : 'wrongCode' };
 }
 

@@ -4,19 +4,25 @@ import type { Database } from '../database/connection';
 import { ApiError } from '../http/errors';
 import { addMilliseconds } from '../time/durations';
 import { CODE_LIFETIME_MS } from './codes';
-import { lockKey } from './lockKey';
+import { acquireKeyLock } from './keyLock';
 import { createSession, deleteSession } from './sessions';
 import { hashToken } from './tokens';
 
 /** Spends a single-use credential, and resolves to its user's id or to the refusal. */
-type Redeem = (transaction: Database, now: Date) => Promise<string | ApiError>;
+type RedeemCredential = (
+  transaction: Database,
+  now: Date,
+) => Promise<string | ApiError>;
 
 /** Makes `redeem` succeed again, without running, for a repeat of the same `request`. */
-function makeRepeatable(redeem: Redeem, request: object): Redeem {
+function makeIdempotent(
+  redeem: RedeemCredential,
+  request: object,
+): RedeemCredential {
   const requestHash = hashToken(JSON.stringify(request));
   return async (transaction, now) => {
     // A slow request may still be running when its repeat arrives.
-    await lockKey(transaction, requestHash.toString('hex'));
+    await acquireKeyLock(transaction, requestHash.toString('hex'));
     const completed = await transaction
       .selectFrom('completed_sign_ins')
       .select(['user_id', 'expires_at'])
@@ -43,11 +49,11 @@ function makeRepeatable(redeem: Redeem, request: object): Redeem {
 export async function completeSignIn(
   { db, clock }: ServerContext,
   { previous_token, ...request }: SignInOptions,
-  redeem: Redeem,
+  redeem: RedeemCredential,
 ) {
   const now = clock.now();
   const identifyUser = request.attempt_id
-    ? makeRepeatable(redeem, request)
+    ? makeIdempotent(redeem, request)
     : redeem;
   const result = await db.transaction().execute(async transaction => {
     const userId = await identifyUser(transaction, now);

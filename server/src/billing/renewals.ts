@@ -8,7 +8,7 @@ import type { Entitlements } from '../database/tables';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../time/durations';
 import { verifyReceipt } from './verifyReceipt';
 
-/** How long Pro outlasts its expiry while the store cannot be asked. */
+/** How long after its expiry a subscription may still prove renewed. */
 const GRACE_PERIOD_MS = 3 * DAY_MS;
 const RETRY_INTERVAL_MS = 10 * MINUTE_MS;
 const BATCH_SIZE = 4;
@@ -37,7 +37,7 @@ function claimSubscriptions(db: Database, now: Date) {
     .execute();
 }
 
-/** Resolves to the change that the store's answer calls for, or to null during the grace period. */
+/** Resolves to the change that the store's answer calls for, or to null for none. */
 async function decideUpdate(
   context: ServerContext,
   { receipt, expires_at }: Subscription,
@@ -46,14 +46,17 @@ async function decideUpdate(
   const purchase = receipt
     ? await verifyReceipt(context, receipt).catch(() => 'unknown' as const)
     : 'unknown';
+  const isInGracePeriod = now < addMilliseconds(expires_at, GRACE_PERIOD_MS);
   if (purchase === 'unknown') {
-    if (now < addMilliseconds(expires_at, GRACE_PERIOD_MS)) return null;
+    if (isInGracePeriod) return null;
     return {
       tier: 'free',
       next_verification_at: receipt ? addMilliseconds(now, DAY_MS) : null,
     };
   }
   if (!purchase || (purchase.expiresAt && purchase.expiresAt <= now)) {
+    // A store can post a renewal late, so the retry stays scheduled.
+    if (purchase && isInGracePeriod) return { tier: 'free' };
     return { tier: 'free', receipt: null, next_verification_at: null };
   }
   return {
@@ -79,7 +82,7 @@ async function verifySubscription(
       // The app may have claimed a renewal while the store was being asked.
       .where('expires_at', '<=', now)
       .executeTakeFirstOrThrow();
-    // Without the store's word the chosen time is kept, and returns with Pro.
+    // Until a lapse is final the chosen time is kept, and returns with Pro.
     const isConfirmedLapse = numUpdatedRows > 0 && update.receipt === null;
     if (isConfirmedLapse) {
       await transaction

@@ -71,7 +71,7 @@ export const STORED_DATA: StoredData[] = [
     description:
       'If you subscribe, the store’s receipt, its id for the subscription and the date that it is paid until.',
     retention:
-      'The receipt is kept until the store says that the subscription has ended, and the rest until you delete your account.',
+      'The receipt is kept until the store has finally confirmed that the subscription has ended, and the rest until you delete your account.',
     tables: ['entitlements'],
   },
   {

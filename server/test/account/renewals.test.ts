@@ -81,6 +81,13 @@ describe('at expiry', () => {
     expect(await readState()).toEqual(FREE_STATE);
   });
 
+  test('a renewal that the store posts late restores Pro and its time', async () => {
+    await runJobsAfterExpiry();
+    setStoreExpiry(EXPIRY_MS + 30 * DAY_MS);
+    await runJobsAfterExpiry(HOUR_MS);
+    expect(await readState()).toEqual(PRO_STATE);
+  });
+
   test('a receipt that the store rejects ends the subscription', async () => {
     verify.mockResolvedValue(null);
     await runJobsAfterExpiry();
@@ -98,8 +105,8 @@ describe('at expiry', () => {
   });
 });
 
-describe('after a lapse', () => {
-  beforeEach(() => runJobsAfterExpiry());
+describe('three days after a lapse', () => {
+  beforeEach(() => runJobsAfterExpiry(3 * DAY_MS));
 
   test('the store is not asked again', async () => {
     await runJobsAfterExpiry(10 * DAY_MS);
