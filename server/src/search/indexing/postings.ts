@@ -1,8 +1,10 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { toLetterBit } from '../text/editCosts';
 import { ARTICLES } from '../text/vocabulary';
 
 const MIN_POPULARITY = 0.05;
 const PRIOR_SCALE = 20_000;
+const WORDS_PER_YIELD = 100_000;
 
 /**
  * The names of each trie node, in node order, so that a range of nodes is a range of postings. A
@@ -52,10 +54,10 @@ type NameColumns = Record<
 >;
 
 /** A counting sort of the names' words. */
-export function buildPostings(
+export async function buildPostings(
   { words, wordOffsets, headers, initialMasks }: NameColumns,
   nodeCount: number,
-): Postings {
+): Promise<Postings> {
   const counts = new Uint32Array(nodeCount + 1);
   for (const node of words) counts[node] = (counts[node] ?? 0) + 1;
   let total = 0;
@@ -67,6 +69,7 @@ export function buildPostings(
   };
   let name = headers.length;
   for (let index = words.length - 1; index >= 0; index--) {
+    if (index % WORDS_PER_YIELD === 0) await yieldToEventLoop();
     while ((wordOffsets[name] ?? 0) > index) name--;
     const node = words[index] ?? 0;
     const offset = (postings.offsets[node] ?? 0) - 1;

@@ -83,7 +83,7 @@ export async function buildSegment(
   await yieldToEventLoop();
   return {
     trie,
-    postings: buildPostings(
+    postings: await buildPostings(
       {
         headers: headers.toArray(),
         initialMasks: initialMasks.toArray(),

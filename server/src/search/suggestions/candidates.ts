@@ -4,6 +4,8 @@ import type { ProfileType } from '../../profiles/summaries';
 // These bound the work for a user with many follows, or one who follows a large studio.
 const MAX_FOLLOWS = sql.lit(20);
 const MAX_FILMS_PER_FOLLOW = sql.lit(10);
+/** Without it, a catalogue with no films ahead is read to its end. */
+const MAX_POPULAR = sql.lit(3000);
 
 /** Scores the cast, makers and studios of the latest films of the user's latest follows. */
 export function selectCollaborators(type: ProfileType, userId: string) {
@@ -45,5 +47,6 @@ export function selectPopular(type: ProfileType) {
   return sql`
     select target_id, null::text as works_with, popularity as score
     from search_entries where target_type = ${sql.lit(type)} and names <> '{}'
+    order by popularity desc limit ${MAX_POPULAR}
   `;
 }
