@@ -1,5 +1,6 @@
 import times from 'lodash/times';
 import { describe, expect, test } from 'vitest';
+import { processFilmChanges } from '../../src/alerts/filmChanges';
 import type { PushMessage } from '../../src/context';
 import { importDate, listReminders } from '../support/films';
 import {
@@ -141,6 +142,21 @@ test('a token that an error quotes is not logged', async () => {
   fixture.gateway.errorsByToken.set(token, `Post "/3/device/${token}": EOF`);
   await sendAnnouncement();
   expect(logs).toMatchObject([{ detail: 'Post "/3/device/[token]": EOF' }]);
+});
+
+test('an alert whose text cannot be written does not hold back its batch', async () => {
+  await createFollowers(server, 2);
+  await importDate(server, '2028');
+  await processFilmChanges(server.context);
+  await server.context.pool.query(
+    "update reminders set details = '{}' where user_id = $1",
+    [fixture.user.id],
+  );
+  await server.runDelivery();
+  expect(fixture.gateway.pushes).toHaveLength(2);
+  expect(logs).toMatchObject([
+    { msg: 'A batch of pushes could not be prepared' },
+  ]);
 });
 
 test('a full queue fails only the notifications that did not fit', async () => {

@@ -77,3 +77,24 @@ test.each([true, false])(
     ]);
   },
 );
+
+test('a token that is replaced during an outage gets the push', async () => {
+  const { gateway, user } = fixture;
+  gateway.isDown = true;
+  await server.runJobs();
+  await user.send('DELETE', '/devices');
+  await registerDevice(user, 'replacement');
+  gateway.isDown = false;
+  await runJobsAfter(5);
+  expect(gateway.pushes).toMatchObject([{ token: 'replacement' }]);
+});
+
+test('an alert that reached one device is sent when the other turns out to be dead', async () => {
+  const { gateway, user } = fixture;
+  await registerDevice(user, 'tablet');
+  gateway.errorsByToken.set('tablet', 'ServiceUnavailable');
+  await server.runJobs();
+  gateway.errorsByToken.set('tablet', 'Unregistered');
+  await runJobsAfter(5);
+  expect(await listReminders(user, 'sent')).toHaveLength(1);
+});

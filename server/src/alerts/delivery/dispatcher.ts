@@ -4,19 +4,16 @@ import { removeDevices } from '../devices';
 import { claimDueReminders, type Lease } from './claim';
 import { recordOutcomes, runWithLease } from './lease';
 import { listOutcomes } from './outcomes';
-import { loadPushes, type Push } from './pushes';
+import { prepareBatch } from './prepareBatch';
+import type { Push } from './pushes';
 import { SendWindow } from './sendWindow';
 
 /**
  * Claims batches of due reminders and sends each in the background, outside any
  * transaction. After a crash its leases expire, and the batches repeat with the same ids.
  */
-export function createDispatcher({
-  db,
-  clock,
-  logger,
-  pushSender,
-}: ServerContext) {
+export function createDispatcher(context: ServerContext) {
+  const { db, clock, logger, pushSender } = context;
   const sendWindow = new SendWindow();
   const deliveriesByLeaseId = new Map<string, Promise<void>>();
   let inFlightCount = 0;
@@ -53,7 +50,12 @@ export function createDispatcher({
           clock.now(),
         );
         await recordOutcomes(db, lease.id, outcomes);
-        await removeDevices(db, pushes.filter((_, index) => results[index] === 'invalid_token').map(push => push.message.device));
+        await removeDevices(
+          db,
+          pushes
+            .filter((_, index) => results[index] === 'invalid_token')
+            .map(push => push.message.device),
+        );
       });
     } catch (error) {
       logger.error({ err: error }, 'Push results were not recorded');
@@ -79,10 +81,15 @@ export function createDispatcher({
         activeLeaseIds: [...deliveriesByLeaseId.keys()],
       });
       if (lease.reminders.length === 0) return false;
-      const pushes = pushSender
-        ? await loadPushes(db, lease.reminders, now)
-        : [];
-      deliveriesByLeaseId.set(lease.id, deliverBatch(lease, pushes));
+      const { reminders, pushes } = await prepareBatch(
+        context,
+        lease.reminders,
+        now,
+      );
+      deliveriesByLeaseId.set(
+        lease.id,
+        deliverBatch({ ...lease, reminders }, pushes),
+      );
       return true;
     },
 

@@ -75,12 +75,16 @@ function getAttemptOutcome(
       ({ result }) => result !== 'delivered' && result !== 'invalid_token',
     )
     .map(({ token }) => token);
+  const hasReachedDevice =
+    reminder.retry_tokens !== null ||
+    attempts.some(({ result }) => result === 'delivered');
   if (retryTokens.length === 0) {
     // Without a sender or a device, reaching the inbox is the whole delivery.
-    const isSent =
-      attempts.length === 0 ||
-      attempts.some(({ result }) => result === 'delivered');
-    return createFinalOutcome(reminder, isSent ? 'sent' : 'failed');
+    const isInboxOnly = attempts.length === 0 && reminder.attempt_count === 0;
+    return createFinalOutcome(
+      reminder,
+      hasReachedDevice || isInboxOnly ? 'sent' : 'failed',
+    );
   }
   const delayMs = FIRST_RETRY_DELAY_MS * 2 ** reminder.attempt_count;
   return {
@@ -88,7 +92,8 @@ function getAttemptOutcome(
     status: 'failed',
     due_at: addMilliseconds(now, Math.min(delayMs, MAX_RETRY_DELAY_MS)),
     attempt_count: reminder.attempt_count + 1,
-    retry_tokens: retryTokens,
+    // Until a device has had it, a retry is for all of them, so it also reaches a replaced token.
+    retry_tokens: hasReachedDevice ? retryTokens : null,
   };
 }
 
