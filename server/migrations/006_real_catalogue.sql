@@ -58,7 +58,7 @@ alter table release_dates
   drop constraint release_dates_pkey,
   add primary key (film_id, country, type, ordinal);
 
-update ticket_sales set chain = '' where chain is null;
+update ticket_sales set chain = replace(coalesce(chain, ''), U&'\00A0', ' ');
 alter table ticket_sales
   alter column chain set not null,
   alter column chain set default '',

@@ -15,6 +15,7 @@ import {
   parseImdbId,
   parseList,
   parseName,
+  parseTerm,
 } from './cells/text';
 import {
   MAX_DESCRIPTION_LENGTH,
@@ -33,10 +34,10 @@ const requiredName: ColumnSchema = {
   isRequired: true,
   isDefining: true,
 };
-const optionalKey: ColumnSchema = { ...name, emptyValue: '' };
+const optionalKey: ColumnSchema = { parse: parseTerm, emptyValue: '' };
 const list: ColumnSchema = { parse: parseList };
 const listItem: ColumnSchema = {
-  parse: text => [parseName(text)],
+  parse: text => [parseTerm(text)],
   emptyValue: [],
   aggregate: 'union',
 };

@@ -19,7 +19,7 @@ const INVITATION =
 const LANGUAGE_REGION = /-([a-z]{2})\b/i;
 
 const STYLE = `
-body { max-width: 420px; text-align: center }
+body { max-width: 420px; text-align: center; text-wrap: balance }
 footer { justify-content: center }
 img { max-width: 200px; height: 160px; border-radius: 12px; object-fit: contain }
 img.film { height: 300px; object-fit: cover }

@@ -182,6 +182,16 @@ describe('ticket sales', () => {
     ]);
   });
 
+  it('reads a no-break space in a format as a space', async () => {
+    await importFiles(
+      createSales('2027-05-01T10:00Z,,70 mm', '2027-05-01T10:00Z,,70\u00A0mm'),
+    );
+
+    expect(await selectRows('select format from ticket_sales')).toEqual([
+      { format: '70 mm' },
+    ]);
+  });
+
   it('refuses two times for one chain and format', async () => {
     const errors = await listErrors(
       createSales('2027-05-01T10:00Z,Orbit,', '2027-05-02T10:00Z,Orbit,'),

@@ -30,6 +30,11 @@ export function createTextParser(maxLength: number) {
 export const parseName = createTextParser(MAX_NAME_LENGTH);
 const parseUrlText = createTextParser(MAX_URL_LENGTH);
 
+/** For names that are compared, where a no-break space would be an invisible difference. */
+export function parseTerm(text: string) {
+  return parseName(text).replaceAll('\u00A0', ' ');
+}
+
 export function parseList(text: string) {
   const items = new Set(text.split('|').map(item => parseName(item.trim())));
   items.delete('');
