@@ -1,4 +1,4 @@
-// Regenerates the images in app/assets: npx tsx dev/art/brand.ts
+// Regenerates the images in app/assets and the favicon: npx tsx dev/art/brand.ts
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Sharp } from 'sharp';
@@ -106,9 +106,6 @@ const images = {
   'adaptive-icon.png': renderIcon(1024, 0.42),
   'splash-icon.png': renderIcon(512, 0.6),
   'notification-icon.png': renderIcon(96, 0.88, { dotColor: '#ffffff' }),
-  'favicon.png': renderIcon(64, 0.75, {
-    background: '<rect width="64" height="64" rx="14"/>',
-  }),
   'mark.png': rasterizeSvg(MARK_WIDTH, MARK_HEIGHT, drawMark(ACCENT)),
   'welcome-wall.jpg': renderWelcomeWall(),
   'paywall-posters.png': renderPaywallPosters(),
@@ -118,3 +115,6 @@ await mkdir(OUTPUT_DIRECTORY, { recursive: true });
 for (const [fileName, image] of Object.entries(images)) {
   await image.toFile(join(OUTPUT_DIRECTORY, fileName));
 }
+await renderIcon(64, 0.75, {
+  background: '<rect width="64" height="64" rx="14"/>',
+}).toFile(join(import.meta.dirname, '../favicon.png'));
