@@ -39,13 +39,15 @@ function toDevice({ data }: Notifications.DevicePushToken): Device {
 
 /** iOS answers neither way while it cannot reach APNs. A late token arrives as a change. */
 function requestToken() {
-  return new Promise<Notifications.DevicePushToken>((resolve, reject) => {
+  return new Promise<Device | null>((resolve, reject) => {
     const timer = setTimeout(
       () => reject(new Error(`No push token after ${TOKEN_TIMEOUT_MS} ms`)),
       TOKEN_TIMEOUT_MS,
     );
     Notifications.getDevicePushTokenAsync()
-      .then(resolve, reject)
+      // Failure is expected on a phone that has no Google Play services.
+      .then(toDevice, () => null)
+      .then(resolve)
       .finally(() => clearTimeout(timer));
   });
 }
@@ -94,8 +96,7 @@ export function createPushService(): PushService {
     openSystemSettings: () => Linking.openSettings(),
     async getToken() {
       await createChannels();
-      // Failure is expected on a phone that is offline or has no Google Play services.
-      return requestToken().then(toDevice, () => null);
+      return requestToken();
     },
     onTokenChange(handler) {
       const subscription = Notifications.addPushTokenListener(token =>

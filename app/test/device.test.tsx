@@ -73,15 +73,17 @@ describe('the push service', () => {
     expect(await createPushService().getToken()).toBeNull();
   });
 
-  test('returns null when the request for a token never settles', async () => {
+  test('times out when the request for a token never settles', async () => {
     jest.useFakeTimers();
     jest
       .mocked(Notifications.getDevicePushTokenAsync)
       .mockReturnValueOnce(new Promise(() => {}));
-    const token = createPushService().getToken();
+    const result = createPushService()
+      .getToken()
+      .catch(error => error.message);
     await jest.advanceTimersByTimeAsync(10_000);
     jest.useRealTimers();
-    expect(await token).toBeNull();
+    expect(await result).toBe('No push token after 10000 ms');
   });
 
   test('reports a rotated token', () => {

@@ -139,6 +139,14 @@ describe('with a push gateway', () => {
     expect(handler).toHaveBeenCalledTimes(2);
   });
 
+  test('a token request that times out leaves the registration', async () => {
+    const { server, push, restartApp } = await launchPhone({ canPush: true });
+    push.getToken.mockRejectedValue(new Error('No push token'));
+    await restartApp();
+    await waitForEffects();
+    expect(server.listRequests('DELETE /devices')).toEqual([]);
+  });
+
   test('a phone that loses its token takes over its reminders', async () => {
     const { server, push, restartApp } = await launchPhone({ canPush: true });
     expect(await push.listLocalIds()).toEqual([]);

@@ -6,6 +6,7 @@ import { selectNeedsRetry, selectSettings } from '@/store/selectors';
 import { searchRecorded } from '@/store/slices/settings';
 import { submitWrite } from '@/store/submitWrite';
 import { syncWithServer } from '@/store/sync';
+import { createFilmFollow, createFollow } from '@/store/writes';
 import {
   createErrorResponse,
   createMockServer,
@@ -17,6 +18,7 @@ import { createTestServices } from './support/services';
 jest.useFakeTimers({ advanceTimers: true });
 
 const HIDE = { type: 'hidden', film: FILM, value: true };
+const STUDIO = createFollow('studio', 'harbour', 'Harbour', null);
 const STUDIO_KEY = { type: 'studio', id: 'harbour' };
 
 async function createSignedInStore() {
@@ -50,6 +52,34 @@ test('a failing write stays queued and is reported once', async () => {
   expect(restartedStore.getState().outbox).toMatchObject([{ isSent: false }]);
 });
 
+test('a failing write holds back only the writes to its own target', async () => {
+  const { server, store } = await createSignedInStore();
+  server.handlers['PUT /film-state/film'] = () =>
+    createErrorResponse('internal_error');
+  await store.dispatch(submitWrite(HIDE));
+  await store.dispatch(
+    submitWrite({ type: 'follow', follow: createFilmFollow(FILM) }),
+  );
+  await store.dispatch(submitWrite({ type: 'follow', follow: STUDIO }));
+  expect(server.listRequests('POST /follows')).toMatchObject([
+    { body: { target_id: 'harbour' } },
+  ]);
+  expect(store.getState().outbox).toHaveLength(2);
+});
+
+test('a follow at the limit waits for the failing unfollow that makes room for it', async () => {
+  const { server, store } = await createSignedInStore();
+  server.handlers['DELETE /follows'] = () =>
+    createErrorResponse('internal_error');
+  server.handlers['POST /follows'] = () =>
+    createErrorResponse('limit_reached', 'Refused.', { limit: 'follows' });
+  await store.dispatch(
+    submitWrite({ type: 'unfollow', follow: createFilmFollow(FILM) }),
+  );
+  await store.dispatch(submitWrite({ type: 'follow', follow: STUDIO }));
+  expect(store.getState().outbox).toHaveLength(2);
+});
+
 test('taps during a stalled write share one further attempt', async () => {
   const { server, store } = await createSignedInStore();
   server.handlers['*'] = stallRequest;
@@ -77,6 +107,30 @@ test('a slow change of a setting is not overtaken by the next', async () => {
   }
   await jest.advanceTimersByTimeAsync(3000);
   expect(appliedValues).toEqual([false, true]);
+});
+
+test('a slow answer does not move a correct clock', async () => {
+  const { server, services, store } = await createSignedInStore();
+  server.handlers['GET /sync'] = ({ defaultBody }) => {
+    services.clock.now = () =>
+      new Date(Date.parse(defaultBody.server_time) + 10_000);
+    return defaultBody;
+  };
+  await store.dispatch(syncWithServer());
+  expect(store.getState().settings.clockOffsetMs).toBe(0);
+});
+
+test('a failed query that no sync refetches does not keep syncs retrying', async () => {
+  const { server, store } = await createSignedInStore();
+  const { endpoints } = api.injectEndpoints({
+    endpoints: build => ({
+      getUntagged: build.query({ query: () => ({ url: '/untagged' }) }),
+    }),
+  });
+  server.handlers['GET /untagged'] = () =>
+    createErrorResponse('internal_error');
+  await store.dispatch(endpoints.getUntagged.initiate());
+  expect(selectNeedsRetry(store.getState())).toBe(false);
 });
 
 test('a pending change replaces a list setting whole', async () => {

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createFilmFollow, createFollow } from '@/store/writes';
 import { createFilm, serveFeed, serveFields } from './support/lists';
-import { stallRequest } from './support/mockServer';
+import { dropConnection, stallRequest } from './support/mockServer';
 import {
   advanceTime,
   createPhone,
@@ -75,6 +75,27 @@ test('quick saves of two rows both count, since no row moves', async () => {
   await pressButton('Save Alpha');
   await pressButton('Save Beta');
   expect(listRowNames('Unsave')).toEqual(['Alpha', 'Beta']);
+});
+
+test('two changes of a toggle in one instant are sent with increasing times', async () => {
+  const { server } = await launchWithLists([]);
+  await pressButton('Settings');
+  fireEvent.press(await screen.findByText('Re-releases'));
+  await advanceTime(100);
+  fireEvent.press(screen.getByText('Re-releases'));
+  await advanceTime(20_000);
+  const [first, second] = server
+    .listRequests('PUT /settings')
+    .map(({ body }) => Date.parse(body.updated_at));
+  expect(second).toBeGreaterThan(first);
+});
+
+test('a change of a toggle without a reply is not called unsaved', async () => {
+  const { server } = await launchWithLists([]);
+  server.handlers['*'] = dropConnection;
+  await pressButton('Settings');
+  fireEvent.press(await screen.findByText('Re-releases'));
+  await expectText(/may not have been saved/);
 });
 
 test('Undo puts a follow back in its place', async () => {

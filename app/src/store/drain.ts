@@ -4,7 +4,7 @@ import { refetchData, removeWrites } from './refetch';
 import { hasErrorCode, type RequestError } from './requestErrors';
 import { writeChanged } from './slices/outbox';
 import { handleRefusal, showFollowResult } from './writeResults';
-import type { QueuedWrite } from './writes';
+import { getWriteKey, type QueuedWrite } from './writes';
 
 /** Reports a fault of the server's or the app's once, however often the write is retried. */
 function reportFailure(
@@ -27,8 +27,8 @@ function reportFailure(
   };
 }
 
-/** Resolves to false when `queued` must be retried later. */
-function sendWrite(queued: QueuedWrite): Thunk<Promise<boolean>> {
+/** Resolves to the error if `queued` must be retried later. */
+function sendWrite(queued: QueuedWrite): Thunk<Promise<RequestError | null>> {
   return async (dispatch, getState, { storage }) => {
     const { id, write } = queued;
     const response = await dispatch(
@@ -49,38 +49,56 @@ function sendWrite(queued: QueuedWrite): Thunk<Promise<boolean>> {
         );
       }
       await storage.outbox.markSent(id);
-      return true;
+      return null;
     }
 
     const error = response.error as RequestError;
     dispatch(writeChanged({ id, hasFailed: true }));
     await dispatch(reportFailure(queued, error));
-    const isRefused = hasErrorCode(
-      error,
-      'invalid_request',
-      'limit_reached',
-      'not_found',
+    // An unfollow that has yet to succeed may make room for this follow.
+    const isAwaitingUnfollow = getState().outbox.some(
+      other =>
+        other.write.type === 'unfollow' && other.hasFailed && !other.isSent,
     );
-    if (!isRefused) return false;
+    const isRefused =
+      hasErrorCode(error, 'invalid_request', 'not_found') ||
+      (hasErrorCode(error, 'limit_reached') && !isAwaitingUnfollow);
+    if (!isRefused) return error;
     await dispatch(handleRefusal(queued, error));
     await dispatch(removeWrites([id]));
+    return null;
+  };
+}
+
+/** A server error holds back only its own target's writes. Resolves to false if another error stopped them all. */
+function sendWritesInOrder(): Thunk<Promise<boolean>> {
+  return async (dispatch, getState) => {
+    const failedKeys = new Set<string>();
+    const findNextWrite = () =>
+      getState().outbox.find(
+        ({ isSent, write }) => !isSent && !failedKeys.has(getWriteKey(write)),
+      );
+
+    for (let queued = findNextWrite(); queued; queued = findNextWrite()) {
+      const error = await dispatch(sendWrite(queued));
+      if (!error) continue;
+      if (
+        !hasErrorCode(error, 'internal_error', 'unavailable', 'limit_reached')
+      ) {
+        return false;
+      }
+      failedKeys.add(getWriteKey(queued.write));
+    }
     return true;
   };
 }
 
-/** Sends the queued writes in order. Resolves to false if it stopped at one that needs a retry. */
+/** Taps made during a stalled request share one attempt, rather than each waiting for its own timeout. */
 export function sendQueuedWrites(): Thunk<Promise<boolean>> {
-  return (dispatch, getState, dependencies) => {
-    const findNextWrite = () =>
-      getState().outbox.find(queued => !queued.isSent);
-
-    // Taps made during a stalled request share one attempt, rather than each waiting for its own timeout.
-    dependencies.waitingDrain ??= dependencies.enqueueDrain(async () => {
+  return (dispatch, _getState, dependencies) => {
+    dependencies.waitingDrain ??= dependencies.enqueueDrain(() => {
       dependencies.waitingDrain = undefined;
-      for (let queued = findNextWrite(); queued; queued = findNextWrite()) {
-        if (!(await dispatch(sendWrite(queued)))) return false;
-      }
-      return true;
+      return dispatch(sendWritesInOrder());
     });
     return dependencies.waitingDrain;
   };

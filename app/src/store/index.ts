@@ -32,6 +32,7 @@ export interface ThunkDependencies extends RequestDependencies {
   enqueueDrain: SerialQueue;
   /** The drain that has yet to start, which later callers share. */
   waitingDrain?: Promise<boolean>;
+  lastWriteTime?: string;
   /** The key of the row that a tap has just removed. */
   removedRowKey?: string;
   /** Resolves once the persisted slices are in SQLite. */

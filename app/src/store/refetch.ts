@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import type { Thunk } from '.';
 import { ALL_TAGS, api } from './api';
 import { selectHasCurrentLists, selectSyncStatus } from './selectors';
@@ -53,16 +54,20 @@ export function refetchData(tags: readonly Tag[]): Thunk {
 
 /** Reads the server's change markers and its clock. Resolves to whether the server answered. */
 export function fetchSyncStatus(): Thunk<Promise<boolean>> {
-  return async (dispatch, _getState, { services }) => {
+  return async (dispatch, getState, { services }) => {
+    const startTime = services.clock.now().getTime();
     const { isSuccess, data } = await dispatch(
       api.endpoints.getSyncStatus.initiate(undefined, FORCED),
     );
     if (isSuccess) {
-      dispatch(
-        clockOffsetMeasured(
-          Date.parse(data.server_time) - services.clock.now().getTime(),
-        ),
+      // The server read its clock at some point during the request, so a slow one only bounds the offset.
+      const serverTime = Date.parse(data.server_time);
+      const offsetMs = clamp(
+        getState().settings.clockOffsetMs,
+        serverTime - services.clock.now().getTime(),
+        serverTime - startTime,
       );
+      dispatch(clockOffsetMeasured(offsetMs));
     }
     return isSuccess;
   };

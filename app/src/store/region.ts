@@ -2,6 +2,7 @@ import { isCountryCode, type SettingsUpdate } from '@forereel/core';
 import type { Thunk } from '.';
 import { api } from './api';
 import { regionSynced } from './slices/settings';
+import { createWriteTime } from './writeTime';
 
 /** Sends only a change of this phone's region, so that phones in two regions do not overwrite each other. */
 export function syncRegion(): Thunk {
@@ -26,6 +27,7 @@ export function syncRegion(): Thunk {
     }
 
     if (Object.keys(update).length > 0) {
+      update.updated_at = dispatch(createWriteTime());
       const { error } = await dispatch(
         api.endpoints.updateSettings.initiate(update, { track: false }),
       );

@@ -1,31 +1,17 @@
 import { findExceededLimit } from '@forereel/core';
-import type { RootState, Thunk } from '.';
+import type { Thunk } from '.';
 import { drainOutbox } from './drain';
 import {
   selectFollowCounts,
   selectFollowsByKey,
   selectIsPro,
-  selectLibrary,
 } from './selectors';
 import { followBlocked, selectBlockedFollows } from './slices/blockedFollows';
 import { selectIsOffline } from './slices/device';
 import { writeQueued } from './slices/outbox';
 import { noticeShown } from './slices/overlays';
 import { getTargetKey, type Write } from './writes';
-
-/** The time by the server's clock, but after every write that this device knows of. */
-function getNextWriteTime(state: RootState, now: Date) {
-  const knownTimes = [
-    selectLibrary(state).updated_at,
-    state.outbox.at(-1)?.updatedAt,
-  ];
-  return new Date(
-    Math.max(
-      now.getTime() + state.settings.clockOffsetMs,
-      ...knownTimes.map(time => (time ? Date.parse(time) + 1 : 0)),
-    ),
-  ).toISOString();
-}
+import { createWriteTime } from './writeTime';
 
 /** Applies `write` to every screen at once, stores it and sends it. */
 export function submitWrite(write: Write): Thunk {
@@ -58,7 +44,7 @@ export function submitWrite(write: Write): Thunk {
 
     const queued = {
       id: services.createId(),
-      updatedAt: getNextWriteTime(state, services.clock.now()),
+      updatedAt: dispatch(createWriteTime()),
       write,
       isSent: false,
       isReported: false,

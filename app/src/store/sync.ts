@@ -45,9 +45,10 @@ export function registerDevice(device: Device | null): Thunk {
 function syncPushRegistration(): Thunk {
   return async (dispatch, getState, { services }) => {
     const device = selectCanReceivePushes(getState())
-      ? await services.push.getToken()
+      ? await services.push.getToken().catch(() => undefined)
       : null;
-    await dispatch(registerDevice(device));
+    // A timeout does not show that the token is lost, so the registration stays as it is.
+    if (device !== undefined) await dispatch(registerDevice(device));
   };
 }
 

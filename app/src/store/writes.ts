@@ -44,6 +44,14 @@ export function getTargetKey({ target_type, target_id }: TargetKey) {
   return `${target_type}:${target_id}`;
 }
 
+/** A film's follow and its flags share a key, because following a film unhides it. */
+export function getWriteKey(write: Write) {
+  if (write.type === 'read') return JSON.stringify(write.selection);
+  return getTargetKey(
+    'film' in write ? createFilmFollow(write.film) : write.follow,
+  );
+}
+
 export function createFollow(
   targetType: 'person' | 'studio',
   id: string,

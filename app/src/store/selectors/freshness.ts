@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '..';
-import { api, DEVICE_CACHE_KEY } from '../api';
+import { ALL_TAGS, api, DEVICE_CACHE_KEY } from '../api';
 import { isTransientError } from '../requestErrors';
 import { selectCalendarQuery } from './calendar';
 import { selectFeedQuery } from './feed';
@@ -14,17 +14,25 @@ export const selectDeviceMutation =
 export const selectSyncStatus = (state: RootState) =>
   selectSyncQuery(state).data;
 
-/** A failed next page, which has a direction, is left to its list's own Retry. */
-export const selectHasFailedQuery = createSelector(
-  [(state: RootState) => state.api.queries],
-  queries =>
-    Object.values(queries).some(
-      query =>
-        query &&
-        isTransientError(query.error) &&
-        !('direction' in query && query.direction),
-    ),
+/** Counts only what a sync refetches. A failed next page, which has a direction, has its list's own Retry. */
+const selectHasFailedTaggedQuery = createSelector(
+  [(state: RootState) => state.api],
+  apiState =>
+    api.util
+      .selectInvalidatedBy({ api: apiState }, ALL_TAGS)
+      .some(({ queryCacheKey }) => {
+        const query = apiState.queries[queryCacheKey];
+        return (
+          query &&
+          isTransientError(query.error) &&
+          !('direction' in query && query.direction)
+        );
+      }),
 );
+
+export const selectHasFailedQuery = (state: RootState) =>
+  isTransientError(selectSyncQuery(state).error) ||
+  selectHasFailedTaggedQuery(state);
 
 export const selectHasCurrentLists = (state: RootState) =>
   !selectHasFailedQuery(state) &&

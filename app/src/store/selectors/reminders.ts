@@ -53,10 +53,6 @@ export function selectFilmReminders(
   );
 }
 
-export const selectExcludedFilmIds = (state: RootState) => ({
-  has: (filmId: string) => !selectReminderPredicate(state)(filmId, 'digital'),
-});
-
 /** The server's reminders that agree with the phone's screens. Undefined until they are loaded. */
 export const selectReminders = createSelector(
   [
