@@ -20,7 +20,6 @@ export const linking: LinkingOptions<StackParams> = {
     initialRouteName: 'Tabs',
     screens: {
       Welcome: 'sign-in',
-      CountrySetup: 'country',
       Tabs: {
         screens: {
           Feed: '',

@@ -12,7 +12,7 @@ import { linking } from './linking';
 
 const URL_ORIGIN = /^(forereel:\/|https?:\/\/[^/]+)/;
 /** The pages that signing in leads through anyway. */
-const SIGN_IN_ROUTES = ['Welcome', 'CountrySetup', 'Feed'];
+const SIGN_IN_ROUTES = ['Welcome', 'Feed'];
 
 function parseLink(url: string) {
   const path = url.replace(URL_ORIGIN, '');
