@@ -18,7 +18,7 @@ export interface PushService {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   openSystemSettings(): Promise<void>;
-  /** Resolves to null when the device cannot get a push token. */
+  /** Resolves to null when the device has no push token, and rejects when the system does not answer. */
   getToken(): Promise<Device | null>;
   onTokenChange(handler: (device: Device) => void): Unsubscribe;
   revokeToken(): Promise<void>;
