@@ -1,3 +1,4 @@
+import once from 'lodash/once';
 import type { ZodType } from 'zod';
 import type { SqliteDatabase } from '@/services/types';
 import { createSerialQueue } from '../serialQueue';
@@ -33,18 +34,30 @@ export function createStorage(database: SqliteDatabase) {
     return database.getAllAsync<Row>(source, parameters);
   }
 
+  /** The slices as read at launch, without those that have been written since. */
+  const getLoadedSlices = once(async () => {
+    const rows = await selectRows<{ key: string; value: string }>(
+      'select key, value from persisted_state',
+    );
+    return new Map(rows.map(({ key, value }) => [key, value]));
+  });
+
   return {
     /** The storage engine of redux-persist. */
     persistedState: {
-      async getItem(key: string) {
-        const [row] = await selectRows<{ value: string }>(
-          'select value from persisted_state where key = ?',
+      getItem: async (key: string) =>
+        (await getLoadedSlices()).get(key) ?? null,
+      async setItem(key: string, value: string) {
+        const loadedSlices = await getLoadedSlices();
+        // redux-persist writes each slice back as soon as it is loaded, which would hold up the launch.
+        if (loadedSlices.get(key) === value) return;
+        loadedSlices.delete(key);
+        await runWrite(
+          'replace into persisted_state values (?, ?)',
           key,
+          value,
         );
-        return row?.value ?? null;
       },
-      setItem: (key: string, value: string) =>
-        runWrite('replace into persisted_state values (?, ?)', key, value),
       removeItem: (key: string) =>
         runWrite('delete from persisted_state where key = ?', key),
     },
