@@ -129,5 +129,5 @@ test('a snackbar is drawn over an open sheet', async ({ app, page }) => {
   await page.route('**/settings', route => route.abort());
   await page.getByRole('checkbox', { name: 'Lanternbox' }).click();
   // A trial click fails on an element that another one covers.
-  await app.getText('That was not saved.').click({ trial: true });
+  await app.getText('That may not have been saved.').click({ trial: true });
 });

@@ -70,6 +70,6 @@ test('a setting that cannot be saved returns to its old value', async ({
   await app.signIn('/settings');
   await page.route('**/settings', route => route.abort());
   await page.getByRole('switch', { name: 'Re-releases' }).click();
-  await expect(app.getText('That was not saved.')).toBeVisible();
+  await expect(app.getText('That may not have been saved.')).toBeVisible();
   await expect(page.getByRole('switch', { name: 'Re-releases' })).toBeChecked();
 });
