@@ -1,12 +1,17 @@
-import { type Library, STREAMING_OFFER_KINDS } from '@forereel/core';
-import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+import {
+  type FilmSummary,
+  type Library,
+  STREAMING_OFFER_KINDS,
+} from '@forereel/core';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import chunk from 'lodash/chunk.js';
 import type { ServerContext } from '../context';
 import {
   compileQuery,
   type Placeholders,
   queryBuilder,
 } from '../database/compiledQuery';
-import { selectFilmSummaries, toFilmSummary } from '../films/summary';
+import { listFilmSummaries } from '../films/summary';
 import type { Viewer } from '../http/types';
 import { getMediaUrl } from '../media/urls';
 import type { FilmFlag } from './filmStates';
@@ -14,33 +19,29 @@ import { selectVisibleFollows } from './visibleFollows';
 
 type LibraryParameters = Placeholders<Pick<Viewer, 'userId' | 'country'>>;
 
+// A film's dates in every country take far more memory than its summary.
+const FILMS_PER_BATCH = 500;
+
 const WRITTEN_TABLES = ['follows', 'follow_tombstones', 'film_states'] as const;
 
-function selectFollows({ userId, country }: LibraryParameters) {
+function selectFollows({ userId }: LibraryParameters) {
   return selectVisibleFollows(userId)
     .leftJoin('media_files as image', join =>
       join.on('image.path', '=', ({ fn }) =>
         fn.coalesce('people.photo_url', 'studios.logo_url', 'film.poster_url'),
       ),
     )
-    .select(({ ref }) => [
-      'image.file_name as image_file',
-      jsonObjectFrom(
-        selectFilmSummaries(country).where('films.id', '=', ref('film.id')),
-      ).as('film'),
-    ]);
+    .select(['image.file_name as image_file', 'film.id as film_id']);
 }
 
-function selectFlaggedFilms(
-  { userId, country }: LibraryParameters,
-  flag: FilmFlag,
-) {
-  return selectFilmSummaries(country)
-    .innerJoin('film_states as state', 'state.film_id', 'films.id')
-    .where('state.user_id', '=', userId)
-    .where(({ ref }) => ref(`state.${flag}`))
-    .orderBy(`state.${flag}_at`, order => order.desc().nullsLast())
-    .orderBy('films.id');
+function selectFlaggedFilms({ userId }: LibraryParameters, flag: FilmFlag) {
+  return queryBuilder
+    .selectFrom('film_states')
+    .select('film_id')
+    .where('user_id', '=', userId)
+    .where(({ ref }) => ref(flag))
+    .orderBy(`${flag}_at`, order => order.desc().nullsLast())
+    .orderBy('film_id');
 }
 
 function selectSavedOffers({ userId, country }: LibraryParameters) {
@@ -75,20 +76,40 @@ const loadLibrary = compileQuery((parameters: LibraryParameters) =>
   ]),
 );
 
+async function loadSummariesById(
+  context: ServerContext,
+  viewer: Viewer,
+  filmIds: string[],
+) {
+  const summaries = new Map<string | null, FilmSummary>();
+  for (const batch of chunk([...new Set(filmIds)], FILMS_PER_BATCH)) {
+    for (const film of await listFilmSummaries(context, viewer, batch)) {
+      summaries.set(film.id, film);
+    }
+  }
+  return summaries;
+}
+
 export async function getLibrary(
-  { db, config }: ServerContext,
+  context: ServerContext,
   viewer: Viewer,
 ): Promise<Library> {
-  const [library] = await loadLibrary(db, viewer);
+  const [library] = await loadLibrary(context.db, viewer);
   if (!library) throw new Error('loadLibrary returned no row');
+  const { follows, saved, hidden } = library;
+  const films = await loadSummariesById(
+    context,
+    viewer,
+    [...follows, ...saved, ...hidden].flatMap(row => row.film_id ?? []),
+  );
   return {
-    follows: library.follows.map(({ image_file, film, ...follow }) => ({
+    follows: follows.map(({ image_file, film_id, ...follow }) => ({
       ...follow,
-      image_url: getMediaUrl(config, 'thumbnail', image_file),
-      film: film && toFilmSummary(config, viewer, film),
+      image_url: getMediaUrl(context.config, 'thumbnail', image_file),
+      film: films.get(film_id) ?? null,
     })),
-    saved: library.saved.map(row => toFilmSummary(config, viewer, row)),
-    hidden: library.hidden.map(row => toFilmSummary(config, viewer, row)),
+    saved: saved.flatMap(row => films.get(row.film_id) ?? []),
+    hidden: hidden.flatMap(row => films.get(row.film_id) ?? []),
     saved_offers: library.saved_offers,
     updated_at: library.updated_at?.toISOString() ?? null,
   };
