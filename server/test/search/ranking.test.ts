@@ -154,3 +154,9 @@ test('leaves the other groups empty when one is requested', async () => {
 
   expect(results).toMatchObject({ people: [], studios: [{ name: 'Holt' }] });
 });
+
+test('drops the common word when no name has both', async () => {
+  const names = ['Ann Marx', 'Ann Low', 'Ann Holt', 'Eva Bigelow'];
+  const [first] = await rankPeople('ann bigelow', names);
+  expect(first).toBe('Eva Bigelow');
+});

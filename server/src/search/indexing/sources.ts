@@ -57,11 +57,10 @@ const PERSON_SOURCE = sql`
     select
       person_id, coalesce(job, credit.role::text) collate "C" as profession, sum(${PROFESSION_WEIGHT}) as weight,
       max(sum(${PROFESSION_WEIGHT})) over (partition by person_id) as top_weight
-    from changed
-    join (
+    from (
       select person_id, role, "order", unnest(case when role = 'other' and jobs <> '{}' then jobs else '{null}' end) as job
-      from credits where minor_kind is null
-    ) credit using (person_id)
+      from changed join credits using (person_id) where minor_kind is null
+    ) credit
     group by 1, 2
   ),
   professions as (

@@ -6,12 +6,11 @@ import { toLetterBit, TYPO_COST } from '../text/editCosts';
 import { FILLER_WORDS } from '../text/vocabulary';
 import { findSimilarWords, type WordRange } from './corrections';
 
-export const DROP_COSTS = { word: 9, filler: 2 };
-export const MAX_GUESS_COST = 2 * DROP_COSTS.word + TYPO_COST;
+export const DROP_COSTS = { rare: 9, common: 7, filler: 2 };
+export const MAX_GUESS_COST = 2 * DROP_COSTS.rare + TYPO_COST;
 /** A word that so few names have may be a misspelling that happens to exist. */
 const MAX_RARE_WORD_COUNT = 2;
-const MIN_CORRECTABLE_QUERY_LENGTH = 4;
-const CORRECTABLE_WORD = /^\D{3,}$/;
+const MIN_CORRECTABLE_LENGTH = 4;
 const YEAR = /^(18|19|20)\d\d$/;
 
 /** What one word of a query can match. */
@@ -59,24 +58,8 @@ export function findCompletions(
   ];
 }
 
-/** The rarest words are the likeliest to be wrong. Another has a typo only in a pair of known words. */
-function listMaxEditCosts({ trie, postings }: Segment, words: string[]) {
-  const queryLength = words.join('').length;
-  const isCorrectable = (word: string) =>
-    queryLength >= MIN_CORRECTABLE_QUERY_LENGTH &&
-    CORRECTABLE_WORD.test(word) &&
-    !FILLER_WORDS.has(word);
-  const countNames = (word: string) =>
-    countPostings(postings, findNode(trie, word));
-  const lowestCount = Math.min(...words.filter(isCorrectable).map(countNames));
-  return words.map(word => {
-    if (!isCorrectable(word)) return 0;
-    if (countNames(word) > Math.max(lowestCount, MAX_RARE_WORD_COUNT)) {
-      return lowestCount > 0 && words.length === 2 ? TYPO_COST : TYPO_COST - 1;
-    }
-    const maxCost = clamp(word.length, TYPO_COST, 2 * TYPO_COST);
-    return Math.min(maxCost, queryLength - 1);
-  });
+function isCorrectable(word: string) {
+  return /^\D{3,}$/.test(word) && !FILLER_WORDS.has(word);
 }
 
 /** Returns a term for each of `words`, with the corrections that cost up to `maxGuessCost`. */
@@ -85,20 +68,43 @@ export function createTypedTerms(
   words: string[],
   maxGuessCost: number,
 ) {
-  const maxEditCosts = maxGuessCost > 0 ? listMaxEditCosts(segment, words) : [];
+  const { trie, postings } = segment;
+  const queryLength = words.join('').length;
+  const countNames = (word: string) =>
+    isCorrectable(word)
+      ? countPostings(postings, findNode(trie, word))
+      : Infinity;
+  const lowestCount = Math.min(...words.map(countNames));
+  // The rarest words say the most, and are the likeliest to be misspelt.
+  const isRare = (word: string) =>
+    isCorrectable(word) &&
+    countNames(word) <= Math.max(lowestCount, MAX_RARE_WORD_COUNT);
+
+  function getMaxEditCost(word: string) {
+    if (!isCorrectable(word) || queryLength < MIN_CORRECTABLE_LENGTH) return 0;
+    // A longer query has enough other words to be found by.
+    if (words.length > 2 && !isRare(word)) return TYPO_COST - 1;
+    return clamp(word.length, TYPO_COST, 2 * TYPO_COST);
+  }
+
   return words.map((word, index) => {
-    const maxCost = Math.min(maxGuessCost, maxEditCosts[index] ?? 0);
+    const maxCost = Math.min(
+      maxGuessCost,
+      getMaxEditCost(word),
+      queryLength - 1,
+    );
     // Only the last word can be both misspelt and unfinished.
-    const isLast = index === words.length - 1;
-    const maxPrefixCost = isLast
-      ? Math.min(maxCost, TYPO_COST, word.length)
-      : 0;
+    const maxPrefixCost =
+      index === words.length - 1
+        ? Math.min(maxCost, TYPO_COST, word.length)
+        : 0;
     const ranges =
       maxCost > 0
-        ? findSimilarWords(segment.trie, word, maxCost, maxPrefixCost)
+        ? findSimilarWords(trie, word, maxCost, maxPrefixCost)
         : findCompletions(segment, word);
+    const kind = isRare(word) ? 'rare' : 'common';
     return createTerm(segment, ranges, {
-      dropCost: DROP_COSTS[FILLER_WORDS.has(word) ? 'filler' : 'word'],
+      dropCost: DROP_COSTS[FILLER_WORDS.has(word) ? 'filler' : kind],
       year: YEAR.test(word) ? Number(word) : 0,
     });
   });
