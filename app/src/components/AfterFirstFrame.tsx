@@ -1,10 +1,12 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, startTransition, useEffect, useState } from 'react';
 
 /** Mounts `children` a frame late, so that their work does not hold up the first screen. */
 export function AfterFirstFrame({ children }: { children: ReactNode }) {
   const [hasDrawn, setHasDrawn] = useState(false);
   useEffect(() => {
-    const frameId = requestAnimationFrame(() => setHasDrawn(true));
+    const frameId = requestAnimationFrame(() =>
+      startTransition(() => setHasDrawn(true)),
+    );
     return () => cancelAnimationFrame(frameId);
   }, []);
   return hasDrawn && children;

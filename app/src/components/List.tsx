@@ -22,7 +22,10 @@ import { NextPageFooter, type Pagination } from './NextPageFooter';
 
 export type ListRef = FlashListRef<ReactElement>;
 
-export interface ListProps extends Pick<ScrollViewProps, 'onScroll'> {
+export interface ListProps extends Pick<
+  ScrollViewProps,
+  'onScroll' | 'scrollEventThrottle'
+> {
   ref?: Ref<ListRef>;
   /** Each element is one row. Arrays are flattened; fragments are not. */
   children: ReactNode;
@@ -32,6 +35,7 @@ export interface ListProps extends Pick<ScrollViewProps, 'onScroll'> {
   stickyComponent?: ElementType;
 }
 
+/** How far beyond the screen rows are drawn, in points. */
 const DRAW_DISTANCE = 250;
 
 const itemTypes = new Map<unknown, number>();
