@@ -16,7 +16,9 @@ export const IS_REPLACED = exists(
     .whereRef('later.film_id', '=', 'reminders.film_id')
     .where('later.kind', 'in', ['date_changed', 'rerelease'])
     .where('later.status', '<>', 'cancelled')
-    .whereRef('later.sequence_number', '>', 'reminders.sequence_number')
+    .where(
+      sql<boolean>`(later.sequence_number, later.fire_at) > (reminders.sequence_number, reminders.fire_at)`,
+    )
     .whereRef('later.fire_at', '>=', 'reminders.fire_at')
     .where(
       sql<boolean>`later.details -> 'topic' = reminders.details -> 'topic'`,

@@ -70,6 +70,7 @@ const loadInboxRows = compileQuery(
       .where(isListed)
       .orderBy('fire_at', 'desc')
       .orderBy('sequence_number', 'desc')
+      .orderBy('reminders.id')
       .limit(sql.lit(PAGE_SIZE + 1))
       .offset(parameters.offset);
   },

@@ -19,6 +19,7 @@ export async function listReminders(
     .where('user_id', '=', viewer.userId)
     .orderBy('fire_at')
     .orderBy('sequence_number')
+    .orderBy('reminders.id')
     .limit(query.limit ?? null);
   if (query.status) selection = selection.where('status', '=', query.status);
   if (query.current) {

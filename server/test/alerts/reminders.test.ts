@@ -194,6 +194,20 @@ describe('Pro', () => {
     user = await createFollower(server);
   });
 
+  test('a reminder that an earlier time puts before its own correction is current', async () => {
+    await user.buyPro();
+    await user.send('PUT', '/settings', { reminder_time: '20:30' });
+    for (const date of [getDay(7), getDay(9), getDay(7)]) {
+      await importDate(server, date);
+      await server.runJobs();
+    }
+    await user.send('PUT', '/settings', { reminder_time: '06:00' });
+    expect((await deliverAlerts(server, user)).at(-1)).toMatchObject({
+      kind: 'd7',
+      state: 'current',
+    });
+  });
+
   test('a free user has no digital reminder', async () => {
     expect(await listPendingKinds(user)).not.toContain('digital');
   });

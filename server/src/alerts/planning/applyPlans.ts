@@ -32,9 +32,10 @@ export async function applyPlans(
         and (${KEY}) in (select ${KEY} from cancellation)
     ),
     upserted as (
-      insert into reminders (id, ${KEY}, status, fire_at, due_at, expires_at, details)
+      insert into reminders (id, ${KEY}, status, fire_at, due_at, expires_at, details, sequence_number)
       select
-        md5(concat_ws('/', ${KEY}))::uuid, ${KEY}, 'pending', fire_at, fire_at, expires_at, details
+        md5(concat_ws('/', ${KEY}))::uuid, ${KEY}, 'pending', fire_at, fire_at, expires_at, details,
+        (select nextval('reminder_writes'))
       from plan,
         jsonb_to_recordset(upserts) as alert (
           kind reminder_kind, event_key text, fire_at timestamptz, expires_at timestamptz, details jsonb
@@ -42,8 +43,9 @@ export async function applyPlans(
         unnest(user_ids) as user_id
       order by user_id
       on conflict (${KEY}) do update
-      set (status, fire_at, due_at, expires_at, details, attempt_count, retry_tokens, is_read) =
-        ('pending', excluded.fire_at, excluded.due_at, excluded.expires_at, excluded.details, 0, null, false)
+      set status = 'pending', attempt_count = 0, retry_tokens = null, is_read = false,
+        (fire_at, due_at, expires_at, details, sequence_number) =
+          (excluded.fire_at, excluded.due_at, excluded.expires_at, excluded.details, excluded.sequence_number)
       where reminders.status = 'cancelled' or (reminders.status = 'pending' and reminders.fire_at > ${now})
     ),
     forgotten as (
