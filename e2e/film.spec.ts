@@ -60,6 +60,13 @@ test('the director by the title opens their page', async ({ app, page }) => {
   await expect(page).toHaveURL('/person/ines-marlowe');
 });
 
+test('Follow in the credits has no fill', async ({ app }) => {
+  await app.signIn('/film/salt-meridian');
+  await expect(
+    app.getButton('Follow Marek Oyelaran').locator('> div'),
+  ).toHaveCSS('background-color', 'rgba(0, 0, 0, 0)');
+});
+
 test('the age rating is the local one', async ({ app, importFilm }) => {
   await importFilm('Rated', [
     { date: '2027-03-12', certification: '15' },

@@ -56,3 +56,16 @@ test('a failed next page waits for Retry', async ({ app, backend, page }) => {
   await app.pressButton('Retry');
   await scrollUntilVisible(app.getButton(/^Reel 79/), 5000);
 });
+
+test('a narrowed follow is named in words', async ({ app, user }) => {
+  await user.send('POST', '/follows', {
+    target_type: 'person',
+    target_id: 'ines-marlowe',
+    roles: ['director'],
+    alerts: false,
+  });
+  await app.signIn('/person/ines-marlowe');
+  await expect(
+    app.getText('Following · Only as director · Feed only'),
+  ).toBeVisible();
+});

@@ -23,6 +23,7 @@ export function Trailer({ film, url }: { film: FilmSummary; url: string }) {
       <Touchable onPress={() => setIsOpen(true)} style={styles.button}>
         <Picture
           url={film.poster_url}
+          thumbnailUrl={film.poster_thumbnail_url}
           name={film.title}
           fallback={null}
           style={styles.still}
