@@ -53,13 +53,17 @@ const PERSON_SOURCE = sql`
     union
     select person_id from changed_films join credits using (film_id)
   ),
+  credited as (
+    select person_id, film_id, role, "order", jobs from changed join credits using (person_id)
+    where minor_kind is null
+  ),
   by_profession as (
     select
       person_id, coalesce(job, credit.role::text) collate "C" as profession, sum(${PROFESSION_WEIGHT}) as weight,
       max(sum(${PROFESSION_WEIGHT})) over (partition by person_id) as top_weight
     from (
       select person_id, role, "order", unnest(case when role = 'other' and jobs <> '{}' then jobs else '{null}' end) as job
-      from changed join credits using (person_id) where minor_kind is null
+      from credited
     ) credit
     group by 1, 2
   ),
@@ -76,11 +80,9 @@ const PERSON_SOURCE = sql`
       select
         person_id, credit.film_id,
         ${FILM_POPULARITY} * ${POPULARITY_WEIGHT} as popularity, film.rating_votes * ${POPULARITY_WEIGHT} as votes
-      from changed
-      join credits credit using (person_id)
+      from credited credit
       join films film on film.id = credit.film_id
       join search_entries entry on entry.target_type = 'film' and entry.target_id = film.id
-      where credit.minor_kind is null
     ) weighted
     group by person_id
   )

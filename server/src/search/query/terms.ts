@@ -10,6 +10,7 @@ export const DROP_COSTS = { rare: 9, common: 7, filler: 2 };
 export const MAX_GUESS_COST = 2 * DROP_COSTS.rare + TYPO_COST;
 /** A word that so few names have may be a misspelling that happens to exist. */
 const MAX_RARE_WORD_COUNT = 2;
+const MIN_COMMON_WORD_COUNT = 200;
 const MIN_CORRECTABLE_LENGTH = 4;
 const YEAR = /^(18|19|20)\d\d$/;
 
@@ -82,8 +83,10 @@ export function createTypedTerms(
 
   function getMaxEditCost(word: string) {
     if (!isCorrectable(word) || queryLength < MIN_CORRECTABLE_LENGTH) return 0;
-    // A longer query has enough other words to be found by.
-    if (words.length > 2 && !isRare(word)) return TYPO_COST - 1;
+    // A very common word is probably spelt right, and a longer query has others to be found by.
+    const isTrusted =
+      words.length > 2 || countNames(word) >= MIN_COMMON_WORD_COUNT;
+    if (isTrusted && !isRare(word)) return TYPO_COST - 1;
     return clamp(word.length, TYPO_COST, 2 * TYPO_COST);
   }
 
@@ -94,10 +97,9 @@ export function createTypedTerms(
       queryLength - 1,
     );
     // Only the last word can be both misspelt and unfinished.
-    const maxPrefixCost =
-      index === words.length - 1
-        ? Math.min(maxCost, TYPO_COST, word.length)
-        : 0;
+    const isUnfinished =
+      index === words.length - 1 && word.length >= MIN_CORRECTABLE_LENGTH;
+    const maxPrefixCost = isUnfinished ? Math.min(maxCost, TYPO_COST) : 0;
     const ranges =
       maxCost > 0
         ? findSimilarWords(trie, word, maxCost, maxPrefixCost)
