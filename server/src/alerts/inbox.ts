@@ -65,6 +65,7 @@ const loadInboxRows = compileQuery(
           .select(sql<number>`count(*)::int`.as('count'))
           .where(isListed)
           .where('is_read', '=', false)
+          .where(({ not }) => not(IS_REPLACED))
           .as('unread_count'),
       ])
       .where(isListed)
@@ -126,7 +127,7 @@ export async function listAlerts(
       kind: details.kind,
       fire_at: row.fire_at.toISOString(),
       date,
-      is_read: row.is_read,
+      is_read: row.is_read || state === 'replaced',
       state,
       label,
       headline: `${row.film_title} ${predicate}`,

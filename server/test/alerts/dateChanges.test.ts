@@ -120,6 +120,16 @@ describe('date_changed', () => {
     expect(new Set(server.pushes.map(push => push.id)).size).toBe(3);
   });
 
+  test('is the only unread alert once it has replaced another', async () => {
+    await followDatedFilm();
+    await changeDate(DATE);
+    await changeDate(LATER_DATE);
+    expect(await user.get('/alerts')).toMatchObject({
+      unread_count: 1,
+      items: [{ is_read: false }, { is_read: true }],
+    });
+  });
+
   test('gives a new date after a withdrawal', async () => {
     await followDatedFilm(LOCAL_ROW);
     await changeDate('');

@@ -43,9 +43,9 @@ test('the inbox keeps every alert, with its text and read mark', async () => {
       headline: 'Local is on sale now at Albion',
       ticket_url: 'https://example.com/local',
     },
-    { headline: 'Split comes to digital Fri 26 Feb', state: 'current' },
+    { headline: 'Split comes to digital Fri 26 Feb', is_read: true },
     { headline: 'Local now opens Fri 19 Mar', is_read: false },
-    { headline: 'Local opens Fri 5 Mar', is_read: true, state: 'replaced' },
+    { headline: 'Local opens Fri 5 Mar', state: 'replaced' },
   ]);
 });
 
