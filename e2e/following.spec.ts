@@ -3,17 +3,15 @@ import { DEFAULT_SWITCHES } from '../dev/server/backend';
 import { createSignInUrl } from '../dev/server/testLogins';
 import { expectResponse, followPeople, test } from './support/fixtures';
 
-test('four taps without typing fill a new feed', async ({
+test('two taps without typing fill a new feed', async ({
   app,
   backend,
   page,
   user,
 }) => {
   await page.goto(await createSignInUrl(backend, user.email));
-  await app.pressButton('Search');
   await app.pressButton(/^Follow /);
   await app.pressButton('Turn on notifications');
-  await app.openTab('Feed');
   await expect(page.getByTestId('feed-row').nth(1)).toBeVisible();
 });
 
