@@ -142,6 +142,6 @@ test.describe('a Following row', () => {
     await expectResponse(user, '/reminders?status=pending').toEqual({
       items: [],
     });
-    await expect(app.getText(/^Feed only · Next/)).toBeVisible();
+    await expect(app.getButton('Quinn Quarry Feed only')).toBeVisible();
   });
 });

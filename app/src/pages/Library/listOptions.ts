@@ -5,6 +5,7 @@ import {
   isUpcoming,
   sortFilms,
 } from '@forereel/core';
+import orderBy from 'lodash/orderBy';
 import partition from 'lodash/partition';
 
 export type LibrarySort = FilmSort | 'added';
@@ -23,13 +24,21 @@ export function sortLibraryFilms(
   // The library arrives with its latest additions first.
   if (sort === 'added') return films;
   if (sort === 'title') return sortFilms(films, sort);
-  const [upcoming, others] = partition(films, film =>
-    sort === 'digital'
-      ? film.digital_date !== null && getLastDay(film.digital_date) >= today
-      : isUpcoming(film, today),
+  if (sort === 'digital') {
+    const [upcoming, others] = partition(
+      films,
+      ({ digital_date }) => digital_date && getLastDay(digital_date) >= today,
+    );
+    return [
+      ...sortFilms(upcoming, sort),
+      ...sortFilms(others, sort, 'descending'),
+    ];
+  }
+  const [upcoming, past] = partition(sortFilms(films, sort), film =>
+    isUpcoming(film, today),
   );
-  return [
-    ...sortFilms(upcoming, sort),
-    ...sortFilms(others, sort, 'descending'),
-  ];
+  // Many old films have a year and no date.
+  const getDate = (film: FilmSummary) =>
+    film.release?.date ?? String(film.year ?? '');
+  return [...upcoming, ...orderBy(past, getDate, 'desc')];
 }
