@@ -7,8 +7,9 @@ export const PICTURE_WIDTHS = { thumbnail: 300, large: 780 };
 
 const SCRIPT_PATH = createRequire(import.meta.url).resolve('#convertPictures');
 const CONCURRENT_PICTURES = Math.min(4, availableParallelism());
-/** With the importing process, this keeps an import under 600 MB. */
-const MAX_MEMORY_MB = 320;
+/** For both processes. The subprocess overshoots its limit a little, and the sum must stay under 600 MB. */
+const TOTAL_MEMORY_BYTES = 560_000_000;
+const MIN_SUBPROCESS_MEMORY_BYTES = 200_000_000;
 
 export interface ConvertedPicture {
   /** A WebP file for each of PICTURE_WIDTHS. */
@@ -28,7 +29,8 @@ type ConversionHandler<File> = (
 
 /** The signals by which a picture ends the subprocess. Any other end is not the picture's fault. */
 const FAILURES: Partial<Record<NodeJS.Signals, string>> = {
-  SIGKILL: `it needs more than the limit of ${MAX_MEMORY_MB} MB of memory; save it with fewer pixels`,
+  SIGKILL:
+    'it needs more memory than an import may use; save it with fewer pixels',
   SIGABRT: 'it crashes the decoder',
   SIGSEGV: 'it crashes the decoder',
 };
@@ -49,7 +51,10 @@ async function runSubprocess<File extends Source>(
       filePaths: files.map(file => file.sourcePath),
       widths: PICTURE_WIDTHS,
       concurrency: CONCURRENT_PICTURES,
-      maxMemoryBytes: MAX_MEMORY_MB * 1e6,
+      maxMemoryBytes: Math.max(
+        TOTAL_MEMORY_BYTES - process.memoryUsage.rss(),
+        MIN_SUBPROCESS_MEMORY_BYTES,
+      ),
     });
     const messages = on(subprocess, 'message', { close: ['close'] });
     for await (const [{ index, conversion }] of messages) {
