@@ -55,7 +55,9 @@ test('a queued write survives a restart and is sent once', async ({
   page.on('response', response => responseUrls.push(response.url()));
   await blockApi(page, backend);
   await Promise.all([
-    page.waitForEvent('requestfailed', request => request.url().includes('/film-state/')),
+    page.waitForEvent('requestfailed', request =>
+      request.url().includes('/film-state/'),
+    ),
     app.pressButton('Save Low Orbit'),
   ]);
   await page.reload();
