@@ -75,7 +75,7 @@ test('a sign-out without a connection removes the device later', async ({
     .getByRole('alertdialog')
     .getByRole('button', { name: 'Sign out' })
     .click();
-  await page.waitForRequest('**/auth/session');
+  await expect(page.getByLabel('Email address')).toBeVisible();
   await page.reload();
   await page.unrouteAll();
   await expect.poll(listDevices).toEqual([]);

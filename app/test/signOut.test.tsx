@@ -59,6 +59,7 @@ describe('signing out on a stalled connection', () => {
     const phone = await launchPhone({ push: createTestPush({ revokeToken }) });
     phone.server.handlers['*'] = stallRequest;
     await confirmSetting('Sign out');
+    await advanceTime(0);
     return phone;
   }
 
@@ -107,6 +108,22 @@ describe('signing out on a stalled connection', () => {
     ]);
     expect(await services.tokenStore.get()).toBe('new-token');
   });
+});
+
+test('a sign-out holds when the app is killed as soon as it shows', async () => {
+  const { services, restartApp } = await launchPhone();
+  const database = await services.openDatabase();
+  const runAsync = jest.spyOn(database, 'runAsync');
+  services.push.revokeToken = async () => {
+    runAsync.mockReturnValue(new Promise(() => {}));
+  };
+  await confirmSetting('Sign out');
+  await screen.findByLabelText('Email address');
+  runAsync.mockRestore();
+  services.push.revokeToken = async () => {};
+  await restartApp();
+  expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
+  expect(await dumpDatabase(services)).not.toMatch(PERSONAL_DATA);
 });
 
 test('signing out warns of unsent changes', async () => {

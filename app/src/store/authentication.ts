@@ -11,11 +11,21 @@ import { api } from './api';
 import type { RequestError } from './requestErrors';
 import { clearLocalSession } from './signOut';
 import { outboxLoaded } from './slices/outbox';
-import { endedTokenDiscarded, signedIn, tokenLoaded } from './slices/session';
+import {
+  endedTokenDiscarded,
+  signedIn,
+  signedOut,
+  tokenLoaded,
+} from './slices/session';
 import { signInChanged } from './slices/signIn';
 
 export function restoreSession(): Thunk {
   return async (dispatch, getState, { services, storage }) => {
+    if (getState().signIn.isSigningOut) {
+      await dispatch(clearLocalSession());
+      // Slices are stored one by one, so the user id may be gone while the others remain.
+      dispatch(signedOut());
+    }
     const { userId } = getState().session;
     const [token, outbox] = await Promise.all([
       services.tokenStore.get(),

@@ -3,6 +3,7 @@ import { accountApi } from './accountApi';
 import { api } from './api';
 import { hasErrorCode } from './requestErrors';
 import { endedTokenDiscarded, signedOut } from './slices/session';
+import { signInChanged } from './slices/signIn';
 
 /** Removes everything of the user's from the device except their unsent writes. */
 export function clearLocalSession(): Thunk {
@@ -37,9 +38,11 @@ export function completeSignOut(): Thunk {
   };
 }
 
-/** Takes effect on the device at once. If the request fails, useAccountSync retries it. */
+/** Takes effect on the device without a connection. If the request fails, useAccountSync retries it. */
 export function signOut(): Thunk {
-  return async dispatch => {
+  return async (dispatch, _getState, { flushState }) => {
+    dispatch(signInChanged({ isSigningOut: true }));
+    await flushState();
     await dispatch(clearLocalSession());
     await dispatch(completeSignOut());
   };

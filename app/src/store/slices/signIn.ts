@@ -1,4 +1,4 @@
-import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { api } from '../api';
 import { signedOut } from './session';
@@ -10,6 +10,8 @@ export const signInStateSchema = z.object({
   attemptId: z.string().nullable(),
   /** The path of a link that was opened while signed out. */
   pendingPath: z.string().nullable(),
+  /** Stored before a sign-out shows, so that a launch finishes one that was interrupted. */
+  isSigningOut: z.boolean(),
 });
 
 type SignInState = z.infer<typeof signInStateSchema>;
@@ -18,6 +20,7 @@ const initialState: SignInState = {
   mail: null,
   attemptId: null,
   pendingPath: null,
+  isSigningOut: false,
 };
 
 /** Persisted, because the system may kill the app while the user reads the mail. */
@@ -30,11 +33,16 @@ export const signInSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    // The Welcome page stays up until the account has loaded.
-    builder.addMatcher(
-      isAnyOf(api.endpoints.getAccount.matchFulfilled, signedOut),
-      ({ pendingPath }) => ({ ...initialState, pendingPath }),
-    ),
+    builder
+      .addCase(signedOut, ({ pendingPath }) => ({
+        ...initialState,
+        pendingPath,
+      }))
+      // The Welcome page stays up until the account has loaded.
+      .addMatcher(api.endpoints.getAccount.matchFulfilled, state => {
+        state.mail = null;
+        state.attemptId = null;
+      }),
 });
 
 export const { signInChanged } = signInSlice.actions;
