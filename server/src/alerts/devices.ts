@@ -15,7 +15,10 @@ export async function unregisterDevice(db: Database, sessionHash: Buffer) {
 export async function removeDevices(db: Database, devices: Device[]) {
   if (devices.length === 0) return;
   const tokens = devices.map(device => device.push_token);
-  await db.deleteFrom('devices').where(eb => eb('push_token', '=', eb.fn.any(eb.val(tokens)))).execute();
+  await db
+    .deleteFrom('devices')
+    .where(eb => eb('push_token', '=', eb.fn.any(eb.val(tokens))))
+    .execute();
 }
 
 async function assertBelowDeviceLimit(

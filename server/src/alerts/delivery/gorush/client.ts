@@ -67,8 +67,9 @@ export function createGorushClient(url: string, timeoutMs: number) {
     timers.push(timer);
     const response = await fetchResponse(url, notifications, controller.signal);
     if ('counts' in response) {
-      for (const later of timers.slice(timers.indexOf(timer) + 1))
-        {later.refresh();}
+      for (const later of timers.slice(timers.indexOf(timer) + 1)) {
+        later.refresh();
+      }
     }
     clearTimeout(timer);
     pull(timers, timer);
