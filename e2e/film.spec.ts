@@ -37,10 +37,10 @@ test('a poster that does not load falls back to its thumbnail', async ({
     route => route.abort(),
   );
   await app.signIn('/film/nine-keys');
-  // The backdrop is the other one.
+  // The backdrop, the poster and the trailer.
   await expect(
     page.locator(`img[src="${film.poster_thumbnail_url}"]`),
-  ).toHaveCount(2);
+  ).toHaveCount(3);
 });
 
 test('an unknown film says so', async ({ app }) => {
