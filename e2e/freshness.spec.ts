@@ -81,7 +81,7 @@ test('a failing server gets a banner until it recovers', async ({
   await page.route(`${backend.state.apiUrl}/**`, route =>
     route.fulfill({ status: 503 }),
   );
-  await page.reload();
+  await page.clock.fastForward(POLL_INTERVAL_MS);
   await expect(app.getText('Can’t refresh – last updated')).toBeVisible();
   await user.unfollow('film', 'First');
   await page.unrouteAll();

@@ -67,9 +67,9 @@ test('a queued write survives a restart and is sent once', async ({
   await expectResponse(user, '/library').toMatchObject({
     saved: [{ id: 'low-orbit' }],
   });
-  expect(responseUrls.filter(url => url.includes('/film-state/'))).toHaveLength(
-    1,
-  );
+  await expect
+    .poll(() => responseUrls.filter(url => url.includes('/film-state/')))
+    .toHaveLength(1);
 });
 
 test('a refused write is undone visibly and does not block the next', async ({
