@@ -5,6 +5,7 @@ import {
   resolveSchedule,
 } from '@forereel/core';
 import type { InferResult } from 'kysely';
+import chunk from 'lodash/chunk.js';
 import type { Config } from '../config';
 import type { ServerContext } from '../context';
 import {
@@ -16,6 +17,9 @@ import {
 import type { Viewer } from '../http/types';
 import { getMediaUrl } from '../media/urls';
 import { selectScheduleColumns } from './scheduleRows';
+
+// A film's dates in every country take far more memory than its summary.
+const FILMS_PER_BATCH = 500;
 
 /** The input of toFilmSummary for every film. Narrow it by `films.id`. */
 export function selectFilmSummaries(country: SqlValue<string>) {
@@ -84,10 +88,15 @@ export async function listFilmSummaries(
   viewer: Pick<Viewer, 'country' | 'now' | 'today'>,
   ids: string[],
 ) {
-  if (ids.length === 0) return [];
-  const rows = await loadSummaryRows(db, { ids, country: viewer.country });
-  const rowsById = new Map(rows.map(row => [row.id, row]));
-  return ids
-    .flatMap(id => rowsById.get(id) ?? [])
-    .map(row => toFilmSummary(config, viewer, row));
+  const summaries = new Map<string, FilmSummary>();
+  for (const batch of chunk([...new Set(ids)], FILMS_PER_BATCH)) {
+    const rows = await loadSummaryRows(db, {
+      ids: batch,
+      country: viewer.country,
+    });
+    for (const row of rows) {
+      summaries.set(row.id, toFilmSummary(config, viewer, row));
+    }
+  }
+  return ids.flatMap(id => summaries.get(id) ?? []);
 }

@@ -4,7 +4,6 @@ import {
   STREAMING_OFFER_KINDS,
 } from '@forereel/core';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import chunk from 'lodash/chunk.js';
 import type { ServerContext } from '../context';
 import {
   compileQuery,
@@ -18,9 +17,6 @@ import type { FilmFlag } from './filmStates';
 import { selectVisibleFollows } from './visibleFollows';
 
 type LibraryParameters = Placeholders<Pick<Viewer, 'userId' | 'country'>>;
-
-// A film's dates in every country take far more memory than its summary.
-const FILMS_PER_BATCH = 500;
 
 const WRITTEN_TABLES = ['follows', 'follow_tombstones', 'film_states'] as const;
 
@@ -76,20 +72,6 @@ const loadLibrary = compileQuery((parameters: LibraryParameters) =>
   ]),
 );
 
-async function loadSummariesById(
-  context: ServerContext,
-  viewer: Viewer,
-  filmIds: string[],
-) {
-  const summaries = new Map<string | null, FilmSummary>();
-  for (const batch of chunk([...new Set(filmIds)], FILMS_PER_BATCH)) {
-    for (const film of await listFilmSummaries(context, viewer, batch)) {
-      summaries.set(film.id, film);
-    }
-  }
-  return summaries;
-}
-
 export async function getLibrary(
   context: ServerContext,
   viewer: Viewer,
@@ -97,10 +79,13 @@ export async function getLibrary(
   const [library] = await loadLibrary(context.db, viewer);
   if (!library) throw new Error('loadLibrary returned no row');
   const { follows, saved, hidden } = library;
-  const films = await loadSummariesById(
+  const summaries = await listFilmSummaries(
     context,
     viewer,
     [...follows, ...saved, ...hidden].flatMap(row => row.film_id ?? []),
+  );
+  const films = new Map<string | null, FilmSummary>(
+    summaries.map(film => [film.id, film]),
   );
   return {
     follows: follows.map(({ image_file, film_id, ...follow }) => ({
