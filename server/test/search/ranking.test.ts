@@ -160,3 +160,8 @@ test('drops the common word when no name has both', async () => {
   const [first] = await rankPeople('ann bigelow', names);
   expect(first).toBe('Eva Bigelow');
 });
+
+test('takes the words before the last as finished', async () => {
+  const names = ['Matthew Robinson', 'Matt J. Robinson'];
+  expect(await rankPeople('matt robins', names)).toEqual(names.toReversed());
+});

@@ -1,8 +1,8 @@
 import times from 'lodash/times.js';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import type { CatalogueRows } from '../support/catalogue';
 import { setUpServer } from '../support/fixtures';
-import { createNamedRows, runSearch } from './support';
+import { createNamedRows, getIds, runSearch } from './support';
 
 const server = await setUpServer();
 
@@ -92,4 +92,38 @@ test('a whole title is on top of any name that only starts with it', async () =>
   });
 
   expect(top?.target_id).toBe('film');
+});
+
+describe('when two groups each have a match as typed and a guess', () => {
+  const ROWS = {
+    people: createNamedRows(['Ann Martin', 'Ben Marten']),
+    films: [
+      { id: 'whole', title: 'Marten', popularity: 0.1 },
+      { id: 'typed', title: 'Pine Marten', popularity: 0.5 },
+      { id: 'guess', title: 'Martin Eden', popularity: 0.5 },
+    ],
+  };
+
+  test('only the later group shows its guess', async () => {
+    const { group_order, people, films } = await searchRows('marten', ROWS);
+
+    expect(group_order).toEqual(['people', 'films', 'studios']);
+    expect(getIds([...people, ...films])).toEqual([
+      'Ben Marten',
+      'whole',
+      'typed',
+      'guess',
+    ]);
+  });
+
+  test('the earlier group has its guess on the next page', async () => {
+    const { next_offsets } = await searchRows('marten', ROWS);
+
+    const { people } = await runSearch(await server.createUser(), 'marten', {
+      group: 'people',
+      offset: next_offsets.people,
+    });
+
+    expect(getIds(people)).toEqual(['Ann Martin']);
+  });
 });

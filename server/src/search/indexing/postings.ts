@@ -1,4 +1,5 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import max from 'lodash/max.js';
 import { toLetterBit } from '../text/editCosts';
 import { ARTICLES } from '../text/vocabulary';
 
@@ -15,6 +16,7 @@ export interface Postings {
   names: Uint32Array;
   headers: Int32Array;
   initialMasks: Int32Array;
+  maxPrior: number;
 }
 
 /** Packs the logarithm of `popularity`, the word count without a leading article, and `typeIndex`. */
@@ -66,6 +68,7 @@ export async function buildPostings(
     names: new Uint32Array(words.length),
     headers: new Int32Array(words.length),
     initialMasks: new Int32Array(words.length),
+    maxPrior: getPrior(max(headers) ?? 0),
   };
   let name = headers.length;
   for (let index = words.length - 1; index >= 0; index--) {

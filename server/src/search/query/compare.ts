@@ -5,16 +5,14 @@ import type { Term } from './terms';
 
 // A cost of 1 weighs as much as being e times less popular.
 const PARTIAL_NAME_COST = 4;
-const INEXACT_WORD_COST = 1.5;
-const UNMATCHED_WORD_COST = 0.3;
+const UNMATCHED_WORD_COST = 0.7;
+export const LAST_PREFIX_COST = 0.5;
+/** For an unfinished word before the last, or a word out of order. People seldom type either. */
+const IRREGULAR_WORD_COST = 4;
 
-/** An inexact word is one that the query leaves unfinished or has out of order. */
-export function getGapCost(inexactCount: number, unmatchedCount: number) {
-  return inexactCount + unmatchedCount === 0
-    ? 0
-    : PARTIAL_NAME_COST +
-        inexactCount * INEXACT_WORD_COST +
-        unmatchedCount * UNMATCHED_WORD_COST;
+export function getGapCost(inexactCost: number, unmatchedCount: number) {
+  const cost = inexactCost + unmatchedCount * UNMATCHED_WORD_COST;
+  return cost > 0 ? PARTIAL_NAME_COST + cost : 0;
 }
 
 /** Returns the cost of the `terms` that no name with `initialMask` can match. */
@@ -58,8 +56,9 @@ export function compareName(
   const { words, wordOffsets } = segment;
   const offset = wordOffsets[name] ?? 0;
   const wordCount = (wordOffsets[name + 1] ?? 0) - offset;
+  const lastTerm = terms.at(-1);
   let guessCost = 0;
-  let inexactCount = 0;
+  let inexactCost = 0;
   let usedPositions = 0;
   let unmatchedCount = wordCount;
   let previousPosition = -1;
@@ -83,8 +82,10 @@ export function compareName(
       continue;
     }
     guessCost += closest.editCost;
-    if (closest.isPrefix) inexactCount++;
-    if (closestPosition < previousPosition) inexactCount++;
+    if (closest.isPrefix) {
+      inexactCost += term === lastTerm ? LAST_PREFIX_COST : IRREGULAR_WORD_COST;
+    }
+    if (closestPosition < previousPosition) inexactCost += IRREGULAR_WORD_COST;
     usedPositions |= 1 << closestPosition;
     previousPosition = closestPosition;
     unmatchedCount--;
@@ -92,6 +93,6 @@ export function compareName(
 
   const hasArticle = getKeyWordCount(header) < wordCount;
   if (hasArticle && !(usedPositions & 1)) unmatchedCount--;
-  const gapCost = getGapCost(inexactCount, unmatchedCount);
-  return { guessCost, gapCost, inexactCount };
+  const gapCost = getGapCost(inexactCost, unmatchedCount);
+  return { guessCost, gapCost, hasInexactWord: inexactCost > 0 };
 }

@@ -53,7 +53,9 @@ export function findSimilarWords(
   ) {
     const hasPrefix = prefixCost <= maxPrefixCost;
     // Nearly every short prefix is within two typos, so the first letters get a smaller allowance.
-    const allowedCost = Math.min(maxCost, Math.max(TYPO_COST, depth + 1));
+    const allowedCost = hasPrefix
+      ? prefixCost
+      : Math.min(maxCost, Math.max(TYPO_COST, depth + 1));
     const mask = matrix.getNextLetterMask(depth, parentLetter, allowedCost);
     const edgeEnd = edgeOffsets[parent + 1] ?? 0;
     let end = parent + 1;

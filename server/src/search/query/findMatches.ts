@@ -1,8 +1,13 @@
-import { getKeyWordCount, getTypeIndex } from '../indexing/postings';
+import { getKeyWordCount, getPrior, getTypeIndex } from '../indexing/postings';
 import { getTargetId, isReplaced, type Segment } from '../indexing/segment';
 import { TYPO_COST } from '../text/editCosts';
 import { splitWords } from '../text/words';
-import { compareName, getGapCost, getMinDropCost } from './compare';
+import {
+  compareName,
+  getGapCost,
+  getMinDropCost,
+  LAST_PREFIX_COST,
+} from './compare';
 import type { WordRange } from './corrections';
 import { getScore, getTier, Ranking } from './ranking';
 import { listReadings } from './readings';
@@ -17,7 +22,7 @@ function scanReading(segment: Segment, terms: Term[], ranking: Ranking) {
     terms.length - ranking.maxGuessCost / DROP_COSTS.filler - 2;
 
   function rankName(name: number, header: number) {
-    const { guessCost, gapCost, inexactCount } = compareName(
+    const { guessCost, gapCost, hasInexactWord } = compareName(
       segment,
       name,
       header,
@@ -30,22 +35,28 @@ function scanReading(segment: Segment, terms: Term[], ranking: Ranking) {
       entryNumber: segment.entryNumbers[name] ?? 0,
       tier: getTier(guessCost, gapCost),
       score: getScore(header, guessCost, gapCost),
-      inexactCount,
+      hasInexactWord,
     });
   }
 
   /** Reads only the names that could rank at the lowest costs that their postings allow. */
   function scanRange(range: WordRange, minDropCost: number) {
     const { offsets, names, headers, initialMasks } = segment.postings;
-    const { editCost, isPrefix } = range;
+    const { editCost } = range;
+    const inexactCost = range.isPrefix ? LAST_PREFIX_COST : 0;
+    const minPrior = ranking.getMinPrior(
+      editCost + minDropCost,
+      getGapCost(inexactCost, 0),
+    );
+    if (minPrior > segment.postings.maxPrior) return;
     const maxMatchCount = terms.length - Math.sign(minDropCost);
     const end = offsets[range.end] ?? 0;
     for (let index = offsets[range.start] ?? 0; index < end; index++) {
       const header = headers[index] ?? 0;
       const wordCount = getKeyWordCount(header);
-      if (wordCount < minWordCount) continue;
+      if (getPrior(header) < minPrior || wordCount < minWordCount) continue;
       const surplus = Math.max(0, wordCount - maxMatchCount);
-      const gapCost = getGapCost(Number(isPrefix), surplus);
+      const gapCost = getGapCost(inexactCost, surplus);
       if (!ranking.canRank(header, editCost + minDropCost, gapCost)) continue;
       const dropCost = getMinDropCost(initialMasks[index] ?? 0, terms);
       if (!ranking.canRank(header, editCost + dropCost, gapCost)) continue;
@@ -55,16 +66,18 @@ function scanReading(segment: Segment, terms: Term[], ranking: Ranking) {
 
   // The rarest term comes first: a name that only a later term has must pay for dropping the earlier ones.
   const sortedTerms = terms.toSorted((a, b) => a.postingCount - b.postingCount);
+  // Filler that may be dropped finds no name by itself.
+  const maxFillerCost = Math.min(DROP_COSTS.filler, ranking.maxGuessCost);
   const keyTerms = sortedTerms.filter(
-    term => term.dropCost > DROP_COSTS.filler && !term.year,
+    term => term.dropCost > maxFillerCost && !term.year,
   );
   let dropCost = 0;
   for (const term of keyTerms.length > 0 ? keyTerms : sortedTerms.slice(0, 1)) {
-    for (const range of term.ranges) {
-      if (dropCost + range.editCost > ranking.maxGuessCost) continue;
-      scanRange(range, dropCost);
-    }
+    // The closest words come first, because their matches rule out the most.
+    const ranges = term.ranges.toSorted((a, b) => a.editCost - b.editCost);
+    for (const range of ranges) scanRange(range, dropCost);
     dropCost += term.dropCost;
+    if (ranking.getMinPrior(dropCost, 0) > segment.postings.maxPrior) return;
   }
 }
 

@@ -1,4 +1,4 @@
-import type { SearchGroup, SearchQuery } from '@forereel/core';
+import type { SearchGroup, SearchQuery, TargetType } from '@forereel/core';
 import mapValues from 'lodash/mapValues.js';
 import sortBy from 'lodash/sortBy.js';
 import { toPage } from '../../http/pagination';
@@ -7,11 +7,11 @@ import { ENOUGH_MATCHES, findMatches } from './findMatches';
 import { type Match, TIERS } from './ranking';
 
 /** In the order of ENTRY_TYPES. */
-const GROUPS = {
+const GROUPS: Record<SearchGroup, { type: TargetType; previewSize: number }> = {
   people: { type: 'person', previewSize: 5 },
   studios: { type: 'studio', previewSize: 3 },
   films: { type: 'film', previewSize: 6 },
-} as const;
+};
 const PAGE_SIZE = 20;
 const MAX_RESULTS = 1000;
 
@@ -40,19 +40,29 @@ export function findPages(segments: Segment[], query: SearchQuery) {
   const matches = Object.values(pages).flatMap(page => page.items);
   const hasWholeName = matches.some(match => match.tier === TIERS.wholeName);
   const top = sortBy(matches, isGuess, 'score').find(
-    match => offset === 0 && !(hasWholeName && match.inexactCount > 0),
+    match => offset === 0 && !(hasWholeName && match.hasInexactWord),
   );
   const listOthers = (name: SearchGroup) =>
     pages[name].items.filter(match => match !== top);
+  const groupOrder = sortBy(
+    Object.keys(GROUPS) as SearchGroup[],
+    name => listOthers(name).every(isGuess),
+    name => listOthers(name).some(isGuess),
+    name => Math.min(...listOthers(name).map(match => match.score)),
+  );
+  // Guesses that would stand above a later group's matches as typed move to their next page.
+  const typedGroups = groupOrder.filter(
+    name => !listOthers(name).every(isGuess),
+  );
+  for (const name of typedGroups.slice(0, -1)) {
+    const { items } = pages[name];
+    if (items.some(isGuess))
+      pages[name] = toPage(items, offset, items.findIndex(isGuess));
+  }
   return {
     ids: mapValues(pages, page => page.items.map(match => match.id)),
     top: top ? { target_type: top.type, target_id: top.id } : null,
-    group_order: sortBy(
-      Object.keys(GROUPS) as SearchGroup[],
-      name => listOthers(name).every(isGuess),
-      name => listOthers(name).some(isGuess),
-      name => Math.min(...listOthers(name).map(match => match.score)),
-    ),
+    group_order: groupOrder,
     next_offsets: mapValues(pages, page => page.next_offset),
   };
 }

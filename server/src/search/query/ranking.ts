@@ -2,7 +2,8 @@ import { getPrior, getTypeIndex } from '../indexing/postings';
 
 const GUESS_WEIGHT = 1.5;
 /** A guess is dropped when its score is this far behind the best match's. */
-const SCORE_MARGIN = 8;
+const SCORE_MARGIN = 7;
+const ROUNDING_TOLERANCE = 1e-6;
 
 /** A rank is a tier plus a score, and tiers are further apart than any two scores. */
 export const TIERS = { wholeName: 0, asTyped: 1000, guess: 2000 };
@@ -13,7 +14,8 @@ export interface Match {
   tier: number;
   /** The costs less the logarithm of popularity, so lower is better. */
   score: number;
-  inexactCount: number;
+  /** A word of the query is unfinished or out of order. */
+  hasInexactWord: boolean;
 }
 
 export function getTier(guessCost: number, gapCost: number) {
@@ -45,6 +47,18 @@ export class Ranking {
     private readonly bestTypedScore = Infinity,
   ) {
     this.maxRank = TIERS.guess + bestTypedScore + SCORE_MARGIN;
+  }
+
+  /** Returns the prior below which no name can rank at these costs. */
+  getMinPrior(guessCost: number, gapCost: number) {
+    if (guessCost > this.maxGuessCost) return Infinity;
+    const maxRank = Math.min(this.maxRank, Math.max(...this.lastRanks));
+    return (
+      getTier(guessCost, gapCost) +
+      getScore(0, guessCost, gapCost) -
+      maxRank -
+      ROUNDING_TOLERANCE
+    );
   }
 
   canRank(header: number, guessCost: number, gapCost: number) {

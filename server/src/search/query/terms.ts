@@ -8,9 +8,7 @@ import { findSimilarWords, type WordRange } from './corrections';
 
 export const DROP_COSTS = { rare: 9, common: 7, filler: 2 };
 export const MAX_GUESS_COST = 2 * DROP_COSTS.rare + TYPO_COST;
-/** A word that so few names have may be a misspelling that happens to exist. */
-const MAX_RARE_WORD_COUNT = 2;
-const MIN_COMMON_WORD_COUNT = 200;
+const MIN_COMMON_WORD_COUNT = 100;
 const MIN_CORRECTABLE_LENGTH = 4;
 const YEAR = /^(18|19|20)\d\d$/;
 
@@ -78,16 +76,16 @@ export function createTypedTerms(
   const lowestCount = Math.min(...words.map(countNames));
   // The rarest words say the most, and are the likeliest to be misspelt.
   const isRare = (word: string) =>
-    isCorrectable(word) &&
-    countNames(word) <= Math.max(lowestCount, MAX_RARE_WORD_COUNT);
+    isCorrectable(word) && countNames(word) === lowestCount;
 
   function getMaxEditCost(word: string) {
     if (!isCorrectable(word) || queryLength < MIN_CORRECTABLE_LENGTH) return 0;
-    // A very common word is probably spelt right, and a longer query has others to be found by.
+    const count = countNames(word);
+    if (count === 0) return clamp(word.length, TYPO_COST, 2 * TYPO_COST);
+    // A word is probably typed right if it is very common, or the query has others to blame or be found by.
     const isTrusted =
-      words.length > 2 || countNames(word) >= MIN_COMMON_WORD_COUNT;
-    if (isTrusted && !isRare(word)) return TYPO_COST - 1;
-    return clamp(word.length, TYPO_COST, 2 * TYPO_COST);
+      count >= MIN_COMMON_WORD_COUNT || lowestCount === 0 || words.length > 2;
+    return isTrusted && !isRare(word) ? TYPO_COST - 1 : TYPO_COST;
   }
 
   return words.map((word, index) => {
