@@ -1,10 +1,10 @@
 import type { Session } from '@forereel/core';
-import { sql } from 'kysely';
 import type { ServerContext } from '../context';
+import { compileQuery, type Placeholders } from '../database/compiledQuery';
 import type { Database } from '../database/connection';
 import { createUnauthorizedError } from '../http/errors';
 import { addMilliseconds, DAY_MS } from '../time/durations';
-import { selectViewerColumns, toViewer, type ViewerRow } from '../users/viewer';
+import { selectViewers, toViewer } from '../users/viewer';
 import { generateToken, hashToken } from './tokens';
 
 /** A session expires this long after its last use. */
@@ -34,18 +34,21 @@ export function parseBearerToken(authorization = '') {
   return token;
 }
 
+const loadSession = compileQuery(
+  ({ sessionHash }: Placeholders<{ sessionHash: Buffer }>) =>
+    selectViewers()
+      .innerJoin('sessions', 'sessions.user_id', 'settings.user_id')
+      .select('sessions.expires_at')
+      .where('token_hash', '=', sessionHash),
+);
+
 export async function authenticateRequest(
   { db, clock }: ServerContext,
   authorization?: string,
 ) {
   const now = clock.now();
   const sessionHash = hashToken(parseBearerToken(authorization));
-  const { rows } = await sql<ViewerRow & { expires_at: Date }>`
-    select sessions.expires_at, ${selectViewerColumns()}
-    from sessions join settings using (user_id)
-    where token_hash = ${sessionHash}
-  `.execute(db);
-  const [session] = rows;
+  const [session] = await loadSession(db, { sessionHash });
   if (!session || session.expires_at <= now) throw createUnauthorizedError();
 
   if (

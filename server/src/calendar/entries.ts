@@ -84,7 +84,7 @@ export async function getCalendar(
       ),
     );
   const [hidden, visible] = partition(
-    await joinCachedFilms(db, country, rows),
+    await joinCachedFilms({ db, config }, viewer, rows),
     row => row.is_hidden,
   );
   return {

@@ -1,11 +1,10 @@
 import { addDays } from '@forereel/core';
-import { sql } from 'kysely';
 import { generateToken } from '../auth/tokens';
 import type { Config } from '../config';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { ApiError } from '../http/errors';
-import { selectViewerColumns, toViewer, type ViewerRow } from '../users/viewer';
+import { selectViewers, toViewer } from '../users/viewer';
 import { getCalendar } from './entries';
 import { formatICalendar } from './icalendar';
 
@@ -44,19 +43,22 @@ export async function renderSubscription(
   token: string,
 ) {
   const now = context.clock.now();
-  const { rows } = await sql<ViewerRow>`
-    select ${selectViewerColumns()}
-    from calendar_subscriptions join settings using (user_id)
-    where token = ${token}
-  `.execute(context.db);
-  if (!rows[0]) {
+  const row = await selectViewers(context.db)
+    .innerJoin(
+      'calendar_subscriptions as subscription',
+      'subscription.user_id',
+      'settings.user_id',
+    )
+    .where('subscription.token', '=', token)
+    .executeTakeFirst();
+  if (!row) {
     throw new ApiError(
       'not_found',
       'This calendar address is no longer in use.',
     );
   }
 
-  const viewer = toViewer(rows[0], now);
+  const viewer = toViewer(row, now);
   const { items } = await getCalendar(context, viewer, {
     firstDay: addDays(viewer.today, -HISTORY_DAYS),
   });

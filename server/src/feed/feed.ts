@@ -53,7 +53,7 @@ export async function getFeed(
     newsStartTime: getNewsStartTime(viewer.now),
   });
   const [hidden, visible] = partition(
-    await joinCachedFilms(db, country, rows),
+    await joinCachedFilms({ db, config }, viewer, rows),
     row => row.is_hidden,
   );
   return {

@@ -19,6 +19,8 @@ export interface Viewer {
   now: Date;
   /** The calendar day of `now` in `timezone`. */
   today: string;
+  /** Changes with each import and reindex. */
+  catalogueVersion: string;
 }
 
 export type Api = FastifyInstance<

@@ -10,7 +10,7 @@ export function selectLinkedFilms(
   return joinActiveTargets(firstDay)
     .where('follow.user_id', '=', userId)
     .groupBy(['follow.user_id', 'target.film_id'])
-    .select(({ fn, ref, selectFrom }) => [
+    .select(({ fn, ref }) => [
       'target.film_id',
       fn
         .jsonAgg(
@@ -25,6 +25,5 @@ export function selectLinkedFilms(
         )
         .as('links'),
       IS_HIDDEN.as('is_hidden'),
-      selectFrom('last_import').select('imported_at').as('imported_at'),
     ]);
 }

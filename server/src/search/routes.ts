@@ -11,7 +11,7 @@ import { getSuggestions } from './suggestions/suggestions';
 
 export function registerSearchRoutes(api: Api, context: ServerContext) {
   api.addHook('onListen', async () => {
-    await getSearchIndex(context.db).getLatestSegments();
+    await getSearchIndex(context.db).getSegments();
   });
 
   api.get(

@@ -32,7 +32,7 @@ function findEqualFilmNames(segment: Segment, titleWords: string[]) {
 
 /** Returns, for each of `titles`, the films that have it as a title, original title or alias. */
 export async function findFilmIdsByTitle(db: Database, titles: string[]) {
-  const segments = await getSearchIndex(db).getLatestSegments();
+  const segments = await getSearchIndex(db).getSegments();
   const findIds = (words: string[]) =>
     segments.flatMap(segment =>
       [...findEqualFilmNames(segment, words)]

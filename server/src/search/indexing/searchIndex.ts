@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { queryBuilder } from '../../database/compiledQuery';
 import type { Database } from '../../database/connection';
 import { buildSegment, type EntryRow, type Segment } from './segment';
 
@@ -12,11 +11,6 @@ interface Revision {
   revision: number;
   token: string | null;
 }
-
-export const LATEST_REVISION = queryBuilder
-  .selectFrom('search_revisions')
-  .orderBy('revision', 'desc')
-  .limit(sql.lit(1));
 
 /** An entry that a later import changes meanwhile is left out, and comes with that import's revision. */
 async function* readEntries(db: Database, after: number, through: number) {
@@ -37,28 +31,36 @@ async function* readEntries(db: Database, after: number, through: number) {
 
 /** A server's index of search_entries: a segment of all entries, and one of those changed since. */
 class SearchIndex {
-  token: string | null = null;
   segments: Segment[] = [];
+  private token: string | null = null;
+  private catalogueVersion?: string;
   private base?: Revision & { segment: Segment };
   private pendingLoad?: Promise<void>;
   private isMerging = false;
 
   constructor(private readonly db: Database) {}
 
-  /** Returns segments that include every import committed before this call. */
-  async getLatestSegments() {
+  /** Returns segments at least as new as `catalogueVersion`, or without it, as the time of this call. */
+  async getSegments(catalogueVersion?: string) {
+    if (catalogueVersion && catalogueVersion === this.catalogueVersion)
+      return this.segments;
     // A load that is already running may have looked for imports before this call.
     await this.pendingLoad;
     await (this.pendingLoad ??= this.loadChanges().finally(() => {
       this.pendingLoad = undefined;
     }));
+    this.catalogueVersion = catalogueVersion;
     return this.segments;
   }
 
   private async loadChanges(): Promise<void> {
     const { db, base } = this;
-    const { rows } = await db.executeQuery(LATEST_REVISION.selectAll());
-    const latest: Revision = rows[0] ?? { revision: 0, token: null };
+    const [latest = { revision: 0, token: null }] = await db
+      .selectFrom('search_revisions')
+      .selectAll()
+      .orderBy('revision', 'desc')
+      .limit(1)
+      .execute();
     if (latest.token === this.token) return;
 
     if (base && (await this.hasRevision(base))) {
