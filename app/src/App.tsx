@@ -7,7 +7,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
-import { NoticeSnackbar } from '@/components/NoticeSnackbar';
+import { NoticeHost } from '@/components/NoticeHost';
 import { navigationTheme, paperTheme } from '@/constants/libraryThemes';
 import { contentColumnStyle, palette } from '@/constants/theme';
 import { RootNavigator } from '@/router';
@@ -29,7 +29,7 @@ export function App({ services }: { services: Services }) {
             <PaperProvider theme={paperTheme}>
               <View style={contentColumnStyle}>
                 <RootNavigator />
-                <NoticeSnackbar />
+                <NoticeHost />
               </View>
             </PaperProvider>
           </NavigationContainer>

@@ -38,6 +38,9 @@ export interface ListProps extends Pick<
 /** How far beyond the screen rows are drawn, in points. */
 const DRAW_DISTANCE = 250;
 
+/** About a screen of rows. FlashList's default of two takes a layout pass for each pair. */
+const OVERRIDE_PROPS = { initialDrawBatchSize: 7 };
+
 const itemTypes = new Map<unknown, number>();
 
 /** FlashList recycles a row only into another row of the same component. */
@@ -92,6 +95,7 @@ export function List({
       ListFooterComponent={pagination && <NextPageFooter {...pagination} />}
       onEndReached={pagination && (() => loadNextPage(pagination))}
       onEndReachedThreshold={1}
+      overrideProps={OVERRIDE_PROPS}
       drawDistance={DRAW_DISTANCE}
       // Sorting or filtering must not scroll after the row that was on top.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,20 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { Portal, Snackbar } from 'react-native-paper';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { StackParams } from '@/constants/routes';
-import {
-  contentColumnStyle,
-  layout,
-  radius,
-  space,
-  typography,
-} from '@/constants/theme';
+import { layout, radius, space, typography } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { useNoticeAction } from '@/hooks/useNoticeAction';
-import { useStoreDispatch, useStoreSelector } from '@/hooks/useStore';
+import { useStoreDispatch } from '@/hooks/useStore';
 import { noticeDismissed } from '@/store/slices/overlays';
 import { Text } from './Text';
 
@@ -40,7 +33,7 @@ function usePosition(keyboardHeight: number): ViewStyle {
     : { bottom: Math.max(keyboardHeight, layout.actionBarHeight - space.xs) };
 }
 
-function Notice({
+export function NoticeSnackbar({
   message,
   keyboardHeight,
 }: {
@@ -72,22 +65,7 @@ function Notice({
   );
 }
 
-export function NoticeSnackbar() {
-  const notice = useStoreSelector(state => state.overlays.notice);
-  const keyboardHeight = useKeyboardHeight();
-  if (!notice) return null;
-  // A new key puts each notice above any open sheet, and restarts its timer and announcement.
-  return (
-    <Portal key={notice.id}>
-      <View style={styles.column}>
-        <Notice message={notice.message} keyboardHeight={keyboardHeight} />
-      </View>
-    </Portal>
-  );
-}
-
 const styles = StyleSheet.create({
-  column: { ...contentColumnStyle, pointerEvents: 'box-none' },
   snackbar: { marginHorizontal: space.lg, borderRadius: radius.card },
   action: { minHeight: layout.touchTarget },
   actionLabel: { ...typography.label, fontWeight: '700' },

@@ -25,7 +25,6 @@ import { sessionSlice } from './slices/session';
 import { settingsSlice, settingsStateSchema } from './slices/settings';
 import { signInSlice, signInStateSchema } from './slices/signIn';
 import { createStorage, type Storage } from './storage';
-import { migrateDatabase } from './storage/migrations';
 
 export interface ThunkDependencies extends RequestDependencies {
   /** Keeps the outbox's drains, and so its writes, in order. */
@@ -61,14 +60,12 @@ function createReducer(storage: Storage) {
   });
 }
 
-/** Resolves to a store whose persisted slices are loaded. */
+/** Builds the store while SQLite opens, and resolves to it once its persisted slices are loaded. */
 export async function createStore(
   services: Services,
   openingDatabase: Promise<SqliteDatabase>,
 ) {
-  const database = await openingDatabase;
-  await migrateDatabase(database);
-  const storage = createStorage(database);
+  const storage = createStorage(openingDatabase);
   const dependencies: ThunkDependencies = {
     services,
     storage,
@@ -88,6 +85,8 @@ export async function createStore(
         immutableCheck: false,
       }).concat(createListeners(), api.middleware),
   });
+  // redux-persist would take a database that fails to open for an empty one.
+  await openingDatabase;
   let persistor: Persistor;
   await new Promise<void>(resolve => {
     persistor = persistStore(store, null, resolve);

@@ -3,6 +3,7 @@ import type { Services } from '@/services/types';
 import { createStore, type Thunk } from '.';
 import { api } from './api';
 import { restoreSession } from './authentication';
+import { migrateDatabase } from './storage/migrations';
 import { updateToday } from './sync';
 
 /** Lets the Feed draw once, without a skeleton, and gives stored pages the lists to be checked against. */
@@ -24,10 +25,16 @@ function restoreLists(): Thunk {
   };
 }
 
+async function openMigratedDatabase(services: Services) {
+  const database = await services.openDatabase();
+  await migrateDatabase(database);
+  return database;
+}
+
 /** Resolves to a store that holds everything the first screen needs from the device. */
 export async function loadStore(services: Services) {
-  // Modules load on first use, so SQLite opens while the store's code loads.
-  const openingDatabase = services.openDatabase();
+  // A statement of its own, so that SQLite starts before the store's modules load.
+  const openingDatabase = openMigratedDatabase(services);
   const store = await createStore(services, openingDatabase);
   store.dispatch(updateToday());
   await Promise.all([

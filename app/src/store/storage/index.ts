@@ -1,3 +1,4 @@
+import attempt from 'lodash/attempt';
 import once from 'lodash/once';
 import type { ZodType } from 'zod';
 import type { SqliteDatabase } from '@/services/types';
@@ -20,17 +21,19 @@ interface OutboxRow {
   is_reported: number;
 }
 
-export function createStorage(database: SqliteDatabase) {
+export function createStorage(openingDatabase: Promise<SqliteDatabase>) {
   // expo-sqlite may run concurrent calls in any order.
   const enqueueStatement = createSerialQueue();
 
   async function runWrite(source: string, ...parameters: string[]) {
-    await enqueueStatement(() => database.runAsync(source, parameters));
+    await enqueueStatement(async () =>
+      (await openingDatabase).runAsync(source, parameters),
+    );
   }
 
   async function selectRows<Row>(source: string, ...parameters: string[]) {
     // Waits for earlier writes, but not for other reads.
-    await enqueueStatement(async () => {});
+    const database = await enqueueStatement(() => openingDatabase);
     return database.getAllAsync<Row>(source, parameters);
   }
 
@@ -70,12 +73,12 @@ export function createStorage(database: SqliteDatabase) {
         schema: ZodType<Body>,
       ) {
         const [row] = await selectRows<{ body: string }>(
-          'select body from cached_responses where user_id = ? and url = ? and json_valid(body)',
+          'select body from cached_responses where user_id = ? and url = ?',
           userId,
           url,
         );
-        const body: Fetched<Body> | undefined = row && JSON.parse(row.body);
-        return body && schema.safeParse(body).success ? body : null;
+        const body = row && attempt(JSON.parse, row.body);
+        return schema.safeParse(body).success ? (body as Fetched<Body>) : null;
       },
       set: (userId: string, url: string, body: Fetched) =>
         runWrite(
