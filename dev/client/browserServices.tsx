@@ -1,4 +1,5 @@
 import { portableServices } from '@forereel/app/device/portable';
+import once from 'lodash/once';
 import type { Services, TrailerPlayerProps } from '@/services/types';
 import { showBanner } from './banner';
 import { browserFiles } from './browserFiles';
@@ -21,17 +22,24 @@ function TrailerPlayer({ url }: TrailerPlayerProps) {
   );
 }
 
+const openDatabase = once(portableServices.openDatabase);
+
+/** A phone has SQLite built in. A browser starts a worker for it, which cannot happen while the app's code loads. */
+export async function startBrowserSqlite() {
+  await acquireTabLock();
+  void openDatabase();
+}
+
 export function createBrowserServices(devConsole: DevConsole): Services {
   // A test login replaces the current session instead of being ignored.
   if (new URLSearchParams(location.search).has('token')) {
     localStorage.removeItem(TOKEN_KEY);
   }
 
-  const tabLock = acquireTabLock();
   return {
     ...portableServices,
     apiUrl: devConsole.state.apiUrl,
-    openDatabase: () => tabLock.then(portableServices.openDatabase),
+    openDatabase,
     tokenStore: {
       get: async () => localStorage.getItem(TOKEN_KEY),
       set: async token => localStorage.setItem(TOKEN_KEY, token),

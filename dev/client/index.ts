@@ -7,15 +7,19 @@ import { Platform } from 'react-native';
 import { App } from '@/App';
 import type { Services } from '@/services/types';
 import './browser.css';
+import { createBrowserServices, startBrowserSqlite } from './browserServices';
 import { connectDevConsole } from './devConsole';
 import { createFakeBilling } from './fakeBilling';
 
 /** A phone gets its real services; a browser gets fakes for those that it lacks. */
 async function createServices(): Promise<Services> {
-  const devConsole = await connectDevConsole();
+  const [devConsole] = await Promise.all([
+    connectDevConsole(),
+    Platform.OS === 'web' && startBrowserSqlite(),
+  ]);
   const services =
     Platform.OS === 'web'
-      ? (await import('./browserServices')).createBrowserServices(devConsole)
+      ? createBrowserServices(devConsole)
       : (await import('@forereel/app/device')).createDeviceServices(
           devConsole.state.apiUrl,
         );
