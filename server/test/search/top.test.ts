@@ -68,6 +68,18 @@ test('a group of guesses comes after a group of exact matches', async () => {
   expect(group_order[0]).toBe('films');
 });
 
+test("the best match's group comes first among matches as typed", async () => {
+  const { group_order } = await searchRows('dune', {
+    studios: [{ id: 'studio', name: 'Dune Entertainment', popularity: 30 }],
+    films: [
+      { id: 'film', title: 'Dune', popularity: 1 },
+      { id: 'sequel', title: 'Dune: Part Two', popularity: 1 },
+    ],
+  });
+
+  expect(group_order).toEqual(['films', 'studios', 'people']);
+});
+
 test('there are no guesses beside four exact matches', async () => {
   const { people } = await searchRows('alien', {
     people: [ALLEN],

@@ -48,6 +48,7 @@ export function findPages(segments: Segment[], query: SearchQuery) {
     Object.keys(GROUPS) as SearchGroup[],
     name => listOthers(name).every(isGuess),
     name => listOthers(name).some(isGuess),
+    name => GROUPS[name].type !== top?.type,
     name => Math.min(...listOthers(name).map(match => match.score)),
   );
   // Guesses that would stand above a later group's matches as typed move to their next page.
