@@ -11,9 +11,9 @@ import { StatusBanner } from '@/components/StatusBanner';
 import { TabHeader } from '@/components/TabHeader';
 import type { FilmFlag } from '@/hooks/useFilmFlag';
 import { useStoreDispatch, useStoreSelector } from '@/hooks/useStore';
+import type { RootState } from '@/store';
 import { api } from '@/store/api';
-import { selectFilmSort } from '@/store/selectors';
-import { filmSortChanged } from '@/store/slices/settings';
+import { librarySortChanged } from '@/store/slices/settings';
 import { FlaggedFilms } from './FlaggedFilms';
 import { FollowList } from './FollowList';
 import type { LibrarySort } from './listOptions';
@@ -29,24 +29,16 @@ const SORT_OPTIONS: { value: LibrarySort; label: string }[] = [
   { value: 'added', label: 'Recently added' },
 ];
 
-/** The Feed shares every sort except "Recently added". */
-function useLibrarySort() {
-  const dispatch = useStoreDispatch();
-  const filmSort = useStoreSelector(selectFilmSort);
-  const [isByAddition, setIsByAddition] = useState(false);
-
-  function setSort(sort: LibrarySort) {
-    setIsByAddition(sort === 'added');
-    if (sort !== 'added') dispatch(filmSortChanged(sort));
-  }
-  return [isByAddition ? 'added' : filmSort, setSort] as const;
+function selectLibrarySort({ settings }: RootState): LibrarySort {
+  return settings.isLibrarySortedByAddition ? 'added' : settings.filmSort;
 }
 
 export function LibraryPage() {
   const libraryQuery = api.useGetLibraryQuery();
   const [segment, setSegment] = useState<FilmFlag | 'following'>('saved');
   const [query, setQuery] = useState('');
-  const [sort, setSort] = useLibrarySort();
+  const dispatch = useStoreDispatch();
+  const sort = useStoreSelector(selectLibrarySort);
   const isFilmList = segment !== 'following';
 
   return (
@@ -67,7 +59,11 @@ export function LibraryPage() {
         value={segment}
         onChange={setSegment}
         trailing={
-          <SortButton options={SORT_OPTIONS} value={sort} onChange={setSort} />
+          <SortButton
+            options={SORT_OPTIONS}
+            value={sort}
+            onChange={value => dispatch(librarySortChanged(value))}
+          />
         }
       />
       {!libraryQuery.data && (

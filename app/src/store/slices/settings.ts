@@ -14,6 +14,7 @@ const MAX_RECENT_SEARCHES = 8;
 export const settingsStateSchema = z.object({
   account: accountSchema.nullable(),
   filmSort: z.enum(['theatrical', 'digital', 'title']),
+  isLibrarySortedByAddition: z.boolean(),
   recentSearches: z.array(z.string()),
   hasSeenPermissionPrompt: z.boolean(),
   /** Whether the server pushes to this device. If not, reminders are scheduled locally. */
@@ -35,6 +36,7 @@ const initialState: SettingsState = {
   account: null,
   pendingUpdates: {},
   filmSort: 'theatrical',
+  isLibrarySortedByAddition: false,
   recentSearches: [],
   hasSeenPermissionPrompt: false,
   isDeviceRegistered: false,
@@ -50,6 +52,11 @@ export const settingsSlice = createSlice({
   reducers: {
     filmSortChanged(state, { payload }: PayloadAction<FilmSort>) {
       state.filmSort = payload;
+    },
+    /** The Feed shares every sort of the Library except "added". */
+    librarySortChanged(state, { payload }: PayloadAction<FilmSort | 'added'>) {
+      state.isLibrarySortedByAddition = payload === 'added';
+      if (payload !== 'added') state.filmSort = payload;
     },
     searchRecorded(state, { payload: query }: PayloadAction<string>) {
       const others = state.recentSearches.filter(
@@ -105,6 +112,7 @@ export const settingsSlice = createSlice({
 
 export const {
   filmSortChanged,
+  librarySortChanged,
   searchRecorded,
   recentSearchesCleared,
   permissionPromptSeen,
