@@ -1,5 +1,6 @@
 import { importRows } from '@forereel/server/test/support/catalogue';
 import { expect, type Locator } from '@playwright/test';
+import { createSignInUrl } from '../dev/server/testLogins';
 import { test } from './support/fixtures';
 import { scrollBy } from './support/scrolling';
 
@@ -130,4 +131,21 @@ test('a snackbar is drawn over an open sheet', async ({ app, page }) => {
   await page.getByRole('checkbox', { name: 'Lanternbox' }).click();
   // A trial click fails on an element that another one covers.
   await app.getText('That may not have been saved.').click({ trial: true });
+});
+
+test("a first follow's snackbar waits for the notification prompt", async ({
+  app,
+  backend,
+  page,
+  user,
+}) => {
+  await page.goto(await createSignInUrl(backend, user.email));
+  await app.searchFor('suvi');
+  await Promise.all([
+    page.waitForResponse('**/feed?*'),
+    app.pressButton('Follow Suvi Marchetti'),
+  ]);
+  expect(await app.getText('added to your feed').count()).toBe(0);
+  await app.pressButton('Not now');
+  await expect(app.getText('added to your feed')).toBeVisible();
 });

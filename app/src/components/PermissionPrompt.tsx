@@ -1,22 +1,13 @@
 import { useStoreDispatch, useStoreSelector } from '@/hooks/useStore';
-import type { RootState } from '@/store';
-import { selectFollowCounts } from '@/store/selectors';
+import { selectIsPermissionPromptOpen } from '@/store/selectors';
 import { permissionPromptSeen } from '@/store/slices/settings';
 import { requestNotificationPermission } from '@/store/sync';
 import { ConfirmDialog } from './ConfirmDialog';
 
-function selectShouldPrompt(state: RootState) {
-  return (
-    state.device.permission === 'undetermined' &&
-    !state.settings.hasSeenPermissionPrompt &&
-    selectFollowCounts(state).follows > 0
-  );
-}
-
 /** Explains notifications once, after the first follow, before the system asks. */
 export function PermissionPrompt() {
   const dispatch = useStoreDispatch();
-  if (!useStoreSelector(selectShouldPrompt)) return null;
+  if (!useStoreSelector(selectIsPermissionPromptOpen)) return null;
   return (
     <ConfirmDialog
       icon="notifications"

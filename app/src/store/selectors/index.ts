@@ -5,4 +5,5 @@ export * from './freshness';
 export * from './inbox';
 export * from './library';
 export * from './outdatedPages';
+export * from './permission';
 export * from './reminders';

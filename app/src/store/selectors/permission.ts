@@ -1,0 +1,10 @@
+import type { RootState } from '..';
+import { selectFollowCounts } from './library';
+
+export function selectIsPermissionPromptOpen(state: RootState) {
+  return (
+    state.device.permission === 'undetermined' &&
+    !state.settings.hasSeenPermissionPrompt &&
+    selectFollowCounts(state).follows > 0
+  );
+}
