@@ -1,6 +1,13 @@
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
-import { layout, palette, radius, typography } from '@/constants/theme';
+import {
+  layout,
+  maxFontScale,
+  palette,
+  radius,
+  typography,
+} from '@/constants/theme';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 
@@ -33,6 +40,7 @@ export function Button({
   isCompact,
   style,
 }: Props) {
+  const isTextLarge = useIsTextLarge();
   const { background, color } = VARIANTS[variant];
   const leading = isLoading ? (
     <Spinner color={color} />
@@ -42,14 +50,15 @@ export function Button({
   return (
     <PaperButton
       mode={variant === 'text' ? 'text' : 'contained'}
-      compact={isCompact}
+      compact={isCompact || isTextLarge}
       buttonColor={background}
       textColor={palette[color]}
       icon={leading ? () => leading : undefined}
       disabled={isDisabled}
       onPress={isLoading ? undefined : () => onPress()}
       accessibilityLabel={label}
-      maxFontSizeMultiplier={1.4}
+      // Paper keeps a label to one line.
+      maxFontSizeMultiplier={maxFontScale.compact}
       style={[styles.button, style]}
       contentStyle={styles.content}
       labelStyle={[styles.label, variant === 'text' && typography.label]}

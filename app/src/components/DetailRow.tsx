@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import tw from 'twrnc';
 import { layout, type PaletteColor, space } from '@/constants/theme';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -23,23 +24,26 @@ export function DetailRow({
   value,
   children,
 }: DetailRowProps) {
+  const isStacked = useIsTextLarge();
   return (
     <View style={styles.row}>
       <Icon name={icon} size={18} color={color} />
-      <View style={tw`flex-1 py-2`}>
-        <Text>{label}</Text>
-        {note ? (
-          <Text variant="caption" color="muted">
-            {note}
+      <View style={isStacked ? styles.stack : styles.columns}>
+        <View style={isStacked ? tw`self-stretch` : tw`flex-1 py-2`}>
+          <Text>{label}</Text>
+          {note ? (
+            <Text variant="caption" color="muted">
+              {note}
+            </Text>
+          ) : null}
+        </View>
+        {value ? (
+          <Text variant="label" style={!isStacked && styles.value}>
+            {value}
           </Text>
         ) : null}
+        {children}
       </View>
-      {value ? (
-        <Text variant="label" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
-      {children}
     </View>
   );
 }
@@ -52,5 +56,7 @@ const styles = StyleSheet.create({
     minHeight: layout.touchTarget,
     paddingHorizontal: space.md,
   },
+  columns: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  stack: { flex: 1, alignItems: 'flex-start', paddingVertical: space.sm },
   value: { maxWidth: '48%', paddingVertical: space.sm, textAlign: 'right' },
 });

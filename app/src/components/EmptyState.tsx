@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette, radius, space } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -28,14 +29,21 @@ export function EmptyState({
   children,
 }: Props) {
   useAnnouncement(isError ? [title, message].filter(Boolean).join('. ') : null);
+  // Large text takes the icon's room, which keeps the action on screen.
+  const isTextLarge = useIsTextLarge();
   return (
     <View
       aria-live={isError ? 'polite' : 'off'}
-      style={[styles.container, isCompact && styles.compactContainer]}
+      style={[
+        styles.container,
+        (isCompact || isTextLarge) && styles.compactContainer,
+      ]}
     >
-      <View style={[styles.badge, isCompact && styles.compactBadge]}>
-        <Icon name={icon} size={isCompact ? 26 : 34} color="accentText" />
-      </View>
+      {!isTextLarge && (
+        <View style={[styles.badge, isCompact && styles.compactBadge]}>
+          <Icon name={icon} size={isCompact ? 26 : 34} color="accentText" />
+        </View>
+      )}
       <Text role="heading" variant="section" style={styles.text}>
         {title}
       </Text>

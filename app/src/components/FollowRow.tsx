@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import tw from 'twrnc';
 import { radius, space } from '@/constants/theme';
 import { useFollow } from '@/hooks/useFollow';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useOpenTarget } from '@/hooks/useOpenTarget';
 import { Avatar } from './Avatar';
 import { Pill } from './Pill';
@@ -47,11 +48,15 @@ export function FollowRow({
   isQuiet,
 }: FollowPillProps & { caption: string }) {
   const openTarget = useOpenTarget();
+  const isStacked = useIsTextLarge();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isStacked && styles.wrapped]}>
       <Touchable
         onPress={() => openTarget(target.target_type, target.target_id)}
-        style={tw`flex-1 flex-row items-center gap-3`}
+        style={[
+          tw`flex-row items-center gap-3`,
+          isStacked ? tw`w-full` : tw`flex-1`,
+        ]}
       >
         <Avatar
           name={target.name}
@@ -105,4 +110,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: 6,
   },
+  wrapped: { flexWrap: 'wrap', justifyContent: 'flex-end', gap: 0 },
 });

@@ -4,7 +4,13 @@ import { StyleSheet, type ViewStyle } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { StackParams } from '@/constants/routes';
-import { layout, radius, space, typography } from '@/constants/theme';
+import {
+  layout,
+  maxFontScale,
+  radius,
+  space,
+  typography,
+} from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useNoticeAction } from '@/hooks/useNoticeAction';
 import { useStoreDispatch } from '@/hooks/useStore';
@@ -53,6 +59,7 @@ export function NoticeSnackbar({
       action={
         action && {
           ...action,
+          maxFontSizeMultiplier: maxFontScale.compact,
           labelStyle: styles.actionLabel,
           contentStyle: styles.action,
         }
@@ -60,7 +67,9 @@ export function NoticeSnackbar({
       wrapperStyle={position}
       style={styles.snackbar}
     >
-      <Text color="secondary">{message}</Text>
+      <Text color="secondary" maxFontSizeMultiplier={maxFontScale.compact}>
+        {message}
+      </Text>
     </Snackbar>
   );
 }

@@ -2,7 +2,13 @@ import type { FilmSummary } from '@forereel/core';
 import chunk from 'lodash/chunk';
 import { StyleSheet, View } from 'react-native';
 import tw from 'twrnc';
-import { layout, palette, radius, space } from '@/constants/theme';
+import {
+  layout,
+  maxFontScale,
+  palette,
+  radius,
+  space,
+} from '@/constants/theme';
 import { useOpenTarget } from '@/hooks/useOpenTarget';
 import { useDateLocale } from '@/hooks/useStore';
 import type { FilmFlag } from '@/hooks/useFilmFlag';
@@ -50,10 +56,19 @@ function PosterCard<Film extends FilmSummary>({
           style={styles.poster}
         />
         <View style={[styles.text, flag && styles.textBesideButton]}>
-          <Text variant="label" numberOfLines={2}>
+          <Text
+            variant="label"
+            numberOfLines={2}
+            maxFontSizeMultiplier={maxFontScale.compact}
+          >
             {film.title}
           </Text>
-          <Text variant="caption" color="muted" numberOfLines={3}>
+          <Text
+            variant="caption"
+            color="muted"
+            numberOfLines={3}
+            maxFontSizeMultiplier={maxFontScale.compact}
+          >
             {caption}
           </Text>
         </View>

@@ -4,7 +4,7 @@ import { TextInput, View } from 'react-native';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { searchPillStyle } from './searchPill';
-import { inputTextStyle, palette } from '@/constants/theme';
+import { inputTextStyle, maxFontScale, palette } from '@/constants/theme';
 
 interface Props {
   ref?: Ref<TextInput>;
@@ -33,6 +33,7 @@ export function SearchField({
         role="searchbox"
         aria-label={label}
         placeholder={placeholder}
+        maxFontSizeMultiplier={maxFontScale.body}
         placeholderTextColor={palette.muted}
         keyboardAppearance="dark"
         enterKeyHint="search"

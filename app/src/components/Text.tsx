@@ -1,5 +1,11 @@
-import { Text as NativeText, type TextProps } from 'react-native';
-import { palette, type PaletteColor, typography } from '@/constants/theme';
+import mapValues from 'lodash/mapValues';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import {
+  maxFontScale,
+  palette,
+  type PaletteColor,
+  typography,
+} from '@/constants/theme';
 
 interface Props extends TextProps {
   variant?: keyof typeof typography;
@@ -14,9 +20,14 @@ export function Text({
 }: Props) {
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
-      style={[typography[variant], { color: palette[color] }, style]}
+      maxFontSizeMultiplier={
+        maxFontScale[props.role === 'heading' ? 'heading' : 'body']
+      }
+      style={[variantStyles[variant], colorStyles[color], style]}
       {...props}
     />
   );
 }
+
+const variantStyles = StyleSheet.create(typography);
+const colorStyles = StyleSheet.create(mapValues(palette, color => ({ color })));

@@ -59,6 +59,9 @@ export const typography = {
   tag: { fontSize: 12, lineHeight: 16, fontWeight: '700' },
 } satisfies Record<string, TextStyle>;
 
+/** How far the user's text size enlarges text. Headings are large already, and compact text has little room. */
+export const maxFontScale = { body: 2, heading: 1.5, compact: 1.25 } as const;
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const radius = {

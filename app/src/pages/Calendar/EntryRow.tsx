@@ -15,7 +15,7 @@ import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { EVENT_STYLES } from '@/constants/events';
-import { palette, radius, space } from '@/constants/theme';
+import { maxFontScale, palette, radius, space } from '@/constants/theme';
 import { useOpenTarget } from '@/hooks/useOpenTarget';
 import { useDateLocale } from '@/hooks/useStore';
 import { formatLocalTime } from '@/text/films';
@@ -72,7 +72,11 @@ export const EntryRow = memo(function EntryRow({
           style={styles.poster}
         />
         <View style={tw`flex-1 gap-0.5 pl-3`}>
-          <Text variant="label" numberOfLines={2}>
+          <Text
+            variant="label"
+            numberOfLines={2}
+            maxFontSizeMultiplier={maxFontScale.heading}
+          >
             {entry.title}
           </Text>
           <IconLabel {...EVENT_STYLES[entry.type]} label={label} />

@@ -12,6 +12,7 @@ import { Touchable } from '@/components/Touchable';
 import {
   applyOpacity,
   layout,
+  maxFontScale,
   palette,
   radius,
   space,
@@ -52,27 +53,27 @@ export const FeedRow = memo(function FeedRow({ film }: { film: FeedItem }) {
           tag={film.tickets_on_sale ? 'Tickets' : null}
           style={styles.poster}
         />
-        <View style={styles.lines}>
-          <Text variant="rowTitle" numberOfLines={2}>
-            {film.title}
-          </Text>
-          <Text color="secondary">{formatReleaseLine(film, locale)}</Text>
-          {hasDigitalLine && (
-            <IconLabel
-              icon="tv"
-              color="digital"
-              label={formatDigitalRelease(film, locale)}
-            />
-          )}
-          <Text variant="caption" style={styles.reason}>
-            {film.reason}
-          </Text>
-        </View>
+        <Text
+          variant="rowTitle"
+          numberOfLines={3}
+          maxFontSizeMultiplier={maxFontScale.heading}
+        >
+          {film.title}
+        </Text>
+        <Text color="secondary">{formatReleaseLine(film, locale)}</Text>
+        {hasDigitalLine && (
+          <IconLabel
+            icon="tv"
+            color="digital"
+            label={formatDigitalRelease(film, locale)}
+          />
+        )}
+        <Text variant="caption" style={styles.reason}>
+          {film.reason}
+        </Text>
       </Touchable>
-      <View style={styles.actions}>
-        <FilmFlagButton film={film} flag="saved" />
-        <FilmFlagButton film={film} flag="hidden" />
-      </View>
+      <FilmFlagButton film={film} flag="saved" style={styles.upperButton} />
+      <FilmFlagButton film={film} flag="hidden" style={styles.lowerButton} />
     </LinearGradient>
   );
 });
@@ -82,7 +83,7 @@ export function FeedRowSkeleton() {
     <Skeleton count={4}>
       <View style={styles.skeletonRow}>
         <SkeletonBlock width={POSTER_WIDTH} height={ROW_HEIGHT} />
-        <View style={[styles.lines, { gap: space.sm }]}>
+        <View style={styles.skeletonLines}>
           <SkeletonBlock width="65%" height={16} />
           <SkeletonBlock width="35%" height={12} />
           <SkeletonBlock width="85%" height={24} />
@@ -92,29 +93,33 @@ export function FeedRowSkeleton() {
   );
 }
 
+// A row is laid out again each time that it is recycled, so it has no wrapper views and no clipping.
 const styles = StyleSheet.create({
   card: {
-    flexDirection: 'row',
-    gap: space.xs,
     marginHorizontal: space.lg,
     marginBottom: 10,
-    overflow: 'hidden',
     borderRadius: radius.card,
     backgroundColor: palette.card,
   },
-  film: { flex: 1, flexDirection: 'row', gap: space.md },
-  // The poster stretches with the row when large text makes it taller.
-  poster: {
-    width: POSTER_WIDTH,
-    minHeight: ROW_HEIGHT,
-    aspectRatio: 'auto',
-    borderRadius: 0,
-  },
-  lines: {
-    flex: 1,
+  film: {
     justifyContent: 'center',
     gap: 2,
+    minHeight: ROW_HEIGHT,
+    marginRight: layout.touchTarget + space.xs,
     paddingVertical: space.sm,
+    paddingLeft: POSTER_WIDTH + space.md,
+  },
+  // The poster stretches with the row when large text makes it taller.
+  poster: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    width: POSTER_WIDTH,
+    aspectRatio: 'auto',
+    borderRadius: 0,
+    borderTopLeftRadius: radius.card,
+    borderBottomLeftRadius: radius.card,
   },
   reason: {
     alignSelf: 'flex-start',
@@ -124,6 +129,8 @@ const styles = StyleSheet.create({
     borderRadius: 6,
     backgroundColor: palette.fill,
   },
-  actions: { justifyContent: 'center' },
+  upperButton: { position: 'absolute', right: 0, bottom: '50%' },
+  lowerButton: { position: 'absolute', right: 0, top: '50%' },
   skeletonRow: { flexDirection: 'row', gap: space.md },
+  skeletonLines: { flex: 1, justifyContent: 'center', gap: space.sm },
 });

@@ -6,6 +6,7 @@ import { Rail } from '@/components/Rail';
 import { SectionTitle } from '@/components/SectionTitle';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { maxFontScale } from '@/constants/theme';
 import { useOpenTarget } from '@/hooks/useOpenTarget';
 import { useStoreSelector } from '@/hooks/useStore';
 import { selectFeed } from '@/store/selectors';
@@ -48,7 +49,11 @@ export function NewsRail() {
               url={film.poster_thumbnail_url}
               tag={NEWS_TAGS[kind]}
             />
-            <Text variant="tag" numberOfLines={1}>
+            <Text
+              variant="tag"
+              numberOfLines={1}
+              maxFontSizeMultiplier={maxFontScale.compact}
+            >
               {film.title}
             </Text>
           </Touchable>

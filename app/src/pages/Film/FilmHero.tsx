@@ -7,6 +7,7 @@ import { Poster } from '@/components/Poster';
 import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { layout, palette, radius, space, typography } from '@/constants/theme';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useDateLocale } from '@/hooks/useStore';
 import { formatCountdownTag, formatRuntime } from '@/text/films';
 import { fitTitleFontSize } from '@/text/placeholders';
@@ -33,13 +34,14 @@ function useTitleFontSize(title: string) {
 export function FilmHero({ film }: { film: FilmDetail }) {
   const { today } = useDateLocale();
   const titleFontSize = useTitleFontSize(film.title);
+  const isStacked = useIsTextLarge();
   const facts = joinLabels(
     film.year,
     film.runtime_min && formatRuntime(film.runtime_min),
   );
 
   return (
-    <View style={tw`flex-row items-end gap-4 px-4 pb-4`}>
+    <View style={[tw`gap-4 px-4 pb-4`, !isStacked && tw`flex-row items-end`]}>
       <Poster
         title={film.title}
         url={film.poster_url}
@@ -47,7 +49,7 @@ export function FilmHero({ film }: { film: FilmDetail }) {
         tag={formatCountdownTag(film, today)}
         style={styles.poster}
       />
-      <View style={tw`flex-1 gap-1`}>
+      <View style={[tw`gap-1`, !isStacked && tw`flex-1`]}>
         <Text
           role="heading"
           variant="pageTitle"

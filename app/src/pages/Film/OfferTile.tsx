@@ -6,6 +6,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { layout, space } from '@/constants/theme';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
 
 interface Props {
@@ -16,6 +17,7 @@ interface Props {
 /** A service that has the film. It opens the service when the offer has a URL. */
 export function OfferTile({ offer, isUserService }: Props) {
   const openUrl = useOpenUrl();
+  const style = [styles.tile, useIsTextLarge() && tw`w-full`];
   const { service_name, logo_url, kind, url } = offer;
   const note = joinLabels(
     isUserService && 'Your service',
@@ -34,9 +36,9 @@ export function OfferTile({ offer, isUserService }: Props) {
       </View>
     </>
   );
-  if (!url) return <View style={styles.tile}>{service}</View>;
+  if (!url) return <View style={style}>{service}</View>;
   return (
-    <Touchable role="link" onPress={() => openUrl(url)} style={styles.tile}>
+    <Touchable role="link" onPress={() => openUrl(url)} style={style}>
       {service}
       <Icon name="open-outline" size={14} color="muted" />
     </Touchable>

@@ -7,6 +7,7 @@ import { Rail } from '@/components/Rail';
 import { SectionTitle } from '@/components/SectionTitle';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { maxFontScale } from '@/constants/theme';
 import { useOpenTarget } from '@/hooks/useOpenTarget';
 import { useDateLocale } from '@/hooks/useStore';
 import { createFilmFollow } from '@/store/writes';
@@ -30,7 +31,11 @@ export function OpeningSoon({ films }: { films: FilmSummary[] }) {
                 url={film.poster_thumbnail_url}
                 tag={formatCountdownTag(film, today)}
               />
-              <Text variant="tag" numberOfLines={1}>
+              <Text
+                variant="tag"
+                numberOfLines={1}
+                maxFontSizeMultiplier={maxFontScale.compact}
+              >
                 {film.title}
               </Text>
             </Touchable>

@@ -3,7 +3,7 @@ import { Banner } from 'react-native-paper';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { layout, palette, typography } from '@/constants/theme';
+import { layout, maxFontScale, palette, typography } from '@/constants/theme';
 import { useEnableNotifications } from '@/hooks/useEnableNotifications';
 
 export function PermissionBanner() {
@@ -20,6 +20,7 @@ export function PermissionBanner() {
           {
             ...action,
             textColor: palette.accentText,
+            maxFontSizeMultiplier: maxFontScale.compact,
             labelStyle: typography.label,
             contentStyle: styles.action,
           },

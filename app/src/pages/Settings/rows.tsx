@@ -35,14 +35,19 @@ export function LinkRow({
   isDisabled?: boolean;
 }) {
   return (
-    <Touchable disabled={isDisabled} onPress={onPress}>
-      <DetailRow {...row}>
-        <Icon
-          name={isLocked ? 'lock-closed' : 'chevron-forward'}
-          size={16}
-          color="muted"
-        />
-      </DetailRow>
+    <Touchable
+      disabled={isDisabled}
+      onPress={onPress}
+      style={tw`flex-row items-center pr-3`}
+    >
+      <View style={tw`flex-1`}>
+        <DetailRow {...row} />
+      </View>
+      <Icon
+        name={isLocked ? 'lock-closed' : 'chevron-forward'}
+        size={16}
+        color="muted"
+      />
     </Touchable>
   );
 }

@@ -5,6 +5,7 @@ import { ErrorText } from '@/components/ErrorText';
 import { Icon, type IconName } from '@/components/Icon';
 import {
   inputTextStyle,
+  maxFontScale,
   layout,
   palette,
   radius,
@@ -32,6 +33,7 @@ export function Field({ icon, label, errorMessage, ...inputProps }: Props) {
         <TextInput
           aria-label={label}
           placeholder={label}
+          maxFontSizeMultiplier={maxFontScale.body}
           placeholderTextColor={palette.muted}
           keyboardAppearance="dark"
           autoCapitalize="none"
