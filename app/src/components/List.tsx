@@ -22,10 +22,7 @@ import { NextPageFooter, type Pagination } from './NextPageFooter';
 
 export type ListRef = FlashListRef<ReactElement>;
 
-export interface ListProps extends Pick<
-  ScrollViewProps,
-  'onScroll' | 'scrollEventThrottle'
-> {
+export interface ListProps extends Pick<ScrollViewProps, 'onScroll'> {
   ref?: Ref<ListRef>;
   /** Each element is one row. Arrays are flattened; fragments are not. */
   children: ReactNode;
@@ -37,6 +34,7 @@ export interface ListProps extends Pick<
 
 /** How far beyond the screen rows are drawn, in points. */
 const DRAW_DISTANCE = 250;
+const FRAME_MS = 16;
 
 /** About a screen of rows. FlashList's default of two takes a layout pass for each pair. */
 const OVERRIDE_PROPS = { initialDrawBatchSize: 7 };
@@ -96,6 +94,7 @@ export function List({
       onEndReached={pagination && (() => loadNextPage(pagination))}
       onEndReachedThreshold={1}
       overrideProps={OVERRIDE_PROPS}
+      scrollEventThrottle={FRAME_MS}
       drawDistance={DRAW_DISTANCE}
       // Sorting or filtering must not scroll after the row that was on top.
       maintainVisibleContentPosition={{ disabled: true }}

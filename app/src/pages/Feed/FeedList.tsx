@@ -5,9 +5,6 @@ import { FeedIntro } from './FeedIntro';
 import { FeedSegments, type FeedSelection } from './FeedSegments';
 
 const SEGMENTS_ROW_INDEX = 1;
-// Pinning must happen within a frame. After that, fewer events let one render recycle several rows.
-const FRAME_MS = 16;
-const PINNED_SCROLL_INTERVAL_MS = 50;
 
 /** The intro, the segments and then `children`. The segments stay at the top once they reach it. */
 export function FeedList({
@@ -42,7 +39,6 @@ export function FeedList({
     <View style={styles.frame}>
       <List
         ref={listRef}
-        scrollEventThrottle={isPinned ? PINNED_SCROLL_INTERVAL_MS : FRAME_MS}
         onScroll={event =>
           setIsPinned(event.nativeEvent.contentOffset.y >= getSegmentsOffset())
         }
