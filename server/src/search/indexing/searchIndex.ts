@@ -40,10 +40,11 @@ class SearchIndex {
 
   constructor(private readonly db: Database) {}
 
-  /** Returns segments at least as new as `catalogueVersion`, or without it, as the time of this call. */
+  /** Returns current segments. A `catalogueVersion` that the last call also had saves the query. */
   async getSegments(catalogueVersion?: string) {
-    if (catalogueVersion && catalogueVersion === this.catalogueVersion)
+    if (catalogueVersion && catalogueVersion === this.catalogueVersion) {
       return this.segments;
+    }
     // A load that is already running may have looked for imports before this call.
     await this.pendingLoad;
     await (this.pendingLoad ??= this.loadChanges().finally(() => {

@@ -57,8 +57,9 @@ export function findPages(segments: Segment[], query: SearchQuery) {
   );
   for (const name of typedGroups.slice(0, -1)) {
     const { items } = pages[name];
-    if (items.some(isGuess))
+    if (items.some(isGuess)) {
       pages[name] = toPage(items, offset, items.findIndex(isGuess));
+    }
   }
   return {
     ids: mapValues(pages, page => page.items.map(match => match.id)),
