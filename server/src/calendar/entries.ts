@@ -70,7 +70,7 @@ export async function getCalendar(
   viewer: Viewer,
   { hidden: includesHidden = false, firstDay = viewer.today },
 ): Promise<Calendar> {
-  const { userId, country, now } = viewer;
+  const { userId, now } = viewer;
   const rows = await loadCalendarRows(db, { userId, now, firstDay });
   const isShown = (event: FilmEvent) =>
     isReleaseAhead(event, firstDay) &&
