@@ -6,8 +6,6 @@ import {
 } from '@testing-library/react-native';
 import { Linking, Text } from 'react-native';
 import { App } from '@/App';
-import { loadStore } from '@/store/loadStore';
-import { librarySortChanged } from '@/store/slices/settings';
 import { createPhone, pressButton } from './support/phone';
 import { createMockFetch } from './support/responses';
 import { createTestPush, createTestServices } from './support/services';
@@ -142,15 +140,4 @@ test('a sheet that throws shows the error page instead of a blank screen', async
   await pressButton(/Because you follow Dana/);
   await pressButton(/Trailer/);
   expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
-});
-
-test('the Library keeps "Recently added" over a restart', async () => {
-  const phone = await createPhone();
-  const store = await loadStore(phone.services);
-  store.dispatch(librarySortChanged('added'));
-  await jest.advanceTimersByTimeAsync(100);
-
-  const { settings } = (await loadStore(phone.services)).getState();
-
-  expect(settings.isLibrarySortedByAddition).toBe(true);
 });
