@@ -119,23 +119,23 @@ describe('when two groups each have a match as typed and a guess', () => {
   test('only the later group shows its guess', async () => {
     const { group_order, people, films } = await searchRows('marten', ROWS);
 
-    expect(group_order).toEqual(['people', 'films', 'studios']);
-    expect(getIds([...people, ...films])).toEqual([
-      'Ben Marten',
+    expect(group_order).toEqual(['films', 'people', 'studios']);
+    expect(getIds([...films, ...people])).toEqual([
       'whole',
       'typed',
-      'guess',
+      'Ben Marten',
+      'Ann Martin',
     ]);
   });
 
   test('the earlier group has its guess on the next page', async () => {
     const { next_offsets } = await searchRows('marten', ROWS);
 
-    const { people } = await runSearch(await server.createUser(), 'marten', {
-      group: 'people',
-      offset: next_offsets.people,
+    const { films } = await runSearch(await server.createUser(), 'marten', {
+      group: 'films',
+      offset: next_offsets.films,
     });
 
-    expect(getIds(people)).toEqual(['Ann Martin']);
+    expect(getIds(films)).toEqual(['guess']);
   });
 });
