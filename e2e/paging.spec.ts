@@ -75,7 +75,11 @@ test('revisiting a studio asks for each later page once', async ({
     urls.push(route.request().url());
     return route.continue();
   });
-  await page.reload();
+  // The launch's sync reads every loaded page once more, so scrolling starts after it.
+  await Promise.all([
+    page.waitForResponse('**/studios/prolific?offset=0'),
+    page.reload(),
+  ]);
   await scrollUntilVisible(page, lastFilm);
 
   expect(urls.length).toBeGreaterThan(1);
