@@ -1,13 +1,9 @@
 import { compareText, type FeedNews } from '@forereel/core';
 import { createSelector } from '@reduxjs/toolkit';
 import { StyleSheet } from 'react-native';
-import { Poster } from '@/components/Poster';
 import { Rail } from '@/components/Rail';
+import { RailPoster } from '@/components/RailPoster';
 import { SectionTitle } from '@/components/SectionTitle';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import { maxFontScale } from '@/constants/theme';
-import { useOpenTarget } from '@/hooks/useOpenTarget';
 import { useStoreSelector } from '@/hooks/useStore';
 import { selectFeed } from '@/store/selectors';
 
@@ -30,7 +26,6 @@ const selectNews = createSelector([selectFeed], feed =>
 /** The feed's films that have news, newest first. */
 export function NewsRail() {
   const news = useStoreSelector(selectNews);
-  const openTarget = useOpenTarget();
   if (news.length === 0) return null;
 
   return (
@@ -38,25 +33,13 @@ export function NewsRail() {
       <SectionTitle title="New for you" />
       <Rail>
         {news.map(({ film, kind }) => (
-          <Touchable
+          <RailPoster
             key={film.id}
+            film={film}
+            tag={NEWS_TAGS[kind]}
             aria-label={`${NEWS_TAGS[kind]}: ${film.title}`}
-            onPress={() => openTarget('film', film.id)}
             style={styles.item}
-          >
-            <Poster
-              title={film.title}
-              url={film.poster_thumbnail_url}
-              tag={NEWS_TAGS[kind]}
-            />
-            <Text
-              variant="tag"
-              numberOfLines={1}
-              maxFontSizeMultiplier={maxFontScale.compact}
-            >
-              {film.title}
-            </Text>
-          </Touchable>
+          />
         ))}
       </Rail>
     </>
@@ -64,5 +47,5 @@ export function NewsRail() {
 }
 
 const styles = StyleSheet.create({
-  item: { width: 92, gap: 6 },
+  item: { width: 92 },
 });

@@ -13,6 +13,7 @@ import type { FilmFlag } from '@/hooks/useFilmFlag';
 import { useStoreDispatch, useStoreSelector } from '@/hooks/useStore';
 import type { RootState } from '@/store';
 import { api } from '@/store/api';
+import { selectFilmSort } from '@/store/selectors';
 import { librarySortChanged } from '@/store/slices/settings';
 import { FlaggedFilms } from './FlaggedFilms';
 import { FollowList } from './FollowList';
@@ -29,8 +30,10 @@ const SORT_OPTIONS: { value: LibrarySort; label: string }[] = [
   { value: 'added', label: 'Recently added' },
 ];
 
-function selectLibrarySort({ settings }: RootState): LibrarySort {
-  return settings.isLibrarySortedByAddition ? 'added' : settings.filmSort;
+function selectLibrarySort(state: RootState): LibrarySort {
+  return state.settings.isLibrarySortedByAddition
+    ? 'added'
+    : selectFilmSort(state);
 }
 
 export function LibraryPage() {
