@@ -2,17 +2,27 @@ import * as SplashScreen from 'expo-splash-screen';
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Provider } from 'react-redux';
+import { AfterFeedPreview } from '@/components/AfterFeedPreview';
 import { AfterFirstFrame } from '@/components/AfterFirstFrame';
 import { EmptyState } from '@/components/EmptyState';
 import { useAccountSync } from '@/hooks/useAccountSync';
+import { useStoreDispatch } from '@/hooks/useStore';
 import { useSync } from '@/hooks/useSync';
 import { useServices } from '@/services/context';
 import type { Store } from '@/store';
-import { loadStore } from '@/store/loadStore';
+import { endFeedPreview, loadStore } from '@/store/loadStore';
 
 function SyncEffects() {
   useSync();
   useAccountSync();
+  return null;
+}
+
+function FeedPreviewEnd({ onError }: { onError(error: Error): void }) {
+  const dispatch = useStoreDispatch();
+  useEffect(() => {
+    dispatch(endFeedPreview()).catch(onError);
+  }, [dispatch, onError]);
   return null;
 }
 
@@ -22,22 +32,28 @@ export function StoreProvider({ children }: { children: ReactNode }) {
   const [store, setStore] = useState<Store | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
 
+  const showFailure = useCallback(
+    (error: Error) => {
+      services.crashReporter.recordError(error);
+      setStore(null);
+      setHasFailed(true);
+    },
+    [services],
+  );
   const startLoading = useCallback(() => {
-    loadStore(services)
-      .then(setStore, (error: Error) => {
-        services.crashReporter.recordError(error);
-        setHasFailed(true);
-      })
-      .finally(SplashScreen.hide);
-  }, [services]);
+    loadStore(services).then(setStore, showFailure).finally(SplashScreen.hide);
+  }, [services, showFailure]);
   useEffect(startLoading, [startLoading]);
 
   if (store) {
     return (
       <Provider store={store}>
-        <AfterFirstFrame>
-          <SyncEffects />
-        </AfterFirstFrame>
+        <FeedPreviewEnd onError={showFailure} />
+        <AfterFeedPreview>
+          <AfterFirstFrame>
+            <SyncEffects />
+          </AfterFirstFrame>
+        </AfterFeedPreview>
         {children}
       </Provider>
     );

@@ -11,12 +11,6 @@ input {
   font-size: 16px;
 }
 
-/* React Navigation names another font for the web than the app's text has. */
-a[role='tab'] > [dir='auto'] {
-  font-family:
-    -apple-system, 'Segoe UI', Roboto, Helvetica, sans-serif !important;
-}
-
 /* Text wraps inside its parent, however long its words are. */
 [dir='auto'] {
   max-width: 100%;

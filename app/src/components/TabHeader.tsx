@@ -1,16 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { Appbar } from 'react-native-paper';
-import { palette, radius, space } from '@/constants/theme';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout, palette, radius, space } from '@/constants/theme';
 import { useAlerts } from '@/hooks/useAlerts';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+/** Laid out like Paper's app bar, whose many modules would otherwise load at launch. */
 export function TabHeader({ title }: { title: string }) {
   const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
   const unreadCount = useAlerts().data?.pages[0]?.unread_count ?? 0;
   return (
-    <Appbar.Header mode="small">
+    <View style={[styles.header, { marginTop: insets.top }]}>
       <Text
         role="heading"
         variant="tabTitle"
@@ -33,11 +35,17 @@ export function TabHeader({ title }: { title: string }) {
         size={25}
         onPress={() => navigation.navigate('Settings')}
       />
-    </Appbar.Header>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    height: layout.headerHeight,
+    paddingHorizontal: space.xs,
+  },
   title: { flex: 1, paddingLeft: space.md },
   unreadDot: {
     position: 'absolute',

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { api } from '@/store/api';
 import { markAlertsRead, selectReadSelections } from '@/store/selectors';
+import { selectIsPreviewActive } from '@/store/slices/feedPreview';
 import { useStoreSelector } from './useStore';
 
 /** The inbox, with the alerts that this phone has read marked at once. */
@@ -9,7 +10,10 @@ export function useAlerts() {
     state => state.device.permission === 'denied',
   );
   const selections = useStoreSelector(selectReadSelections);
-  const query = api.useGetAlertsInfiniteQuery({ countdowns: !isDenied });
+  const query = api.useGetAlertsInfiniteQuery(
+    { countdowns: !isDenied },
+    { skip: useStoreSelector(selectIsPreviewActive) },
+  );
   const data = useMemo(
     () => query.data && { pages: markAlertsRead(query.data.pages, selections) },
     [query.data, selections],

@@ -32,7 +32,8 @@ function ErrorPage({ resetErrorBoundary }: FallbackProps) {
   );
 }
 
-function PageErrorBoundary({ children }: { children: ReactElement }) {
+/** Leaves the other pages usable when one throws. */
+export function PageErrorBoundary({ children }: { children: ReactElement }) {
   const { crashReporter } = useServices();
   return (
     <ErrorBoundary
@@ -42,11 +43,6 @@ function PageErrorBoundary({ children }: { children: ReactElement }) {
       {children}
     </ErrorBoundary>
   );
-}
-
-/** A navigator's `screenLayout`, with which a page that throws leaves the others usable. */
-export function renderPageLayout({ children }: { children: ReactElement }) {
-  return <PageErrorBoundary>{children}</PageErrorBoundary>;
 }
 
 const styles = StyleSheet.create({

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { FollowOptionsSheet } from '@/components/FollowOptionsSheet';
 import { PermissionPrompt } from '@/components/PermissionPrompt';
 import { UnfollowDialog } from '@/components/UnfollowDialog';
+import { useFeedPreviewUpdates } from '@/hooks/useFeedPreviewUpdates';
 import { useLocalReminders } from '@/hooks/useLocalReminders';
 import { useNotificationRouting } from '@/hooks/useNotificationRouting';
 import { useOfflinePrefetch } from '@/hooks/useOfflinePrefetch';
@@ -14,6 +15,7 @@ export function SignedInEffects() {
   useNotificationRouting();
   useLocalReminders();
   useOfflinePrefetch();
+  useFeedPreviewUpdates();
 
   const navigation = useNavigation();
   const dispatch = useStoreDispatch();

@@ -11,7 +11,7 @@ import { ProfilePage } from '@/pages/Profile';
 import { SettingsPage } from '@/pages/Settings';
 import { WelcomePage } from '@/pages/Welcome';
 import type { RootState } from '@/store';
-import { renderPageLayout } from './PageErrorBoundary';
+import { renderPageLayout } from './pageLayout';
 import { TabNavigator } from './TabNavigator';
 import { usePendingLink } from './usePendingLink';
 

@@ -19,19 +19,13 @@ import {
 } from './slices/session';
 import { signInChanged } from './slices/signIn';
 
-export function restoreSession(): Thunk {
-  return async (dispatch, getState, { services, storage }) => {
+export function restoreSession(token: string | null): Thunk {
+  return async (dispatch, getState, { services }) => {
     if (getState().signIn.isSigningOut) {
       await dispatch(clearLocalSession());
       // Slices are stored one by one, so the user id may be gone while the others remain.
       dispatch(signedOut());
     }
-    const { userId } = getState().session;
-    const [token, outbox] = await Promise.all([
-      services.tokenStore.get(),
-      userId ? storage.outbox.list(userId) : [],
-    ]);
-    dispatch(outboxLoaded(outbox));
     dispatch(tokenLoaded(token));
 
     const { mail } = getState().signIn;

@@ -18,6 +18,7 @@ import {
   blockedFollowsStateSchema,
 } from './slices/blockedFollows';
 import { deviceSlice } from './slices/device';
+import { feedPreviewSchema, feedPreviewSlice } from './slices/feedPreview';
 import { outboxSlice } from './slices/outbox';
 import { overlaysSlice } from './slices/overlays';
 import { purchaseSlice, purchaseStateSchema } from './slices/purchase';
@@ -53,6 +54,7 @@ function createReducer(storage: Storage) {
       blockedFollowsSlice,
       blockedFollowsStateSchema,
     ),
+    feedPreview: persistSlice(storage, feedPreviewSlice, feedPreviewSchema),
     device: deviceSlice.reducer,
     outbox: outboxSlice.reducer,
     overlays: overlaysSlice.reducer,

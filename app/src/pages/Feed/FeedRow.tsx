@@ -1,5 +1,6 @@
 import type { FeedItem } from '@forereel/core';
 import { LinearGradient } from 'expo-linear-gradient';
+import isEqual from 'lodash/isEqual';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FilmFlagButton } from '@/components/FilmFlagButton';
@@ -25,6 +26,7 @@ import { formatDigitalRelease, formatReleaseLine } from '@/text/films';
 const POSTER_WIDTH = 84;
 const ROW_HEIGHT = POSTER_WIDTH / layout.posterAspectRatio;
 
+/** Compares films by value, since the preview and the stored feed each hold their own copy. */
 export const FeedRow = memo(function FeedRow({ film }: { film: FeedItem }) {
   const locale = useDateLocale();
   const openTarget = useOpenTarget();
@@ -76,7 +78,7 @@ export const FeedRow = memo(function FeedRow({ film }: { film: FeedItem }) {
       <FilmFlagButton film={film} flag="hidden" style={styles.lowerButton} />
     </LinearGradient>
   );
-});
+}, isEqual);
 
 export function FeedRowSkeleton() {
   return (

@@ -1,13 +1,10 @@
-import { compareText, type FeedNews } from '@forereel/core';
-import { createSelector } from '@reduxjs/toolkit';
+import type { FeedNews } from '@forereel/core';
 import { StyleSheet } from 'react-native';
 import { Rail } from '@/components/Rail';
 import { RailPoster } from '@/components/RailPoster';
 import { SectionTitle } from '@/components/SectionTitle';
 import { useStoreSelector } from '@/hooks/useStore';
-import { selectFeed } from '@/store/selectors';
-
-const MAX_FILM_COUNT = 10;
+import { selectFeedNews } from '@/store/selectors';
 
 const NEWS_TAGS: Record<FeedNews['kind'], string> = {
   added: 'Just added',
@@ -16,16 +13,8 @@ const NEWS_TAGS: Record<FeedNews['kind'], string> = {
   on_sale: 'On sale',
 };
 
-const selectNews = createSelector([selectFeed], feed =>
-  [...feed.coming_soon, ...feed.newly_released]
-    .flatMap(film => (film.news ? { film, ...film.news } : []))
-    .sort((a, b) => compareText(b.at, a.at))
-    .slice(0, MAX_FILM_COUNT),
-);
-
-/** The feed's films that have news, newest first. */
 export function NewsRail() {
-  const news = useStoreSelector(selectNews);
+  const news = useStoreSelector(selectFeedNews);
   if (news.length === 0) return null;
 
   return (

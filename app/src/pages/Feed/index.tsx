@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { QueryFallback } from '@/components/QueryFallback';
 import { StatusBanner } from '@/components/StatusBanner';
 import { TabHeader } from '@/components/TabHeader';
@@ -9,6 +10,7 @@ import {
 } from '@/hooks/useStore';
 import { api } from '@/store/api';
 import { selectFeed, selectFilmSort } from '@/store/selectors';
+import { selectIsPreviewActive } from '@/store/slices/feedPreview';
 import { filmSortChanged } from '@/store/slices/settings';
 import { EmptyFeed } from './EmptyFeed';
 import { FeedHeading } from './FeedHeading';
@@ -17,39 +19,59 @@ import { FeedRow, FeedRowSkeleton } from './FeedRow';
 import type { FeedSegment } from './FeedSegments';
 import { groupFeed } from './groups';
 
-export function FeedPage() {
+/** Apart from the query, so that a refetch which changes no film draws no row. */
+const FeedContent = memo(function FeedContent({
+  fallback,
+}: {
+  fallback: ReactElement | null;
+}) {
   const dispatch = useStoreDispatch();
-  const query = api.useGetFeedQuery();
   const feed = useStoreSelector(selectFeed);
   const sort = useStoreSelector(selectFilmSort);
   const locale = useDateLocale();
   const [segment, setSegment] = useState<FeedSegment>('coming_soon');
 
   return (
-    <>
+    <FeedList
+      segment={segment}
+      sort={sort}
+      onSegmentChange={setSegment}
+      onSortChange={value => dispatch(filmSortChanged(value))}
+    >
+      {fallback}
+      {!fallback && feed[segment].length === 0 && (
+        <EmptyFeed segment={segment} />
+      )}
+      {groupFeed(feed[segment], sort, locale).flatMap(({ heading, films }) => [
+        heading && <FeedHeading key={`heading ${heading}`} title={heading} />,
+        ...films.map(film => <FeedRow key={film.id} film={film} />),
+      ])}
+    </FeedList>
+  );
+});
+
+export function FeedPage() {
+  const isPreview = useStoreSelector(selectIsPreviewActive);
+  const query = api.useGetFeedQuery(undefined, { skip: isPreview });
+  const hasFeed = isPreview || query.data !== undefined;
+
+  return (
+    // A write must not be queued before the stored outbox is loaded.
+    <View style={[styles.page, isPreview && styles.inert]}>
       <TabHeader title="Feed" />
       <StatusBanner fetchedAt={query.data?.fetched_at} />
-      <FeedList
-        segment={segment}
-        sort={sort}
-        onSegmentChange={setSegment}
-        onSortChange={value => dispatch(filmSortChanged(value))}
-      >
-        {!query.data && (
-          <QueryFallback query={query} skeleton={<FeedRowSkeleton />} />
-        )}
-        {query.data && feed[segment].length === 0 && (
-          <EmptyFeed segment={segment} />
-        )}
-        {groupFeed(feed[segment], sort, locale).flatMap(
-          ({ heading, films }) => [
-            heading && (
-              <FeedHeading key={`heading ${heading}`} title={heading} />
-            ),
-            ...films.map(film => <FeedRow key={film.id} film={film} />),
-          ],
-        )}
-      </FeedList>
-    </>
+      <FeedContent
+        fallback={
+          hasFeed ? null : (
+            <QueryFallback query={query} skeleton={<FeedRowSkeleton />} />
+          )
+        }
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  inert: { pointerEvents: 'none' },
+});

@@ -1,5 +1,6 @@
 import {
   buildFeed,
+  compareText,
   type FeedItem,
   formatReason,
   isUpcoming,
@@ -10,6 +11,7 @@ import uniqBy from 'lodash/uniqBy';
 import { shallowEqual } from 'react-redux';
 import type { RootState } from '..';
 import { api } from '../api';
+import { selectActivePreview } from '../slices/feedPreview';
 import { selectFilmSort, selectToday } from './account';
 import {
   selectFlaggedFilmIds,
@@ -19,6 +21,8 @@ import {
 } from './library';
 import { listCurrentLinks } from './membership';
 import { REUSE_EQUAL_RESULT } from './memoization';
+
+const MAX_NEWS_COUNT = 10;
 
 export const selectFeedQuery = api.endpoints.getFeed.select();
 const selectServerFeed = (state: RootState) => selectFeedQuery(state).data;
@@ -64,7 +68,11 @@ const selectFeedItems = createSelector(
 );
 
 const selectVisibleFeedItems = createSelector(
-  [selectFeedItems, selectFlaggedFilmIds],
+  [
+    (state: RootState) =>
+      selectActivePreview(state)?.items ?? selectFeedItems(state),
+    selectFlaggedFilmIds,
+  ],
   (items, { hidden }) => items.filter(item => !hidden.has(item.id)),
   REUSE_EQUAL_RESULT,
 );
@@ -72,6 +80,14 @@ const selectVisibleFeedItems = createSelector(
 export const selectFeed = createSelector(
   [selectVisibleFeedItems, selectToday, selectFilmSort],
   buildFeed<FeedItem>,
+);
+
+/** The feed's films that have news, newest first. */
+export const selectFeedNews = createSelector([selectFeed], feed =>
+  [...feed.coming_soon, ...feed.newly_released]
+    .flatMap(film => (film.news ? { film, ...film.news } : []))
+    .sort((a, b) => compareText(b.at, a.at))
+    .slice(0, MAX_NEWS_COUNT),
 );
 
 /** In date order, whatever the user's sort. */

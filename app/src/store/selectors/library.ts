@@ -8,6 +8,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import uniqBy from 'lodash/uniqBy';
 import type { RootState } from '..';
 import { api } from '../api';
+import { selectActivePreview } from '../slices/feedPreview';
 import { applyWrite, getTargetKey } from '../writes';
 import { selectIsPro } from './account';
 import { REUSE_EQUAL_RESULT } from './memoization';
@@ -90,9 +91,9 @@ export function selectCanRestoreFollow(state: RootState, follow: Follow) {
 }
 
 export const selectFlaggedFilmIds = createSelector(
-  [selectLibrary],
-  ({ saved, hidden }) => ({
-    saved: new Set(saved.map(film => film.id)),
+  [selectLibrary, selectActivePreview],
+  ({ saved, hidden }, preview) => ({
+    saved: new Set(preview?.savedFilmIds ?? saved.map(film => film.id)),
     hidden: new Set(hidden.map(film => film.id)),
   }),
 );
