@@ -27,6 +27,8 @@ async function launchWithFeed(films = [ALPHA, BETA], feedFields = null) {
   if (feedFields) serveFields(phone.server, '/feed', feedFields);
   await phone.launchSignedIn();
   await advanceTime(1000);
+  // The effect that updates the preview has now run, and redux-persist writes on a timer.
+  await advanceTime(100);
   phone.server.handlers['*'] = dropConnection;
 
   const database = await phone.services.openDatabase();
