@@ -24,6 +24,8 @@ const ROLES = Platform.select({
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View
+      // Flattening would remove the native view that carries the role.
+      collapsable={false}
       accessibilityRole={ROLES.bar}
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >

@@ -56,8 +56,12 @@ export function FeedPage() {
   const hasFeed = isPreview || query.data !== undefined;
 
   return (
-    // A write must not be queued before the stored outbox is loaded.
-    <View style={[styles.page, isPreview && styles.inert]}>
+    <View
+      // Flattening at the preview's end would move the list to another native parent.
+      collapsable={false}
+      // A write must not be queued before the stored outbox is loaded.
+      style={[styles.page, isPreview && styles.inert]}
+    >
       <TabHeader title="Feed" />
       <StatusBanner fetchedAt={query.data?.fetched_at} />
       <FeedContent
