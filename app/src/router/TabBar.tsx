@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { Platform, StyleSheet, View } from 'react-native';
-import { BarBackground } from '@/components/BarBackground';
+import { Platform, StyleSheet } from 'react-native';
+import { FloatingBar } from '@/components/FloatingBar';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -23,13 +23,12 @@ const ROLES = Platform.select({
 /** Cheaper at launch than React Navigation's bar, which animates and draws each icon twice. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
-    <View
+    <FloatingBar
       // Flattening would remove the native view that carries the role.
       collapsable={false}
       accessibilityRole={ROLES.bar}
-      style={[styles.bar, { paddingBottom: insets.bottom }]}
+      style={{ paddingBottom: insets.bottom }}
     >
-      <BarBackground />
       {state.routes.map(({ name, params }, index) => {
         const isSelected = index === state.index;
         const icon = TAB_ICONS[name as keyof TabParams];
@@ -56,18 +55,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           </Touchable>
         );
       })}
-    </View>
+    </FloatingBar>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    position: 'absolute',
-    right: 0,
-    bottom: 0,
-    left: 0,
-    flexDirection: 'row',
-  },
   tab: {
     flex: 1,
     alignItems: 'center',
