@@ -8,7 +8,7 @@ export const feedPreviewSchema = z.object({
   savedFilmIds: z.array(z.string()),
 });
 
-export type FeedPreview = z.infer<typeof feedPreviewSchema>;
+type FeedPreview = z.infer<typeof feedPreviewSchema>;
 
 const EMPTY_PREVIEW: FeedPreview = { items: [], savedFilmIds: [] };
 
